@@ -1,0 +1,27 @@
+export const PLANS = {
+    free: { name: "Free", limitCents: 15_000 },
+    launch: { name: "Launch", limitCents: 100_000 },
+    growth: { name: "Growth", limitCents: 500_000 },
+    indie: { name: "Indie", limitCents: Infinity },
+    lifetime: { name: "Lifetime", limitCents: Infinity },
+};
+
+export const NO_ENTITLEMENT = { plan: "free", status: "none", expiresAt: null, willRenew: false };
+
+export const activePlanOf = ({ plan, status }) =>
+    status === "trial" || status === "active" ? plan : "free";
+
+export const planLabelOf = entitlement =>
+    PLANS[activePlanOf(entitlement)].name + (entitlement.status === "trial" ? " (trial)" : "");
+
+export const isOverLimit = (plan, mtrCents) => mtrCents >= PLANS[plan].limitCents;
+
+/**
+ * Whether figures may be shown: "open", "overLimit", or "unknown" while the last 30 days are still
+ * being read. Holding them back until then keeps them from flashing up and vanishing.
+ */
+export const accessOf = (plan, month) => {
+    if (PLANS[plan].limitCents === Infinity) return "open";
+    if (month && isOverLimit(plan, month.totalCents)) return "overLimit";
+    return month?.isRead ? "open" : "unknown";
+};
