@@ -1,0 +1,56 @@
+import { closeSync, openSync } from "node:fs";
+import { join } from "node:path";
+import knex from "knex";
+
+// SQLite takes at most 500 rows in one of knex's inserts.
+const BATCH_SIZE = 250;
+
+export function* batchesOf(rows) {
+    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+        yield rows.slice(start, start + BATCH_SIZE);
+    }
+}
+
+export const openDatabase = async dataDir => {
+    const filename = join(dataDir, "ledger.sqlite");
+    closeSync(openSync(filename, "a", 0o600));
+    const db = knex({
+        client: "better-sqlite3",
+        connection: { filename },
+        useNullAsDefault: true,
+        // Keeps the values of a failed query out of its error, and so out of the log.
+        compileSqlOnError: false,
+        migrations: { directory: join(import.meta.dirname, "migrations") },
+        // Its failures are thrown as well, and told once by whoever catches them.
+        log: { warn: () => {}, error: () => {} },
+        pool: {
+            min: 1,
+            max: 1,
+            afterCreate: (connection, done) => {
+                connection.pragma("foreign_keys = ON");
+                connection.pragma("secure_delete = ON");
+                done(null, connection);
+            },
+        },
+    });
+    try {
+        // The budget and the change numbers assume one server, so a second one is locked out.
+        await db.raw("PRAGMA busy_timeout = 200");
+        await db.raw("PRAGMA locking_mode = EXCLUSIVE");
+        await db.raw("PRAGMA journal_mode = WAL");
+        await db.raw("PRAGMA synchronous = NORMAL");
+        await db.migrate.latest();
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+    return db;
+};
+
+export const lastReadNoIn = async db => {
+    const tables = ["sales", "unreadableSales", "products", "subscribers"];
+    const rows = await Promise.all(
+        tables.map(table => db(table).max({ readNo: "readNo" }).first()),
+    );
+    return Math.max(...rows.map(row => row.readNo ?? 0));
+};

@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { id, optionalText, pageOf, readableRows } from "./replies.js";
+
+const STATUSES = new Map([
+    ["alive", "alive"],
+    ["pending_cancellation", "cancelled"],
+    ["cancelled", "cancelled"],
+    ["pending_failure", "failed_payment"],
+    ["failed_payment", "failed_payment"],
+    ["fixed_subscription_period_ended", "ended"],
+]);
+
+const tierRow = z.object({
+    name: z.string(),
+    recurrence_prices: z.record(z.string(), z.object({ price_cents: z.number() })).nullish(),
+});
+
+const tierPricesOf = variants =>
+    Object.fromEntries(
+        variants
+            .flatMap(category => category.options)
+            .filter(tier => tier.recurrence_prices)
+            .map(({ name, recurrence_prices: prices }) => [
+                name,
+                Object.fromEntries(
+                    Object.entries(prices).map(([key, price]) => [key, price.price_cents]),
+                ),
+            ]),
+    );
+
+/** A tiered membership's own price is 0, so its lowest tier stands in. */
+const lowestTierOf = tiers =>
+    Object.values(tiers)
+        .flatMap(prices => Object.entries(prices))
+        .sort(([, a], [, b]) => a - b)[0];
+
+const productRow = z
+    .object({
+        id,
+        name: optionalText,
+        published: z.boolean(),
+        deleted: z.boolean().catch(false),
+        price: z.number().nullish(),
+        currency: z.string().regex(/^[a-z]{3}$/i),
+        sales_count: z.number(),
+        sales_usd_cents: z.number(),
+        is_tiered_membership: z.boolean().catch(false),
+        subscription_duration: optionalText,
+        recurrences: z.array(z.string()).nullable().catch(null),
+        variants: z.array(z.object({ options: z.array(tierRow) })).catch([]),
+    })
+    .transform(row => {
+        const tiers = tierPricesOf(row.variants);
+        const [priceRecurrence, priceCents] = lowestTierOf(tiers) ?? [
+            row.subscription_duration,
+            row.price,
+        ];
+        return {
+            id: row.id,
+            isDeleted: row.deleted,
+            name: row.name ?? "Unnamed product",
+            published: row.published,
+            priceCents: priceCents ?? 0,
+            priceRecurrence,
+            currency: row.currency.toUpperCase(),
+            isSubscription: row.is_tiered_membership || row.subscription_duration !== null,
+            recurrences: JSON.stringify(
+                row.recurrences ?? [row.subscription_duration].filter(Boolean),
+            ),
+            tiers: JSON.stringify(tiers),
+            salesCount: row.sales_count,
+            revenueCents: Math.round(row.sales_usd_cents),
+        };
+    });
+
+const subscriberRow = z
+    .object({
+        id,
+        product_id: id,
+        recurrence: z.enum(Object.keys(MONTHS_BY_RECURRENCE)),
+        status: optionalText,
+    })
+    .transform(row => ({
+        id: row.id,
+        productId: row.product_id,
+        recurrence: row.recurrence,
+        status: STATUSES.get(row.status) ?? "other",
+    }));
+
+const getPage = async (send, request, name, schema) => {
+    const { json, readNo } = await send(request);
+    const { rows, nextKey } = pageOf(json, name);
+    return { ...readableRows(schema, rows), nextKey, readNo };
+};
+
+const getOne = async (send, name, rowId, schema) => {
+    const { json, readNo } = await send({ path: `/v2/${name}s/${encodeURIComponent(rowId)}` });
+    return { ...readableRows(schema, json[name] ? [json[name]] : []), readNo };
+};
+
+export const getProductsPage = (send, key) =>
+    getPage(send, { path: "/v2/products", query: { page_key: key } }, "products", productRow);
+
+export const getSubscribersPage = (send, productId, key) =>
+    getPage(
+        send,
+        {
+            path: `/v2/products/${encodeURIComponent(productId)}/subscribers`,
+            query: { paginated: "true", page_key: key },
+        },
+        "subscribers",
+        subscriberRow,
+    );
+
+export const getProduct = (send, productId) => getOne(send, "product", productId, productRow);
+
+export const getSubscriber = (send, subscriberId) =>
+    getOne(send, "subscriber", subscriberId, subscriberRow);

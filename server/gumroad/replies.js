@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { GumroadError } from "./errors.js";
+
+export const id = z.string().min(1).max(200);
+
+/** Text that Gumroad may omit, null or leave empty. */
+export const optionalText = z.string().trim().min(1).nullable().catch(null);
+
+export const expect = (schema, value, subject) => {
+    const { success, data } = schema.safeParse(value);
+    if (!success) throw new GumroadError("unexpected", `Gumroad sent no readable ${subject}.`);
+    return data;
+};
+
+/** A page's raw rows under `name`, and the key of the next page or null. */
+export const pageOf = (json, name) => ({
+    rows: expect(z.array(z.unknown()), json[name], `list of ${name}`),
+    nextKey: expect(z.string().max(200).nullish(), json.next_page_key, "page key") || null,
+});
+
+/** Rows that cannot be read are counted, so that they hold up none of the others. */
+export const readableRows = (schema, rows) => {
+    const readable = rows.map(row => schema.safeParse(row).data).filter(Boolean);
+    return { rows: readable, hasUnreadable: readable.length < rows.length };
+};
+
+/** Follows page keys from `firstKey`, and fails rather than loop when one repeats. */
+export async function* pagesFrom(firstKey, readPage) {
+    const seen = new Set([firstKey]);
+    let key = firstKey;
+    do {
+        const page = await readPage(key);
+        key = page.nextKey;
+        if (key && seen.has(key)) {
+            throw new GumroadError("unexpected", "Gumroad repeated a page key.");
+        }
+        seen.add(key);
+        yield page;
+    } while (key);
+}

@@ -1,0 +1,157 @@
+import { z } from "zod";
+import { nowInSeconds, utcDayOf } from "../days.js";
+import { expect, id, optionalText, pageOf } from "./replies.js";
+
+const MONTHS = "JanFebMarAprMayJunJulAugSepOctNovDec".match(/.../g);
+const DEFAULT_TIER = "Untitled";
+
+const flag = z.boolean().nullish().transform(Boolean);
+const seconds = z.iso
+    .datetime({ offset: true })
+    .transform(iso => Math.floor(Date.parse(iso) / 1000));
+
+// Strict about what bears on money, and forgiving about the rest.
+const saleRow = z.object({
+    id,
+    created_at: seconds,
+    price: z.int().nonnegative(),
+    product_id: id,
+    refunded: flag,
+    partially_refunded: flag,
+    chargedback: flag,
+    recurring_charge: flag,
+    is_upgrade_purchase: flag,
+    is_bundle_product_purchase: flag,
+    is_gift_receiver_purchase: flag,
+    free_trial_ends_on: optionalText,
+    subscription_id: optionalText,
+    order_id: z.union([z.int(), z.string()]).transform(String).nullable().catch(null),
+    quantity: z.int().positive().catch(1),
+    variants: z.record(z.string(), z.string()).catch({}),
+    daystamp: optionalText,
+    formatted_total_price: optionalText,
+    amount_refundable_in_currency: optionalText,
+    product_name: optionalText,
+    purchaser_id: optionalText,
+    email: optionalText,
+    purchase_email: optionalText,
+    full_name: optionalText,
+    country: optionalText,
+    country_iso2: optionalText,
+});
+
+const summaryDays = z.array(
+    z.object({
+        key: z.iso.date(),
+        units: z.number(),
+        gross_cents: z.number(),
+        refunded_cents: z.number(),
+    }),
+);
+
+/** The amount in "€1,200.50 a month" or "99¢", in major units; null when there is none above 0. */
+const amountIn = text => {
+    const [, digits, cents] = text?.match(/(\d[\d,]*(?:\.\d+)?)(¢)?/) ?? [];
+    return Number(digits?.replaceAll(",", "")) / (cents ? 100 : 1) || null;
+};
+
+/** Null when Gumroad says that part was refunded but not how much. */
+const refundedCentsOf = row => {
+    if (row.refunded) return row.price;
+    if (!row.partially_refunded) return 0;
+    // Both amounts are in the listing currency, so their ratio holds for the USD price too.
+    const left = amountIn(row.amount_refundable_in_currency);
+    const total = amountIn(row.formatted_total_price);
+    return left && left <= total ? row.price - Math.round((row.price * left) / total) : null;
+};
+
+/** The day under which Gumroad's summary files the sale, in the seller's time zone. */
+const sellerDayOf = row => {
+    const [, date, month, year] = row.daystamp?.match(/^(\d\d?) (\w{3}) (\d{4})/) ?? [];
+    return MONTHS.includes(month)
+        ? utcDayOf(Date.UTC(year, MONTHS.indexOf(month), date) / 1000)
+        : utcDayOf(row.created_at);
+};
+
+const saleOf = row => {
+    const options = Object.values(row.variants);
+    return {
+        id: row.id,
+        createdAt: row.created_at,
+        day: sellerDayOf(row),
+        kind: row.free_trial_ends_on && !row.recurring_charge ? "trial" : "sale",
+        priceCents: row.price,
+        refundedCents: refundedCentsOf(row) ?? 0,
+        isRefunded: row.refunded,
+        isChargedBack: row.chargedback,
+        productId: row.product_id,
+        subscriptionId: row.subscription_id,
+        tier: row.subscription_id && (options[0] ?? DEFAULT_TIER),
+        quantity: row.quantity,
+        isUpgrade: row.is_upgrade_purchase,
+        listingAmount: amountIn(row.formatted_total_price),
+        // What only the device keeps. The ledger has no column for any of it.
+        details: {
+            orderId: row.order_id,
+            productName: row.product_name ?? "Unnamed product",
+            variant: options.filter(name => name !== DEFAULT_TIER).join(", ") || null,
+            isRecurringCharge: row.recurring_charge,
+            buyerEmail: row.email ?? row.purchase_email ?? "",
+            buyerName: row.full_name,
+            country: row.country_iso2 ?? row.country,
+        },
+    };
+};
+
+const isShadow = row => row.is_bundle_product_purchase || row.is_gift_receiver_purchase;
+
+const salesOf = (rows, newerThanAll) => {
+    const page = { sales: [], unreadable: [], seenIds: [], oldestAt: newerThanAll };
+    for (const raw of rows) {
+        const row = saleRow.safeParse(raw).data;
+        const rowId = id.safeParse(raw?.id).data;
+        // A row with no time of its own is no newer than the one before it.
+        page.oldestAt = seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
+        page.seenIds.push(rowId);
+        if (!row || refundedCentsOf(row) === null) {
+            page.unreadable.push({ id: rowId ?? `at ${page.oldestAt}`, createdAt: page.oldestAt });
+        }
+        if (row && !isShadow(row)) page.sales.push(saleOf(row));
+    }
+    return page;
+};
+
+/** `after` is the first UTC day included, and `before` the first left out. */
+export const getSalesPage = async (send, { after, before, productId, orderId, key, reachedAt }) => {
+    const { json, readNo } = await send({
+        path: "/v2/sales",
+        query: { after, before, product_id: productId, order_id: orderId, page_key: key },
+    });
+    const { rows, nextKey } = pageOf(json, "sales");
+    const now = nowInSeconds();
+    return { ...salesOf(rows, Math.min(reachedAt ?? now, now)), nextKey, readNo };
+};
+
+/** Gumroad answers by id for rows that it does not list, so this alone never proves a sale. */
+export const getSale = async (send, saleId, sellerBuyerId) => {
+    const { json, readNo } = await send({ path: `/v2/sales/${encodeURIComponent(saleId)}` });
+    return {
+        ...salesOf(json.sale ? [json.sale] : [], nowInSeconds()),
+        isOwnPurchase: Boolean(sellerBuyerId) && json.sale?.purchaser_id === sellerBuyerId,
+        readNo,
+    };
+};
+
+/** Each of the seller's days from `from` to `to`, both included, at most 366 of them. */
+export const getSummary = async (send, from, to) => {
+    const { json } = await send({
+        path: "/v2/sales/summary",
+        query: { from, to, group_by: "day" },
+    });
+    return expect(summaryDays, json.breakdown, "summary").map(day => ({
+        day: day.key,
+        units: day.units,
+        grossCents: Math.round(day.gross_cents),
+        refundedCents: Math.round(day.refunded_cents),
+    }));
+};

@@ -1,0 +1,29 @@
+/** Tells a seller's devices of new sales. `sender` is anything with `send(token, { saleId })`. */
+export const createRelay = ({ db, sender, log }) => ({
+    async register(session, pushToken) {
+        if (session.pushToken === pushToken) return;
+        await db.transaction(async trx => {
+            await trx("sessions").where({ pushToken }).update({ pushToken: null });
+            await trx("sessions")
+                .where({ tokenHash: session.tokenHash })
+                .update({ pushToken, pushSince: Date.now() });
+        });
+    },
+
+    unregister: ({ tokenHash }, pushToken) =>
+        db("sessions").where({ tokenHash, pushToken }).update({ pushToken: null }),
+
+    async announce(sellerId, sales) {
+        if (sales.length === 0) return;
+        const devices = await db("sessions").where({ sellerId }).whereNotNull("pushToken");
+        const oldestFirst = sales.toSorted((a, b) => a.createdAt - b.createdAt);
+        for (const { pushToken, pushSince } of devices) {
+            for (const { id, createdAt } of oldestFirst) {
+                if (createdAt < Math.floor(pushSince / 1000)) continue;
+                sender
+                    .send(pushToken, { saleId: id })
+                    .catch(error => log.warn(`A push failed: ${error.message}`));
+            }
+        }
+    },
+});

@@ -1,0 +1,48 @@
+import pRetry from "p-retry";
+import { addWebhook, listWebhooks, removeWebhook, WEBHOOK_EVENTS } from "../gumroad/webhooks.js";
+
+export const WEBHOOK_PATH = "/hooks/gumroad/";
+
+const secretIn = url => url.slice(url.lastIndexOf(WEBHOOK_PATH));
+
+const hasSameSecret = (hook, url) => hook.url.endsWith(secretIn(url));
+
+/** Ours has either our secret, at an old address, or our address, with an old secret. */
+const isOurs = (hook, url) =>
+    hasSameSecret(hook, url) || hook.url.startsWith(url.replace(secretIn(url), WEBHOOK_PATH));
+
+const ensureOne = async (send, event, url) => {
+    const ours = (await listWebhooks(send, event)).filter(hook => isOurs(hook, url));
+    const kept = ours.find(hook => hook.url === url);
+    if (!kept && !(await addWebhook(send, event, url))) return false;
+    for (const hook of ours) if (hook !== kept) await removeWebhook(send, hook.id);
+    return true;
+};
+
+/** Leaves exactly one webhook for each event, at our present address, if Gumroad takes it. */
+export const ensureWebhooks = async shop => {
+    const send = shop.sender({ isBulk: true });
+    for (const event of WEBHOOK_EVENTS) {
+        // An add whose answer was lost may have landed, so each try starts from the list.
+        const isAccepted = await pRetry(() => ensureOne(send, event, shop.webhookUrl), {
+            retries: 2,
+            minTimeout: shop.timings.firstRetryMs,
+            shouldRetry: ({ error }) => error.isPassing,
+            signal: shop.jobs.signal,
+        });
+        if (!isAccepted) {
+            shop.log.warn("Gumroad takes no webhook at PUBLIC_URL, so open apps poll for sales.");
+            return;
+        }
+    }
+};
+
+/** Goes by the secret alone, as the seller may already have signed in again and been given another. */
+export const removeWebhooks = (send, url) =>
+    Promise.all(
+        WEBHOOK_EVENTS.map(async event => {
+            for (const hook of await listWebhooks(send, event)) {
+                if (hasSameSecret(hook, url)) await removeWebhook(send, hook.id);
+            }
+        }),
+    );
