@@ -1,0 +1,166 @@
+import { createHash, randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { createServer } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { variablesFor } from "../../sandbox/demo.js";
+import { startSandbox } from "../../sandbox/server.js";
+import { startBackend } from "../../server/backend.js";
+import { settingsFrom } from "../../server/settings.js";
+import { TIMINGS } from "../../server/timings.js";
+
+const QUICK_TIMINGS = {
+    ...TIMINGS,
+    firstRetryMs: 1,
+    firstThrottleMs: 1,
+    hintRestMs: 0,
+    catalogRestMs: 0,
+};
+
+export const freePort = async () => {
+    const server = createServer().listen(0, "127.0.0.1");
+    await once(server, "listening");
+    const { port } = server.address();
+    await once(server.close(), "close");
+    return port;
+};
+
+export const eventually = async (check, withinMs = 10_000) => {
+    const deadline = performance.now() + withinMs;
+    for (;;) {
+        try {
+            return await check();
+        } catch (error) {
+            if (performance.now() > deadline) throw error;
+            await sleep(20);
+        }
+    }
+};
+
+/** Approves on the sandbox's consent page, and returns what the app would send to the backend. */
+export const approve = async ({ sandbox, settings }, shop) => {
+    const codeVerifier = randomBytes(32).toString("base64url");
+    const redirectUri = settings.redirectUris[1];
+    const query = new URLSearchParams({
+        client_id: settings.clientId,
+        redirect_uri: redirectUri,
+        response_type: "code",
+        scope: "view_sales",
+        code_challenge: createHash("sha256").update(codeVerifier).digest("base64url"),
+        code_challenge_method: "S256",
+    });
+    const response = await fetch(`${sandbox.url}/oauth/authorize?${query}`, {
+        method: "POST",
+        body: new URLSearchParams({ shop: shop.key, decision: "approve" }),
+        redirect: "manual",
+    });
+    const code = new URL(response.headers.get("location")).searchParams.get("code");
+    return { code, codeVerifier, redirectUri };
+};
+
+/** The real backend, on real SQLite in a folder of its own, against the sandbox. */
+export class Stack {
+    requests = [];
+    logged = [];
+
+    static async start(shops, { variables, timings } = {}) {
+        const stack = new Stack();
+        stack.timings = { ...QUICK_TIMINGS, ...timings };
+        stack.sandbox = await startSandbox(shops);
+        stack.behaviour = stack.sandbox.behaviour;
+        stack.behaviour.onRequest = ({ method, url }) =>
+            stack.requests.push({ method, url, at: performance.now() });
+        stack.variables = {
+            ...variablesFor(stack.sandbox),
+            HOST: "127.0.0.1",
+            PORT: String(await freePort()),
+            DATA_DIR: mkdtempSync(join(tmpdir(), "sales-dashboard-test-")),
+            GUMROAD_REQUESTS_PER_MINUTE: "1000000",
+        };
+        stack.configure(variables);
+        await stack.startBackend();
+        return stack;
+    }
+
+    configure(variables) {
+        Object.assign(this.variables, variables);
+        this.settings = settingsFrom(this.variables);
+        this.url = `http://localhost:${this.settings.port}`;
+        this.sandbox.grants.application.redirectUris = this.settings.redirectUris;
+    }
+
+    async startBackend() {
+        const log = { warn: line => this.logged.push(line) };
+        this.backend = await startBackend(this.settings, { timings: this.timings, log });
+    }
+
+    async stopBackend() {
+        const { backend } = this;
+        this.backend = null;
+        await backend?.close();
+        // Lets this process's own fetch notice that its kept-alive connections have closed.
+        await sleep(10);
+    }
+
+    async restartBackend(variables) {
+        await this.stopBackend();
+        this.configure(variables);
+        await this.startBackend();
+    }
+
+    /** Resolves when every webhook has been delivered and the backend has acted on it. */
+    async settled() {
+        await this.sandbox.webhooks.delivered();
+        await this.backend?.accounts.idle();
+    }
+
+    async keepUp() {
+        this.backend.accounts.keepUp();
+        await this.settled();
+    }
+
+    /** The addresses that reached the sandbox while `work` ran and settled. */
+    async requestsDuring(work) {
+        await this.settled();
+        const before = this.requests.length;
+        await work();
+        await this.settled();
+        return this.requests.slice(before).map(({ url }) => url);
+    }
+
+    async call(path, { token, method = "GET", body } = {}) {
+        const response = await fetch(this.url + path, {
+            method,
+            headers: {
+                ...(token && { authorization: `Bearer ${token}` }),
+                ...(body && { "content-type": "application/json" }),
+            },
+            body: typeof body === "object" ? JSON.stringify(body) : body,
+        });
+        const text = await response.text();
+        return { status: response.status, text, json: text ? JSON.parse(text) : null };
+    }
+
+    async signIn(shop) {
+        const { json } = await this.call("/auth/session", {
+            method: "POST",
+            body: await approve(this, shop),
+        });
+        await this.settled();
+        return json.accessToken;
+    }
+
+    async close() {
+        await Promise.all([this.stopBackend(), this.sandbox.close()]);
+        rmSync(this.settings.dataDir, { recursive: true, force: true });
+    }
+}
+
+/** A stack that is closed when the test ends. */
+export const stackFor = async (test, shops, options) => {
+    const stack = await Stack.start(shops, options);
+    test.after(() => stack.close());
+    return stack;
+};

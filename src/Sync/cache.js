@@ -1,0 +1,177 @@
+import QuickLRU from "quick-lru";
+import { parseJson } from "../../common/json.js";
+import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
+import { LISTS } from "./lists.js";
+
+const FORMAT_VERSION = 1;
+const CHUNKS_IN_MEMORY = 24;
+const LIST_NAMES = Object.keys(LISTS);
+const UNREAD_LIST = { since: null, isRead: false, hasUnreadable: false };
+
+/** The cache began afresh, so whatever was under way must too. */
+export class CacheWasReset extends Error {}
+
+/** Its owner has signed out. */
+export class CacheIsClosed extends Error {}
+
+const emptyState = owner => ({
+    version: FORMAT_VERSION,
+    owner,
+    generation: `${Date.now()}${Math.random()}`,
+    revision: 0,
+    nextChunk: 0,
+    // The ledger position that has been applied, and an earlier one to return to after the import.
+    since: null,
+    replayFrom: null,
+    // The newest sale with nothing unread between it and the history.
+    knownId: null,
+    // The unfinished walks: the first sync, and a later one down to `knownId`.
+    history: { cursor: null, completeFrom: null, progress: null },
+    catchUp: null,
+    lastSyncAt: null,
+    unreadableAt: null,
+    products: UNREAD_LIST,
+    subscribers: UNREAD_LIST,
+});
+
+export const wipeCache = ({ storage, exclusive }) => exclusive("cache", () => storage.clear());
+
+/**
+ * The device's copy of one seller's sales, products and subscribers. Rows, indexes and cursors are
+ * written together or not at all, under a lock that browser tabs share.
+ */
+export class Cache {
+    state = null;
+    indexes = null;
+    #chunks = new QuickLRU({ maxSize: CHUNKS_IN_MEMORY });
+
+    constructor({ storage, exclusive, owner, isOwnerSignedIn, onChange, onReset }) {
+        Object.assign(this, { storage, exclusive, owner, isOwnerSignedIn, onChange, onReset });
+    }
+
+    /** Runs `work` while nothing can write, with `state` and `indexes` as they are in storage. */
+    read(work = () => this.state) {
+        return this.exclusive("cache", async () => {
+            await this.#load();
+            return work();
+        });
+    }
+
+    async #load() {
+        const state = parseJson(await this.storage.getItem("state"));
+        if (state?.version !== FORMAT_VERSION || state.owner !== this.owner)
+            return this.#beginAfresh();
+        if (state.generation === this.state?.generation && state.revision === this.state.revision)
+            return;
+        const stored = await this.storage.getMany(LIST_NAMES);
+        const indexes = Object.fromEntries(LIST_NAMES.map(list => [list, parseJson(stored[list])]));
+        if (!Object.values(indexes).every(Array.isArray)) return this.#beginAfresh();
+        Object.assign(this, { state, indexes });
+    }
+
+    async #beginAfresh() {
+        if (!(await this.isOwnerSignedIn())) throw new CacheIsClosed();
+        const wasOpen = this.state !== null;
+        await this.storage.clear();
+        await this.#store(
+            emptyState(this.owner),
+            Object.fromEntries(LIST_NAMES.map(list => [list, []])),
+            [],
+        );
+        if (wasOpen) this.onReset?.();
+    }
+
+    async #store(state, indexes, chunks) {
+        const values = { state, ...indexes };
+        for (const { entry, rows } of chunks) values[`chunk ${entry.key}`] = rows;
+        await this.storage.setMany(
+            Object.fromEntries(
+                Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
+            ),
+        );
+        Object.assign(this, { state, indexes: { ...this.indexes, ...indexes } });
+        for (const { entry, rows } of chunks) this.#chunks.set(this.#memoryKeyOf(entry), rows);
+        this.onChange();
+    }
+
+    #memoryKeyOf({ key, revision }) {
+        return `${this.state.generation} ${key} ${revision}`;
+    }
+
+    /** A chunk's rows if they are in memory. */
+    peek(entry) {
+        return this.#chunks.get(this.#memoryKeyOf(entry));
+    }
+
+    /** A chunk's rows. Only for use inside `read`. */
+    async rowsOf(entry) {
+        const rows =
+            this.peek(entry) ?? parseJson(await this.storage.getItem(`chunk ${entry.key}`));
+        if (!Array.isArray(rows) || rows.length !== entry.size) {
+            await this.#beginAfresh();
+            throw new CacheWasReset();
+        }
+        this.#chunks.set(this.#memoryKeyOf(entry), rows);
+        return rows;
+    }
+
+    /** The stored rows, by id, that these rows name. */
+    lookUp(list, rows) {
+        return this.read(async () => {
+            const index = this.indexes[list];
+            const found = new Map();
+            for (const [place, group] of index.length
+                ? groupByChunk(index, rows, LISTS[list].orderOf)
+                : []) {
+                const ids = new Set(group.map(({ id }) => id));
+                for (const row of await this.rowsOf(index[place]))
+                    if (ids.has(row.id)) found.set(row.id, row);
+            }
+            return found;
+        });
+    }
+
+    /** Merges `rows` into `list` and `patch` into the state, unless the cache was reset since `basis`. */
+    commit(basis, list, rows, patch = {}) {
+        return this.read(async () => {
+            if (basis.generation !== this.state.generation) throw new CacheWasReset();
+            const { orderOf, mostRows, sumsOf } = LISTS[list];
+            const state = { ...this.state, ...patch };
+            const revision = state.revision + 1;
+            const index = [...this.indexes[list]];
+            const chunks = [];
+            // From the last place back, so that a split leaves the places still to do as they were.
+            for (const [place, group] of [...groupByChunk(index, rows, orderOf)].sort(
+                ([a], [b]) => b - a,
+            )) {
+                const before = index[place];
+                const stored = before ? await this.rowsOf(before) : [];
+                const merged = mergeRows(stored, group, orderOf);
+                if (merged === stored) continue;
+                const pieces = splitEvenly(merged, mostRows).map((piece, number) => ({
+                    rows: piece,
+                    entry: {
+                        key: before && number === 0 ? before.key : state.nextChunk++,
+                        revision,
+                        size: piece.length,
+                        last: orderOf(piece[piece.length - 1]),
+                        // Always summed again from the rows, so that an error cannot build up.
+                        sums: sumsOf(piece),
+                    },
+                }));
+                index.splice(place, 1, ...pieces.map(({ entry }) => entry));
+                chunks.push(...pieces);
+            }
+            if (chunks.length === 0 && JSON.stringify(state) === JSON.stringify(this.state)) return;
+            await this.#store(
+                { ...state, revision },
+                chunks.length ? { [list]: index } : {},
+                chunks,
+            );
+        });
+    }
+
+    reset(basis) {
+        return this.read(() => basis.generation === this.state.generation && this.#beginAfresh());
+    }
+}

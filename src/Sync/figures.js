@@ -1,0 +1,56 @@
+import { addMrr } from "../Revenue/mrr.js";
+import { periodStarts } from "../Revenue/periods.js";
+import { addTotals, totalOf } from "../Revenue/worth.js";
+import { chunkFor } from "./chunks.js";
+
+const ALL_TIME = "0";
+
+const sizeOf = entries => entries.reduce((size, entry) => size + entry.size, 0);
+
+// Sales carry whole seconds, and are compared as text.
+const isoOf = ms => new Date(ms).toISOString().replace(".000", "");
+
+/** Whole chunks come from the index, so only the one that the period starts in is read. */
+const totalFrom = async (cache, start) => {
+    const index = cache.indexes.sales;
+    const edge = chunkFor(index, start);
+    const isEdgeSplit = index[edge]?.last < start;
+    const whole = isEdgeSplit ? index.slice(0, edge) : index;
+    const edgeRows = isEdgeSplit
+        ? (await cache.rowsOf(index[edge])).filter(sale => sale.createdAt >= start)
+        : [];
+    const { history, catchUp, unreadableAt } = cache.state;
+    const isRead = !history || (history.completeFrom !== null && history.completeFrom <= start);
+    return {
+        ...addTotals([...whole.map(({ sums }) => sums), totalOf(edgeRows)]),
+        rowCount: sizeOf(whole) + edgeRows.length,
+        isRead,
+        isComplete: isRead && !catchUp && !(unreadableAt >= start && unreadableAt !== null),
+    };
+};
+
+const mrrIn = ({ indexes, state: { subscribers } }) => {
+    const mrr = addMrr(indexes.subscribers.map(({ sums }) => sums));
+    const isComplete = subscribers.isRead && !subscribers.hasUnreadable && mrr.unpricedCount === 0;
+    return { ...mrr, isRead: subscribers.isRead, isComplete };
+};
+
+/** All that the Dashboard shows, at the moment `now` in the device's time zone. */
+export const readFigures = (cache, now) =>
+    cache.read(async () => {
+        const starts = periodStarts(now);
+        const { history, lastSyncAt, unreadableAt, products } = cache.state;
+        return {
+            today: await totalFrom(cache, isoOf(starts.today)),
+            month: await totalFrom(cache, isoOf(starts.month)),
+            all: await totalFrom(cache, ALL_TIME),
+            mrr: mrrIn(cache),
+            starts,
+            indexes: cache.indexes,
+            products,
+            importing:
+                history && (history.progress ?? { readCount: 0, total: null, minutesLeft: null }),
+            hasUnreadableSales: unreadableAt !== null,
+            lastSyncAt,
+        };
+    });
