@@ -1,0 +1,166 @@
+import assert from "node:assert/strict";
+import { eventually } from "../../__tests__/support/stack.js";
+import { dollars, truthOf } from "../../__tests__/support/truth.js";
+import { PHONE } from "./browser.js";
+
+const WAIT_MS = 20_000;
+
+/** The web app in one tab, used as a seller would use it. */
+export class App {
+    problems = [];
+
+    static async open(browser, url, options) {
+        const context = await browser.newContext({ viewport: PHONE, ...options });
+        context.setDefaultTimeout(WAIT_MS);
+        const app = new App(context, await context.newPage(), url);
+        app.timeZone = options?.timezoneId;
+        await app.page.goto(url);
+        return app;
+    }
+
+    constructor(context, page, url) {
+        Object.assign(this, { context, page, url });
+        page.on("pageerror", error => this.problems.push(error.stack));
+        page.on(
+            "console",
+            message =>
+                /Content Security Policy/.test(message.text()) &&
+                this.problems.push(message.text()),
+        );
+    }
+
+    async anotherTab(path = "") {
+        const app = new App(this.context, await this.context.newPage(), this.url);
+        await app.page.goto(this.url + path);
+        return app;
+    }
+
+    /** What is on the screen in front: covered screens stay in the page, but inert. */
+    #inFront(locator) {
+        return locator.and(this.page.locator(":not([inert] *)"));
+    }
+
+    byId(testId) {
+        return this.#inFront(this.page.getByTestId(testId));
+    }
+
+    byText(text) {
+        return this.#inFront(this.page.getByText(text, { exact: true }));
+    }
+
+    byRole(role, name) {
+        return this.#inFront(this.page.getByRole(role, { name, exact: true }));
+    }
+
+    tap(testId) {
+        return this.byId(testId).click();
+    }
+
+    sees(text) {
+        return this.byText(text).first().waitFor();
+    }
+
+    holds(testId, expected) {
+        return eventually(async () => {
+            const text = await this.byId(testId).first().innerText();
+            if (expected instanceof RegExp) assert.match(text, expected);
+            else assert.equal(text, expected);
+        }, WAIT_MS);
+    }
+
+    async answerConsent(decision, shop) {
+        await this.tap("sign-in");
+        if (shop) await this.page.locator(`input[value="${shop.key}"]`).check();
+        await this.page.getByRole("button", { name: decision }).click();
+    }
+
+    async signIn(shop) {
+        await this.answerConsent("Approve", shop);
+        await this.holds("last-updated", /Last updated/);
+        await this.byId("import-progress").waitFor({ state: "detached", timeout: 600_000 });
+    }
+
+    async signOut() {
+        for (const testId of ["tab-settings", "sign-out", "sign-out-confirm"])
+            await this.tap(testId);
+        await this.byId("sign-in").waitFor();
+    }
+
+    async buy(planId) {
+        for (const testId of ["tab-settings", "upgrade", `plan-${planId}`, "store-confirm"])
+            await this.tap(testId);
+        await this.byId("current-plan").waitFor();
+    }
+
+    async showsFiguresOf(shop) {
+        const { today, month, all, mrrCents } = truthOf(shop, { timeZone: this.timeZone });
+        for (const [period, { totalCents, count }] of Object.entries({ today, month, all })) {
+            await this.holds(`total-${period}`, dollars(totalCents));
+            await this.holds(
+                `card-${period}`,
+                new RegExp(`\\n${count.toLocaleString("en-US")} sales?$`),
+            );
+        }
+        await this.holds("total-mrr", dollars(mrrCents));
+    }
+
+    /** Once this resolves, the app can open with the network off. */
+    isInstalled() {
+        return this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    }
+
+    setVisibility(state) {
+        return this.page.evaluate(value => {
+            Object.defineProperty(document, "visibilityState", { value, configurable: true });
+            document.dispatchEvent(new Event("visibilitychange"));
+        }, state);
+    }
+
+    /** Everything that the page has stored, as text. */
+    async stored() {
+        return JSON.stringify(await this.context.storageState({ indexedDB: true }));
+    }
+
+    /** Gives the tab a fingerprint reader. The function returned sets whether it knows the finger. */
+    async addFingerprintReader() {
+        const devtools = await this.context.newCDPSession(this.page);
+        await devtools.send("WebAuthn.enable");
+        const { authenticatorId } = await devtools.send("WebAuthn.addVirtualAuthenticator", {
+            options: {
+                protocol: "ctap2",
+                transport: "internal",
+                hasUserVerification: true,
+                isUserVerified: true,
+            },
+        });
+        return isUserVerified =>
+            devtools.send("WebAuthn.setUserVerified", { authenticatorId, isUserVerified });
+    }
+
+    async notifications() {
+        const [worker] = this.context.serviceWorkers();
+        return worker.evaluate(async () =>
+            (await self.registration.getNotifications()).map(({ title, body }) => ({
+                title,
+                body,
+            })),
+        );
+    }
+
+    /** Taps the newest alert. If that opens a window, resolves with its path. */
+    tapNotification() {
+        return this.context.serviceWorkers()[0].evaluate(async () => {
+            const notification = (await self.registration.getNotifications()).at(-1);
+            // Only a real click may open or focus a window, so the request is caught instead.
+            let path;
+            self.clients.openWindow = async url => (path = url);
+            self.WindowClient.prototype.focus = async () => {};
+            const event = new self.NotificationEvent("notificationclick", { notification });
+            let handling;
+            event.waitUntil = work => (handling = work);
+            self.dispatchEvent(event);
+            await handling;
+            return path;
+        });
+    }
+}

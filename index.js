@@ -1,0 +1,7 @@
+import { AppRegistry } from "react-native";
+import appJson from "./app.json";
+import App from "./src/App.jsx";
+import { listenInBackground } from "./src/Device/notifications";
+
+listenInBackground();
+AppRegistry.registerComponent(appJson.name, () => App);

@@ -1,0 +1,36 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { StatusBar, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Toasts from "./Components/Toasts.jsx";
+import { useColors } from "./Components/useColors.js";
+import { applyTheme } from "./Device/appearance";
+import RootRoutes from "./Routes/RootRoutes.jsx";
+import { launch } from "./stores/launch.js";
+import { queryClient } from "./stores/queries.js";
+import { useSettings } from "./stores/settings.js";
+
+const App = () => {
+    const colors = useColors();
+    const theme = useSettings(settings => settings.theme);
+    useEffect(launch, []);
+    useEffect(() => applyTheme(theme), [theme]);
+    return (
+        <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
+            <SafeAreaProvider>
+                <QueryClientProvider client={queryClient}>
+                    <StatusBar barStyle="light-content" />
+                    <RootRoutes />
+                    <Toasts />
+                </QueryClientProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+};
+
+export default App;
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZE, SPACE } from "../Config/sizes.js";
+import { refreshShop, useShop } from "../stores/shop.js";
+import IconButton from "./IconButton.jsx";
+import Label from "./Label.jsx";
+import { useColors } from "./useColors.js";
+
+const Header = ({ title, onBack, canRefresh }) => {
+    const colors = useColors();
+    const { top, left, right } = useSafeAreaInsets();
+    const isRefreshing = useShop(shop => shop.isRefreshing);
+    return (
+        <View
+            style={{
+                backgroundColor: colors.header,
+                paddingTop: top,
+                paddingLeft: left,
+                paddingRight: right,
+            }}
+        >
+            <View style={styles.bar}>
+                {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+                <Label
+                    role="heading"
+                    variant="heading"
+                    tone="onBrand"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
+                    style={styles.title}
+                >
+                    {title}
+                </Label>
+                {canRefresh && Platform.OS === "web" && (
+                    <IconButton
+                        testID="refresh"
+                        icon="refresh"
+                        label="Refresh"
+                        isBusy={isRefreshing}
+                        onPress={refreshShop}
+                    />
+                )}
+            </View>
+        </View>
+    );
+};
+
+export default Header;
+
+const styles = StyleSheet.create({
+    bar: {
+        minHeight: SIZE.header,
+        flexDirection: "row",
+        alignItems: "center",
+        paddingHorizontal: SPACE.sm,
+    },
+    title: { flex: 1, marginHorizontal: SPACE.sm },
+});

@@ -1,0 +1,51 @@
+const shared = {
+    onBrand: "#FFFFFF",
+    button: "#1976D2",
+    brandGradient: ["#1976D2", "#2196F3", "#42A5F5"],
+    tileGradients: {
+        today: ["#42A5F5", "#1565C0"],
+        month: ["#66BB6A", "#2E7D32"],
+        all: ["#AB47BC", "#6A1B9A"],
+        mrr: ["#FFA726", "#E65100"],
+    },
+    scrim: "rgba(0, 0, 0, 0.55)",
+};
+
+// Each tone's `text` keeps a contrast of 4.5:1 on its `fill`, on cards and on the background.
+export const PALETTES = {
+    light: {
+        ...shared,
+        isDark: false,
+        header: "#1976D2",
+        background: "#F5F5F5",
+        card: "#FFFFFF",
+        border: "#E0E0E0",
+        track: "#757575",
+        text: "#212121",
+        muted: "#616161",
+        shadow: "0 2px 6px rgba(0, 0, 0, 0.1)",
+        blue: { text: "#1565C0", fill: "#E3F2FD" },
+        green: { text: "#1B5E20", fill: "#E8F5E9" },
+        amber: { text: "#7A4100", fill: "#FFF3E0" },
+        red: { text: "#B71C1C", fill: "#FFEBEE" },
+        grey: { text: "#424242", fill: "#E8E8E8" },
+    },
+    dark: {
+        ...shared,
+        isDark: true,
+        brandGradient: ["#0A2540", "#0F3A66", "#14508C"],
+        header: "#0F3A66",
+        background: "#121212",
+        card: "#1E1E1E",
+        border: "#383838",
+        track: "#757575",
+        text: "#F5F5F5",
+        muted: "#B8B8B8",
+        shadow: "0 2px 6px rgba(0, 0, 0, 0.5)",
+        blue: { text: "#90CAF9", fill: "#132F4A" },
+        green: { text: "#A5D6A7", fill: "#17331B" },
+        amber: { text: "#FFCC80", fill: "#3D2A0C" },
+        red: { text: "#FFABA5", fill: "#451A1A" },
+        grey: { text: "#E0E0E0", fill: "#303030" },
+    },
+};

@@ -1,0 +1,23 @@
+import countryNames from "i18n-iso-countries/langs/en.json";
+
+const numbers = new Intl.NumberFormat("en-US");
+
+const RECURRENCES = {
+    monthly: { name: "Monthly", period: "a month" },
+    quarterly: { name: "Quarterly", period: "every 3 months" },
+    biannually: { name: "Biannual", period: "every 6 months" },
+    yearly: { name: "Yearly", period: "a year" },
+    every_two_years: { name: "Every two years", period: "every 2 years" },
+};
+
+export const formatNumber = count => numbers.format(count);
+
+export const formatCount = (count, noun) =>
+    `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
+
+export const recurrenceName = recurrence => RECURRENCES[recurrence]?.name ?? recurrence;
+
+export const recurrencePeriod = recurrence => RECURRENCES[recurrence]?.period ?? "";
+
+/** Where Gumroad gave no country code, `country` is already a name. */
+export const countryName = country => [countryNames.countries[country] ?? country].flat()[0];

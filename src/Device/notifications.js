@@ -1,0 +1,66 @@
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from "@notifee/react-native";
+import escapeHtml from "escape-html";
+import { Platform } from "react-native";
+
+let lastTappedId = null;
+let waitingTap = null;
+let tapListener = null;
+
+// One tap can be reported twice: as an event, and as the notification that launched the app.
+const reportTap = notification => {
+    if (!notification || notification.id === lastTappedId) return;
+    lastTappedId = notification.id;
+    const payload = { saleId: notification.data?.saleId ?? null };
+    if (tapListener) tapListener(payload);
+    else waitingTap = payload;
+};
+
+const handleEvent = async ({ type, detail }) =>
+    type === EventType.PRESS && reportTap(detail.notification);
+
+const isGranted = ({ authorizationStatus }) =>
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+/** Must run as the bundle loads, as Android can deliver a tap before any screen exists. */
+export const listenInBackground = () => notifee.onBackgroundEvent(handleEvent);
+
+export const askToNotify = async () => isGranted(await notifee.requestPermission());
+
+export const mayNotify = async () => isGranted(await notifee.getNotificationSettings());
+
+/** A second notification with the same `id` replaces the first. */
+export const notify = async ({ id, title, body, saleId }) => {
+    const channelId = await notifee.createChannel({
+        id: "sales",
+        name: "Sales",
+        importance: AndroidImportance.HIGH,
+    });
+    await notifee.displayNotification({
+        id,
+        title,
+        // Android reads notification text as HTML.
+        body: Platform.OS === "android" ? escapeHtml(body) : body,
+        data: saleId ? { saleId } : {},
+        android: {
+            channelId,
+            smallIcon: "ic_notification",
+            onlyAlertOnce: true,
+            pressAction: { id: "default" },
+        },
+        ios: { sound: "default" },
+    });
+};
+
+export const clearNotifications = () => notifee.cancelDisplayedNotifications();
+
+export const onNotificationTap = listener => {
+    tapListener = listener;
+    if (waitingTap) listener(waitingTap);
+    waitingTap = null;
+    notifee.getInitialNotification().then(initial => reportTap(initial?.notification));
+    const stop = notifee.onForegroundEvent(handleEvent);
+    return () => {
+        tapListener = null;
+        stop();
+    };
+};

@@ -1,0 +1,8 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+
+// Kept apart from the app's data, as a store's records would be, so that they outlast a wipe.
+const storage = createAsyncStorage("local-store-receipts");
+
+export const readReceipt = () => storage.getItem("receipt");
+
+export const writeReceipt = text => storage.setItem("receipt", text);

@@ -1,0 +1,96 @@
+import {
+    DefaultTheme,
+    NavigationContainer,
+    useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import BrandScreen from "../Components/BrandScreen.jsx";
+import { useColors } from "../Components/useColors.js";
+import { FONTS } from "../Config/typography.js";
+import MrrScreen from "../Screens/dashboard/MrrScreen.jsx";
+import LockScreen from "../Screens/lock/LockScreen.jsx";
+import PlansScreen from "../Screens/plans/PlansScreen.jsx";
+import { useAlerts } from "../stores/alerts.js";
+import { useLock } from "../stores/lock.js";
+import { LINKING } from "./linking.js";
+import { STACK_OPTIONS } from "./stackOptions.js";
+import Tabs from "./Tabs.jsx";
+
+const Stack = createNativeStackNavigator();
+
+const font = fontFamily => ({ fontFamily, fontWeight: "normal" });
+
+const themeOf = ({ isDark, blue, background, card, text, border }) => ({
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, primary: blue.text, background, card, text, border },
+    fonts: {
+        regular: font(FONTS.regular),
+        medium: font(FONTS.medium),
+        bold: font(FONTS.semiBold),
+        heavy: font(FONTS.semiBold),
+    },
+});
+
+const Navigator = props => {
+    const navigation = useNavigationContainerRef();
+    const [isReady, setIsReady] = useState(false);
+    const tapped = useAlerts(alerts => alerts.tapped);
+
+    // A tapped alert waits in its store until the lock is open and this is mounted.
+    useEffect(() => {
+        if (!isReady || !tapped) return;
+        useAlerts.setState({ tapped: null });
+        const params = tapped.saleId
+            ? { screen: "SaleDetail", initial: false, params: { id: tapped.saleId } }
+            : {
+                  screen: "SaleList",
+                  pop: true,
+                  params: { period: "today", jump: String(Date.now()) },
+              };
+        navigation.navigate("Tabs", { screen: "Transactions", params }, { pop: true });
+    }, [isReady, navigation, tapped]);
+
+    return (
+        <NavigationContainer
+            ref={navigation}
+            theme={themeOf(useColors())}
+            linking={LINKING}
+            documentTitle={{ enabled: false }}
+            onReady={() => setIsReady(true)}
+            {...props}
+        >
+            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                <Stack.Screen name="Tabs" component={Tabs} />
+                <Stack.Screen name="Mrr" component={MrrScreen} />
+                <Stack.Screen name="Plans" component={PlansScreen} />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+};
+
+/** While locked the screens are not mounted at all, and they come back where they were. */
+const SellerRoutes = () => {
+    const { isLocked, isCovered } = useLock();
+    const place = useRef(undefined);
+    if (isLocked) return <LockScreen />;
+    return (
+        <>
+            <View style={[styles.fill, isCovered && styles.hidden]} aria-hidden={isCovered}>
+                <Navigator
+                    initialState={place.current}
+                    onStateChange={state => (place.current = state)}
+                />
+            </View>
+            {isCovered && <BrandScreen />}
+        </>
+    );
+};
+
+export default SellerRoutes;
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    hidden: { opacity: 0 },
+});

@@ -1,0 +1,78 @@
+import Button from "../../Components/Button.jsx";
+import Card from "../../Components/Card.jsx";
+import EmptyState from "../../Components/EmptyState.jsx";
+import Field from "../../Components/Field.jsx";
+import Headline from "../../Components/Headline.jsx";
+import Page from "../../Components/Page.jsx";
+import { formatDateTime } from "../../Config/dates.js";
+import { formatMoney } from "../../Config/money.js";
+import { countryName } from "../../Config/wording.js";
+import { worthOf } from "../../Revenue/worth.js";
+import { useSale } from "../../stores/records.js";
+import BuyerEmail from "./BuyerEmail.jsx";
+import SaleTag from "./SaleTag.jsx";
+
+const refundOf = ({ isRefunded, refundedCents }) => {
+    if (isRefunded) return "Yes";
+    return refundedCents > 0 ? `${formatMoney(refundedCents)} of it` : "No";
+};
+
+const SaleDetail = ({ params }) => {
+    const { sale, hasFailed, retry } = useSale(params);
+    if (hasFailed) {
+        return (
+            <EmptyState
+                icon="cloud-off-outline"
+                title="This sale couldn't be loaded."
+                hint="It isn't saved on this device yet."
+            >
+                <Button label="Try again" onPress={retry} />
+            </EmptyState>
+        );
+    }
+    if (sale === undefined) return <EmptyState title="Loading the sale…" />;
+    if (sale === null)
+        return (
+            <EmptyState
+                icon="help"
+                title="Sale not found."
+                hint="Gumroad has no such sale in this account."
+            />
+        );
+    return (
+        <Page testID="sale-detail">
+            <Headline title={formatMoney(sale.priceCents)} caption={sale.productName}>
+                <SaleTag sale={sale} />
+            </Headline>
+            <Card isGroup>
+                {sale.buyerEmail ? (
+                    <BuyerEmail email={sale.buyerEmail} />
+                ) : (
+                    <Field name="E-mail" value="Not given" />
+                )}
+                {sale.buyerName && <Field name="Name" value={sale.buyerName} />}
+                <Field
+                    name="Country"
+                    value={sale.country ? countryName(sale.country) : "Not given"}
+                />
+            </Card>
+            <Card isGroup>
+                {sale.variant && <Field name="Variant" value={sale.variant} />}
+                {sale.subscriptionId && (
+                    <Field
+                        name="Subscription"
+                        value={sale.isRecurringCharge ? "Renewal" : "First charge"}
+                    />
+                )}
+                <Field name="Refunded" value={refundOf(sale)} />
+                {worthOf(sale) !== sale.priceCents && (
+                    <Field name="Counts as" value={formatMoney(worthOf(sale))} />
+                )}
+                <Field name="Date" value={formatDateTime(sale.createdAt)} />
+                <Field name="Order ID" value={sale.orderId ?? "Not given"} />
+            </Card>
+        </Page>
+    );
+};
+
+export default SaleDetail;

@@ -1,0 +1,84 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import EmptyState from "../../Components/EmptyState.jsx";
+import Label from "../../Components/Label.jsx";
+import NoSales from "../../Components/NoSales.jsx";
+import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
+import { SPACE } from "../../Config/sizes.js";
+import { useShop } from "../../stores/shop.js";
+import SaleRow from "./SaleRow.jsx";
+import { itemAt, itemCountOf, itemOfPeriod, sectionsOf } from "./sections.js";
+
+const ITEMS_PER_STEP = 500;
+
+const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
+    const sections = sectionsOf(figures);
+    const [firstItem] = useState(() => itemOfPeriod(sections, period));
+    // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
+    const [reach, setReach] = useState(firstItem + ITEMS_PER_STEP);
+    const itemCount = itemCountOf(sections);
+    const length = Math.min(reach, itemCount);
+    const items = useMemo(() => new Array(length).fill(true), [length]);
+
+    const renderItem = ({ index }) => {
+        const { title, position } = itemAt(sections, index);
+        if (!title)
+            return <SaleRow position={position} selectedId={selectedId} onSelect={onSelect} />;
+        return (
+            <Label
+                role="heading"
+                aria-level={2}
+                variant="label"
+                tone="muted"
+                style={styles.heading}
+            >
+                {title}
+            </Label>
+        );
+    };
+
+    return (
+        <FlashList
+            testID="sale-list"
+            data={items}
+            renderItem={renderItem}
+            getItemType={(_, index) =>
+                sections.some(({ item }) => item === index) ? "heading" : "sale"
+            }
+            initialScrollIndex={firstItem || undefined}
+            onEndReached={() => setReach(length + ITEMS_PER_STEP)}
+            onEndReachedThreshold={4}
+            refreshControl={usePullToRefresh()}
+            contentContainerStyle={styles.content}
+            ListEmptyComponent={figures.all.isRead ? <NoSales /> : null}
+            ListFooterComponent={
+                !figures.all.isRead && length === itemCount ? (
+                    <EmptyState title="Importing older sales…" />
+                ) : null
+            }
+        />
+    );
+};
+
+/** `params.jump` changes with each tap on a revenue card, and starts the list again at `params.period`. */
+const SaleList = ({ params, ...selection }) => {
+    const figures = useShop(shop => shop.figures);
+    return (
+        figures && (
+            <ScrolledList
+                key={params?.jump}
+                figures={figures}
+                period={params?.period}
+                {...selection}
+            />
+        )
+    );
+};
+
+export default SaleList;
+
+const styles = StyleSheet.create({
+    content: { paddingBottom: SPACE.md },
+    heading: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+});

@@ -1,0 +1,41 @@
+import { KeychainIsLocked } from "../Device/keychain";
+import { onConnectionChange } from "../Device/network";
+import { takeReturnedGrant } from "../Device/signInBrowser";
+import { watchEntitlement } from "./entitlement.js";
+import { restoreSession, signInWith, stopSession } from "./session.js";
+import { loadSettings } from "./settings.js";
+import { sendSignOuts } from "./signOuts.js";
+import { showError } from "./toasts.js";
+
+const RETRY_START_MS = 2000;
+const RESEND_SIGN_OUTS_MS = 60_000;
+
+/** Starts all that runs for as long as the app does. Returns the function that stops it. */
+export const launch = () => {
+    let retry;
+    // Taken at once, so that the code is out of the address bar before any screen reads it.
+    const grant = (async () => takeReturnedGrant())();
+    grant.catch(() => {});
+
+    const start = async () => {
+        try {
+            await loadSettings();
+            await restoreSession();
+        } catch (error) {
+            if (!(error instanceof KeychainIsLocked))
+                showError("This device's storage can't be opened. Trying again…");
+            retry = setTimeout(start, RETRY_START_MS);
+            return;
+        }
+        await signInWith(() => grant);
+        await sendSignOuts();
+    };
+    start();
+    const resending = setInterval(sendSignOuts, RESEND_SIGN_OUTS_MS);
+    const stops = [watchEntitlement(), onConnectionChange(sendSignOuts), stopSession];
+    return () => {
+        clearTimeout(retry);
+        clearInterval(resending);
+        for (const stop of stops) stop();
+    };
+};

@@ -1,0 +1,140 @@
+import { create } from "zustand";
+import { parseJson } from "../../common/json.js";
+import { createSession, fetchAuthConfig } from "../Api/auth.js";
+import { createRequest } from "../Api/request.js";
+import { BACKEND_URL, IS_BACKEND_URL_SAFE } from "../Config/backend.js";
+import { forgetOwner } from "../Device/biometrics";
+import { readSecret, removeSecret, writeSecret } from "../Device/keychain";
+import { clearNotifications } from "../Device/notifications";
+import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
+import { askForGrant } from "../Device/signInBrowser";
+import { appStorage, cacheStorage, exclusive } from "../Device/storage.js";
+import { wipeCache } from "../Sync/cache.js";
+import { watchAlerts } from "./alerts.js";
+import { watchLock } from "./lock.js";
+import { haptic, saveSettings, useSettings } from "./settings.js";
+import { closeShop, openShop } from "./shop.js";
+import { queueSignOut, sendSignOuts } from "./signOuts.js";
+import { reportingFailure } from "./toasts.js";
+
+// The token is in the keychain and the rest in the app's storage. A session needs both, as the
+// keychain outlives a reinstall and the storage can come back from a backup without it.
+const KEY = "session";
+const SESSION_ENDED = "Session ended.";
+const SIGN_IN_PROBLEMS = {
+    offline: "The server can't be reached. Check your connection and try again.",
+    noBrowser: "Signing in needs a web browser. Install one and try again.",
+    unsafe: "This build has no https address for its server. Set backendUrl in app.json.",
+};
+
+/** `status` is "starting", "signedOut" or "signedIn". `notice` is for the sign-in screen. */
+export const useSession = create(() => ({
+    status: "starting",
+    session: null,
+    isSigningIn: false,
+    notice: null,
+}));
+
+const publicRequest = createRequest({ baseUrl: BACKEND_URL });
+let running = null;
+
+const readRecord = async () => parseJson(await appStorage.getItem(KEY));
+
+const ownerOf = record => record && `${record.sellerId} ${record.signedInAt}`;
+
+const stopRunning = notice => {
+    for (const stop of running?.stops ?? []) stop();
+    running = null;
+    useSession.setState({ status: "signedOut", session: null, notice });
+    closeShop();
+};
+
+const run = (record, token) => {
+    const owner = ownerOf(record);
+    // A late 401 for an earlier token must not end the session that followed it.
+    const onSessionEnded = () => running?.token === token && end({ notice: SESSION_ENDED });
+    openShop({
+        owner,
+        request: createRequest({ baseUrl: BACKEND_URL, token, onSessionEnded }),
+        isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
+    });
+    running = { token, stops: [watchLock(), watchAlerts()] };
+    useSession.setState({ status: "signedIn", session: record, notice: null });
+};
+
+/** The record goes first: without it nothing can write to the cache, and a restart finishes the job. */
+const erase = async tokenToRevoke => {
+    await appStorage.removeItem(KEY);
+    await wipeCache({ storage: cacheStorage, exclusive });
+    if (tokenToRevoke)
+        await queueSignOut({ token: tokenToRevoke, pushToken: useSettings.getState().pushToken });
+    await removeSecret(KEY);
+    await saveSettings({ biometricLock: false, saleAlerts: false, pushToken: null });
+    await Promise.all([forgetOwner(), clearNotifications()]);
+};
+
+const end = reportingFailure(
+    "Some data couldn't be removed. Restart the app to finish.",
+    async ({ notice = null }) => {
+        const { token } = running;
+        stopRunning(notice);
+        await exclusive(KEY, async () => {
+            // Another tab may have signed in anew.
+            if ([token, null].includes(await readSecret(KEY))) await erase(token);
+        });
+        tellOtherTabs(KEY);
+        await sendSignOuts();
+    },
+);
+
+export const signOut = () => end({});
+
+/** Takes up whatever session is stored. Rejects, and changes nothing, while the keychain is locked. */
+export const restoreSession = () =>
+    exclusive(KEY, async () => {
+        const [record, token] = await Promise.all([readRecord(), readSecret(KEY)]);
+        if (record && token && token === running?.token) return;
+        if (running) stopRunning(null);
+        if (record && token) return run(record, token);
+        await erase(token);
+        useSession.setState({ status: "signedOut" });
+    });
+
+/** Signs in with the grant that `getGrant` gives. With none, as after a cancel, nothing changes. */
+export const signInWith = async getGrant => {
+    useSession.setState({ isSigningIn: true });
+    try {
+        const grant = await getGrant();
+        if (!grant) return;
+        const { accessToken, sellerId, sellerName } = await createSession(publicRequest, grant);
+        const record = { sellerId, sellerName, signedInAt: new Date().toISOString() };
+        await exclusive(KEY, async () => {
+            const replaced = await readSecret(KEY);
+            if (running) stopRunning(null);
+            if (replaced) await erase(replaced);
+            await writeSecret(KEY, accessToken);
+            await appStorage.setItem(KEY, JSON.stringify(record));
+            run(record, accessToken);
+        });
+        tellOtherTabs(KEY);
+    } catch (error) {
+        haptic("warning");
+        useSession.setState({
+            notice: SIGN_IN_PROBLEMS[error.kind] ?? "Sign-in failed, try again.",
+        });
+    } finally {
+        useSession.setState({ isSigningIn: false });
+    }
+};
+
+export const signIn = () =>
+    IS_BACKEND_URL_SAFE
+        ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest)))
+        : useSession.setState({ notice: SIGN_IN_PROBLEMS.unsafe });
+
+export const stopSession = () => {
+    stopRunning(null);
+    useSession.setState({ status: "starting" });
+};
+
+onWordFromOtherTabs(KEY, restoreSession);
