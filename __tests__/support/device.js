@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { ApiError, createRequest } from "../../src/Api/request.js";
 import { createLocks } from "../../src/Device/locks.js";
+import { periodStarts } from "../../src/Revenue/periods.js";
 import { Cache } from "../../src/Sync/cache.js";
 import { readFigures } from "../../src/Sync/figures.js";
 import { LiveSync } from "../../src/Sync/live.js";
@@ -74,7 +75,7 @@ export class Device {
     }
 
     figures() {
-        return readFigures(this.cache, Date.now());
+        return readFigures(this.cache, periodStarts(Date.now()));
     }
 
     rows(list) {

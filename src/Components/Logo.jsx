@@ -3,7 +3,7 @@ import { useColors } from "./useColors.js";
 
 const BAR_HEIGHTS = [14, 22, 32];
 
-/** The mark of assets/icon.svg. */
+/** The same mark as the app icon. */
 const Logo = ({ size = 64 }) => {
     const { button, onBrand } = useColors();
     return (

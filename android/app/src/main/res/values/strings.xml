@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SalesDashboard</string>
+    <string name="app_name">Sales Dashboard</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0F3A66</color>
+</resources>

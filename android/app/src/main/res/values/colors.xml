@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#1976D2</color>
+</resources>
