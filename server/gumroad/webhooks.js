@@ -37,7 +37,7 @@ const ping = z.object({
 
 /** What a webhook suggests reading. Its amounts and buyer data go no further than this. */
 export const hintOf = body => {
-    const form = ping.parse(body instanceof Object && !Array.isArray(body) ? body : {});
+    const form = ping.parse({ ...body });
     if (SUBSCRIPTION_EVENTS.includes(form.resource_name)) {
         return { subject: "subscription", id: form.subscription_id };
     }

@@ -17,7 +17,7 @@ const rereadChargebacks = async (shop, send) => {
 };
 
 /** A product's revenue, unlike the summary, falls with a chargeback. False while one is in doubt. */
-const auditProducts = async (shop, send) => {
+const auditProducts = async (shop, send, startedAt) => {
     const { ledger } = shop;
     const products = await ledger.from("products").where({ isDeleted: false });
     const theirs = new Map(
@@ -39,7 +39,9 @@ const auditProducts = async (shop, send) => {
             ours,
             readOurs: () => productSums(ledger, { productId }).first(),
             accepted: accepted.get(productId),
-            isAbout: change => change.productId === productId,
+            // What this pass has itself put right is old news to Gumroad, and explains no lag.
+            isAbout: change =>
+                change.productId === productId && (change.isJustSold || change.at < startedAt),
         });
         if (!gap.hasMoved) continue;
         if (await gap.explainBy(shop.readSales(send, { productId }))) {
@@ -63,6 +65,7 @@ export const runDailyPass = async shop => {
     await shop.ensureWebhooks();
     if (!shop.seller.isHistoryRead) return false;
     const send = shop.sender({ isBulk: true });
+    const startedAt = Date.now();
     const hasSummary = await shop.audit();
     await drain(
         shop.readSales(send, hasSummary ? { after: daysFromToday(-LATEST_ARRIVAL_DAYS) } : {}),
@@ -70,5 +73,5 @@ export const runDailyPass = async shop => {
     await shop.catalog.readEverything();
     if (!hasSummary) return true;
     await rereadChargebacks(shop, send);
-    return auditProducts(shop, send);
+    return auditProducts(shop, send, startedAt);
 };

@@ -6,7 +6,7 @@ import { drain } from "./audit.js";
 // Past this, hints are dropped and the audit finds what they named.
 const MOST_WAITING = 5000;
 const SALES_PER_PAGE = 10;
-const MOST_POLL_PAGES = 30;
+const MOST_UNHINTED_PAGES = 30;
 
 /** Turns one seller's webhooks, and the polls that stand in for them, into as few reads as will do. */
 export class Hints {
@@ -76,7 +76,7 @@ export class Hints {
             hints.map(({ id }) => id),
         );
         const missing = hints.filter(({ subject, id }) => subject !== "test" && !held.has(id));
-        if (isPoll || missing.length > 0) await this.#findSales(send, missing, isPoll);
+        if (isPoll || missing.length > 0) await this.#findSales(send, missing);
         for (const { subject, id } of hints) {
             if (subject === "money" && held.has(id)) await shop.takeIn(await getSale(send, id));
             if (subject === "test" && id) await this.#announceTest(send, id);
@@ -84,18 +84,16 @@ export class Hints {
     }
 
     /** Only the list tells a sale from a row that merely looks like one, so nothing is read by id. */
-    async #findSales(send, hints, isPoll) {
+    async #findSales(send, hints) {
         const { shop } = this;
         const missing = new Map(hints.map(({ id, orderId }) => [id, orderId]));
-        let pagesLeft = (isPoll ? MOST_POLL_PAGES : 1) + Math.floor(missing.size / SALES_PER_PAGE);
+        let pagesLeft = MOST_UNHINTED_PAGES + Math.floor(missing.size / SALES_PER_PAGE);
         for await (const page of shop.readSales(send)) {
             for (const id of page.seenIds) missing.delete(id);
-            const mayHideMore =
-                page.nextKey && shop.seller.isHistoryRead && page.newCount === page.sales.length;
-            if (!mayHideMore && missing.size <= 2) break;
-            if (--pagesLeft > 0) continue;
-            if (mayHideMore && missing.size === 0 && !this.#areWebhooksArriving) shop.audit();
-            break;
+            // A page of nothing but new sales has more behind it, and is the cheapest way to them.
+            const isAllNew = shop.seller.isHistoryRead && page.newCount === page.sales.length;
+            if (!isAllNew) pagesLeft = Math.min(pagesLeft, Math.ceil(missing.size / 2));
+            if (--pagesLeft <= 0) break;
         }
         for (const orderId of missing.values()) {
             if (orderId) await drain(shop.readSales(send, { orderId }));

@@ -20,10 +20,12 @@ export class RecentChanges {
         while (this.#changes[0]?.at < now - SEARCH_LAG_MS) this.#changes.shift();
         for (const change of changes) {
             const { before, row } = change;
-            if (!news.includes(change) && row.createdAt * 1000 < now - SEARCH_LAG_MS) continue;
+            const isJustSold = row.createdAt * 1000 >= now - SEARCH_LAG_MS;
+            if (!isJustSold && !news.includes(change)) continue;
             const { day, productId } = row;
             this.#changes.push({
                 at: now,
+                isJustSold,
                 day,
                 productId,
                 from: figuresOf(before),
