@@ -28,6 +28,10 @@ const runDemo = async () => {
     const demo = await startDemo(process.env.PORT);
     console.log(`Sales Dashboard demo: ${demo.url}`);
     console.log(`Make a sale or a refund: ${demo.controlUrl}`);
+    const forwards = [demo.url, demo.controlUrl]
+        .map(url => new URL(url).port || 80)
+        .map(port => `adb reverse tcp:${port} tcp:${port}`);
+    console.log(`For an Android debug build, first run: ${forwards.join(" && ")}`);
     return demo;
 };
 

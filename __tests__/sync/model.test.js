@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { generateShop } from "../../sandbox/generatedShop.js";
@@ -127,6 +128,14 @@ const histories = fc.record({
     }),
 });
 
+const assertHoldsWhatTheSummaryShows = async (device, shop) => {
+    const held = new Map((await device.rows("sales")).map(sale => [sale.id, sale.refundedCents]));
+    for (const { id, type, refundedCents } of listedSales(shop)) {
+        if (type !== "trial" && type !== "commissionCompletion")
+            assert.equal(held.get(id), refundedCents);
+    }
+};
+
 const playOut = async ({ events, ...details }) => {
     const shop = generateShop({
         ...details,
@@ -142,13 +151,13 @@ const playOut = async ({ events, ...details }) => {
 
         stack.behaviour.fault = "";
         for (const device of devices) device.storage.writesBeforeFailure = Infinity;
-        // The pass needs a history to check, so one device finishes its first sync before it.
+        passTime(6 * MINUTE_MS);
+        await stack.settled();
         await devices[0].refresh();
+        if (stack.behaviour.hasSummary) await assertHoldsWhatTheSummaryShows(devices[0], shop);
         await stack.settled();
         await EVENTS.letADayPass(world);
-        // A pass that finds Gumroad's figures too fresh to judge finishes an hour later.
-        passTime(HOUR_MS);
-        await stack.keepUp();
+
         for (const device of devices) {
             await device.refresh();
             await device.assertEquals(shop);
@@ -159,7 +168,7 @@ const playOut = async ({ events, ...details }) => {
     }
 };
 
-test("after any history, a daily pass and a refresh leave both devices equal to the shop", () =>
+test("after any history, one refresh puts right what the summary shows, and a daily pass the rest", () =>
     fc.assert(fc.asyncProperty(histories, playOut), {
         numRuns: HISTORIES,
         seed: SEED,

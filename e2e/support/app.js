@@ -92,6 +92,12 @@ export class App {
         await this.byId("current-plan").waitFor();
     }
 
+    async switchOn(setting) {
+        await this.tap("tab-settings");
+        await this.byRole("switch", setting).click();
+        await eventually(async () => assert.ok(await this.byRole("switch", setting).isChecked()));
+    }
+
     async showsFiguresOf(shop) {
         const { today, month, all, mrrCents } = truthOf(shop, { timeZone: this.timeZone });
         for (const [period, { totalCents, count }] of Object.entries({ today, month, all })) {

@@ -8,7 +8,7 @@ const browser = await launchBrowser();
 after(() => browser.close());
 
 /** A time zone in which it is now about noon, so that no test straddles a midnight. */
-export const NOON_ZONE = `Etc/GMT${(new Date().getUTCHours() - 12).toLocaleString("en", { signDisplay: "always" })}`;
+const NOON_ZONE = `Etc/GMT${(new Date().getUTCHours() - 12).toLocaleString("en", { signDisplay: "always" })}`;
 
 /** Opens the app, signed out, on a backend and a sandbox of its own. Any error in the page fails the test. */
 export const openApp = async (test, shops, { timings, ...options } = {}) => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Notifier, NotifierRoot } from "react-native-notifier";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE } from "../Config/sizes.js";
-import { useToast } from "../stores/toasts.js";
+import { dismissToast, useToast } from "../stores/toasts.js";
 import Label from "./Label.jsx";
 import { useColors } from "./useColors.js";
 
@@ -11,29 +11,24 @@ const Toast = ({ title, isError }) => {
     const colors = useColors();
     const { top } = useSafeAreaInsets();
     const tone = isError ? "red" : "blue";
-    // Notifier leaves its last toast mounted off screen, where a screen reader would still find it.
-    const isShown = useToast(({ toast }) => toast !== null);
     return (
         <View style={[styles.margin, { paddingTop: top + SPACE.xs }]}>
-            {isShown && (
-                <View
-                    role="alert"
-                    style={[
-                        styles.toast,
-                        { backgroundColor: colors[tone].fill, boxShadow: colors.shadow },
-                    ]}
-                >
-                    <Label variant="label" tone={tone}>
-                        {title}
-                    </Label>
-                </View>
-            )}
+            <View
+                style={[
+                    styles.toast,
+                    { backgroundColor: colors[tone].fill, boxShadow: colors.shadow },
+                ]}
+            >
+                <Label variant="label" tone={tone}>
+                    {title}
+                </Label>
+            </View>
         </View>
     );
 };
 
 const Toasts = () => {
-    const toast = useToast(state => state.toast);
+    const { toast, count } = useToast();
     useEffect(() => {
         if (!toast) return;
         AccessibilityInfo.announceForAccessibility(toast.message);
@@ -42,12 +37,20 @@ const Toasts = () => {
             Component: Toast,
             componentProps: { isError: toast.isError },
             duration: toast.isError ? 6000 : 3000,
-            onHidden: () =>
-                useToast.setState(state => (state.toast === toast ? { toast: null } : state)),
+            onHidden: () => dismissToast(toast),
         });
     }, [toast]);
-    // A toast lies over the header, whose buttons must go on working.
-    return <NotifierRoot swipeEnabled={false} containerProps={{ pointerEvents: "none" }} />;
+    // Notifier keeps an empty button mounted off screen, so it exists only while a toast does.
+    // It lies over the header, whose own buttons must go on working.
+    return (
+        toast && (
+            <NotifierRoot
+                key={count}
+                swipeEnabled={false}
+                containerProps={{ role: "alert", pointerEvents: "none" }}
+            />
+        )
+    );
 };
 
 export default Toasts;

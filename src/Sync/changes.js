@@ -2,7 +2,8 @@ import pLimit from "p-limit";
 import { fetchSale, fetchSales } from "../Api/sales.js";
 import { readSaleAt } from "./browse.js";
 
-const SALES_PER_PAGE = 10;
+// A page holds ten, so passing this many held sales for each one lacking still saves requests.
+const MOST_HELD_PER_LACKING = 5;
 const FETCHES_AT_ONCE = 4;
 const FETCHES_PER_COMMIT = 20;
 
@@ -21,13 +22,15 @@ const applyToHeld = async (cache, changes, passedOn) => {
     return { rows, lacking };
 };
 
-/** Sales at the head of the list come ten to a request; any others are fetched one by one. */
+/** Sales near the head of the list come ten to a request; any others are fetched one by one. */
 const fetchLacking = async ({ cache, request }, state, lacking) => {
     const unfetched = new Map(lacking.map(change => [change.id, change]));
-    const headFrom = (await readSaleAt(cache, SALES_PER_PAGE))?.createdAt ?? "";
+    const headFrom =
+        (await readSaleAt(cache, MOST_HELD_PER_LACKING * lacking.length))?.createdAt ?? "";
     const atHead = lacking.filter(({ createdAt }) => createdAt >= headFrom);
     if (atHead.length > 1) {
-        const oldest = atHead.reduce((a, b) => (a.createdAt <= b.createdAt ? a : b));
+        // The list is read newest first, so of two sales in one second the later change is the older.
+        const oldest = atHead.reduce((a, b) => (a.createdAt < b.createdAt ? a : b));
         let cursor = null;
         do {
             const { sales, nextCursor } = await fetchSales(request, { cursor, until: oldest.id });

@@ -1,5 +1,5 @@
 import { addMrr } from "../Revenue/mrr.js";
-import { periodStarts } from "../Revenue/periods.js";
+
 import { addTotals, totalOf } from "../Revenue/worth.js";
 import { chunkFor } from "./chunks.js";
 
@@ -35,17 +35,15 @@ const mrrIn = ({ indexes, state: { subscribers } }) => {
     return { ...mrr, isRead: subscribers.isRead, isComplete };
 };
 
-/** All that the Dashboard shows, at the moment `now` in the device's time zone. */
-export const readFigures = (cache, now) =>
+/** All that the Dashboard shows, for periods that begin at `starts`. */
+export const readFigures = (cache, starts) =>
     cache.read(async () => {
-        const starts = periodStarts(now);
         const { history, lastSyncAt, unreadableAt, products } = cache.state;
         return {
             today: await totalFrom(cache, isoOf(starts.today)),
             month: await totalFrom(cache, isoOf(starts.month)),
             all: await totalFrom(cache, ALL_TIME),
             mrr: mrrIn(cache),
-            starts,
             indexes: cache.indexes,
             products,
             importing:

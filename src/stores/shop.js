@@ -5,6 +5,7 @@ import { onConnectionChange } from "../Device/network";
 import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
 import { Push } from "../Device/push.js";
 import { cacheStorage, exclusive } from "../Device/storage.js";
+import { periodStarts } from "../Revenue/periods.js";
 import { accessOf, activePlanOf } from "../Revenue/plans.js";
 import { Cache, CacheIsClosed, CacheWasReset } from "../Sync/cache.js";
 import { readFigures } from "../Sync/figures.js";
@@ -64,9 +65,9 @@ export const openShop = ({ owner, request, isOwnerSignedIn }) => {
     const recountNow = mergeRuns(async () => {
         let waitMs = RECOUNT_EVERY_MS;
         try {
-            const figures = await readFigures(cache, Date.now());
-            waitMs = Math.min(waitMs, figures.starts.tomorrow - Date.now());
-            set({ figures });
+            const starts = periodStarts(Date.now());
+            waitMs = Math.min(waitMs, starts.tomorrow - Date.now());
+            set({ figures: await readFigures(cache, starts) });
         } catch (error) {
             if (!(error instanceof CacheWasReset)) onFailure(error);
         }

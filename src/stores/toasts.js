@@ -1,13 +1,18 @@
 import { create } from "zustand";
 import { haptic } from "./settings.js";
 
-export const useToast = create(() => ({ toast: null }));
+export const useToast = create(() => ({ toast: null, count: 0 }));
 
-export const showToast = message => useToast.setState({ toast: { message, isError: false } });
+const show = toast => useToast.setState(({ count }) => ({ toast, count: count + 1 }));
+
+export const dismissToast = toast =>
+    useToast.getState().toast === toast && useToast.setState({ toast: null });
+
+export const showToast = message => show({ message, isError: false });
 
 export const showError = message => {
     haptic("warning");
-    useToast.setState({ toast: { message, isError: true } });
+    show({ message, isError: true });
 };
 
 /** Wraps what a control does, so that a failure is always shown. */

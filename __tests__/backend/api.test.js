@@ -1,0 +1,129 @@
+import assert from "node:assert/strict";
+import { get } from "node:http";
+import { test } from "node:test";
+import { generateShop } from "../../sandbox/generatedShop.js";
+import { emptyShop } from "../support/shops.js";
+import { stackFor } from "../support/stack.js";
+
+const signedIn = async (t, shop) => {
+    const stack = await stackFor(t, [shop]);
+    return { stack, token: await stack.signIn(shop) };
+};
+
+test("/sales pages through everything, newest first, in the documented shape", async t => {
+    const shop = generateShop({ sales: 3000 });
+    const { stack, token } = await signedIn(t, shop);
+    const sales = [];
+    for (let cursor = ""; cursor !== null;) {
+        const { json } = await stack.call(`/sales?cursor=${cursor}`, { token });
+        sales.push(...json.sales);
+        cursor = json.nextCursor;
+    }
+    const iso = at => new Date(at * 1000).toISOString().replace(".000", "");
+    assert.equal(new Set(sales.map(({ id }) => id)).size, 3000);
+    assert.deepEqual(
+        sales.map(({ createdAt }) => createdAt),
+        shop.listed.sales.map(({ at }) => iso(at)).reverse(),
+    );
+
+    const plain = shop.sales.find(
+        sale => !sale.subscription && !sale.refundedCents && !sale.isDisputed,
+    );
+    const { change, ...sent } = sales.find(({ id }) => id === plain.id);
+    assert.ok(Number.isSafeInteger(change));
+    assert.deepEqual(sent, {
+        id: plain.id,
+        orderId: String(plain.orderId),
+        productId: plain.product.id,
+        productName: plain.product.name,
+        variant: null,
+        kind: "sale",
+        priceCents: plain.price,
+        refundedCents: 0,
+        currency: "USD",
+        buyerEmail: plain.buyer.email,
+        buyerName: plain.buyer.name,
+        country: plain.buyer.country[1],
+        isRefunded: false,
+        isChargedBack: false,
+        isRecurringCharge: false,
+        subscriptionId: null,
+        createdAt: iso(plain.at),
+    });
+});
+
+test("a membership's price is its lowest tier, and an amount is null until the sales are read", async t => {
+    const shop = emptyShop();
+    shop.subscribe(shop.club);
+    const { stack, token } = await signedIn(t, shop);
+    const amounts = async () =>
+        (await stack.call("/subscribers", { token })).json.subscribers.map(row => row.amountCents);
+    assert.deepEqual(await amounts(), [null]);
+    await stack.call("/sales", { token });
+    assert.deepEqual(await amounts(), [1000]);
+
+    const club = (await stack.call("/products", { token })).json.products.find(
+        ({ isSubscription }) => isSubscription,
+    );
+    assert.deepEqual(
+        [club.priceCents, club.priceRecurrence, club.recurrences.length],
+        [1000, "monthly", 4],
+    );
+});
+
+test("bad input gets a refusal that names it", async t => {
+    const { stack, token } = await signedIn(t, emptyShop());
+    const post = body => ["/push/register", { token, method: "POST", body }];
+    const calls = [
+        [400, /^cursor:/, "/sales?cursor=nonsense", { token }],
+        [400, /^cursor:/, "/sales?cursor=a&cursor=b", { token }],
+        [400, /^since:/, "/sales/changes?since=12", { token }],
+        [400, /^token:/, ...post({ token: 7 })],
+        [400, /JSON/, ...post("{")],
+        [400, /^body:/, ...post(`${"[".repeat(5000)}${"]".repeat(5000)}`)],
+        [413, /too large/, ...post({ token: "x".repeat(20_000) })],
+        [404, /not found/, "/sales/..%2Fuser", { token }],
+        [404, /no such route/, "/nothing"],
+    ];
+    for (const [status, message, ...call] of calls) {
+        const reply = await stack.call(...call);
+        assert.equal(reply.status, status, reply.text);
+        assert.match(reply.json.message, message);
+    }
+});
+
+test("too many sign-in attempts are refused without reaching Gumroad", async t => {
+    const stack = await stackFor(t, [emptyShop()]);
+    const body = {
+        code: "wrong",
+        codeVerifier: "x".repeat(43),
+        redirectUri: stack.settings.redirectUris[0],
+    };
+    const statuses = [];
+    for (let tries = 0; tries < 62; tries++)
+        statuses.push((await stack.call("/auth/session", { method: "POST", body })).status);
+    assert.deepEqual(statuses.slice(59), [400, 429, 429]);
+    assert.equal(stack.requests.length, 60);
+});
+
+test("the web app is compressed, cacheable and under a strict policy", async t => {
+    const stack = await stackFor(t, [emptyShop()]);
+    const page = await fetch(`${stack.url}/app/sales`);
+    assert.equal(page.headers.get("cache-control"), "no-cache");
+    assert.match(page.headers.get("content-security-policy"), /default-src 'self';/);
+    assert.doesNotMatch(page.headers.get("content-security-policy"), /unsafe|\*|https?:/);
+
+    const script = await fetch(stack.url + (await page.text()).match(/\/assets\/[^"]+\.js/)[0]);
+    assert.match(script.headers.get("cache-control"), /immutable/);
+    assert.match(script.headers.get("content-encoding"), /br|gzip/);
+    assert.ok((await script.text()).length > 100_000);
+});
+
+test("a page opened under another loopback name moves to PUBLIC_URL", async t => {
+    const stack = await stackFor(t, [emptyShop()]);
+    const response = await new Promise(resolve =>
+        get(`http://127.0.0.1:${stack.settings.port}/app/plans`, resolve),
+    );
+    response.resume();
+    assert.equal(response.headers.location, `${stack.url}/app/plans`);
+});

@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { generateShop } from "../../sandbox/generatedShop.js";
+import { createLocks } from "../../src/Device/locks.js";
+import { Cache, CacheIsClosed, wipeCache } from "../../src/Sync/cache.js";
+import { Device } from "../support/device.js";
+import { synced } from "../support/shops.js";
+import { stackFor } from "../support/stack.js";
+import { comparable, truthOf } from "../support/truth.js";
+
+test("case 13: 50,000 sales fit a store that cannot read 2 MB, through a failed write and a restart offline", async t => {
+    const shop = generateShop({ sales: 50_000, subscribers: 20_000 });
+    const stack = await stackFor(t, [shop]);
+    const device = await Device.signedIn(stack, shop);
+    const { storage } = device;
+
+    storage.writesBeforeFailure = 12;
+    await assert.rejects(device.refresh(), /disk is full/);
+    device.relaunch();
+    const { importing, all } = await device.figures();
+    assert.equal(importing.readCount, all.rowCount, "the cursor is level with the rows");
+
+    await device.refresh();
+    await stack.settled();
+    storage.bytesWritten = 0;
+    shop.subscribe(shop.products[1]);
+    await stack.settled();
+    await device.sync.listenOnce({ wait: false });
+    await device.sync.followCatalog();
+    assert.ok(storage.bytesWritten < 300_000, `${storage.bytesWritten} bytes written for one sale`);
+
+    await stack.stopBackend();
+    device.relaunch();
+    storage.bytesRead = 0;
+    assert.deepEqual(comparable(await device.figures()), truthOf(shop));
+    assert.ok(storage.bytesRead < 300_000, `${storage.bytesRead} bytes read to open`);
+    assert.ok([...storage.values.values()].every(value => value.length < 200_000));
+});
+
+const DAMAGES = {
+    "a chunk that is cut short": values =>
+        values.set("chunk 0", values.get("chunk 0").slice(0, 50)),
+    "a missing index": values => values.delete("sales"),
+    "a state that is not JSON": values => values.set("state", "\0\0"),
+    "another format version": values =>
+        values.set("state", values.get("state").replace('"version":1', '"version":99')),
+};
+
+for (const [name, damage] of Object.entries(DAMAGES)) {
+    test(`a cache with ${name} is fetched again`, async t => {
+        const shop = generateShop({ sales: 60 });
+        const { device } = await synced(t, shop);
+        damage(device.storage.values);
+        device.relaunch();
+        await device.refresh();
+        await device.assertEquals(shop);
+    });
+}
+
+test("two tabs that sync at once share one whole cache", async t => {
+    const shop = generateShop({ sales: 900 });
+    const stack = await stackFor(t, [shop]);
+    const first = await Device.signedIn(stack, shop);
+    const second = Object.assign(new Device(stack.url, first.token), { storage: first.storage });
+    const locks = createLocks();
+    for (const tab of [first, second]) tab.relaunch(locks);
+
+    await Promise.all([first.refresh(), second.refresh()]);
+    shop.sell(shop.products[0]);
+    await second.refresh();
+    await first.assertEquals(shop);
+    await second.assertEquals(shop);
+});
+
+test("a cache is never read for another seller, and nothing is written after a wipe", async t => {
+    const { device } = await synced(t, generateShop({ sales: 20 }));
+    const { storage, cache } = device;
+    const basis = await cache.read();
+    const [sale] = await device.rows("sales");
+    cache.isOwnerSignedIn = async () => false;
+
+    const other = new Cache({
+        ...cache,
+        owner: "another seller",
+        isOwnerSignedIn: async () => true,
+    });
+    assert.deepEqual(await other.read(() => other.indexes.sales), []);
+    await wipeCache(cache);
+    await assert.rejects(cache.commit(basis, "sales", [sale]), CacheIsClosed);
+    assert.equal(storage.values.size, 0);
+});

@@ -1,0 +1,176 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { registerPush } from "../../src/Api/push.js";
+import { formatMoney } from "../../src/Config/money.js";
+import { tagOf } from "../../src/Revenue/worth.js";
+import { ago, DAY_MS, HOUR_MS } from "../support/clock.js";
+import { emptyShop, synced } from "../support/shops.js";
+
+const allTime = async device => {
+    const { totalCents, count } = (await device.figures()).all;
+    return [formatMoney(totalCents), count];
+};
+
+const mrr = async device => formatMoney((await device.figures()).mrr.totalCents);
+
+const tags = async device => (await device.rows("sales")).map(tagOf);
+
+test("case 2: prices keep their own currency, and revenue is in dollars", async t => {
+    const shop = emptyShop();
+    const yen = shop.addProduct({ name: "Yen", price: 1000, currency: "jpy", usdRate: 0.7 });
+    shop.addProduct({ name: "Won", price: 1_500_000, currency: "krw" });
+    shop.sell(yen);
+    const { device } = await synced(t, shop);
+
+    const products = await device.rows("products");
+    const shown = name => {
+        const { priceCents, currency, revenueCents } = products.find(row => row.name === name);
+        return [formatMoney(priceCents, currency), formatMoney(revenueCents)];
+    };
+    assert.deepEqual(shown("Yen"), ["¥1,000", "$7.00"]);
+    assert.deepEqual(shown("Won"), ["₩15,000", "$0.00"]);
+    assert.deepEqual(await allTime(device), ["$7.00", 1]);
+});
+
+test("case 3: partial refunds add up once, though a webhook repeats", async t => {
+    const shop = emptyShop();
+    const sale = shop.sell(shop.book, { price: 2000 });
+    const { stack, device } = await synced(t, shop);
+    shop.refund(sale, 200);
+    await stack.settled();
+    stack.behaviour.webhookCopies = 2;
+    shop.refund(sale, 300);
+    await stack.settled();
+
+    await device.sync.listenOnce({ wait: false });
+    assert.deepEqual(await allTime(device), ["$15.00", 1]);
+    assert.deepEqual(await tags(device), ["Partly refunded"]);
+});
+
+test("a partial refund is read from thousands, cents signs and other currencies", async t => {
+    const shop = emptyShop();
+    const euros = shop.addProduct({ name: "Euro", price: 3000, currency: "eur", usdRate: 1.09 });
+    shop.refund(shop.sell(shop.book, { price: 150_050, ...ago(3000) }), 30_025);
+    shop.refund(shop.sell(shop.book, { price: 99, ...ago(2000) }), 49);
+    shop.refund(shop.sell(euros, ago(1000)), 1090);
+    const { device } = await synced(t, shop);
+    assert.deepEqual(
+        (await device.rows("sales")).map(sale => sale.refundedCents),
+        [1090, 49, 30_025],
+    );
+});
+
+test("case 4: chargebacks are worth nothing, and a won dispute counts again", async t => {
+    const shop = emptyShop();
+    const [both, lost, won] = [5000, 3000, 2000].map(price =>
+        shop.sell(shop.book, { price, ...ago(10_000 - price) }),
+    );
+    shop.refund(both);
+    shop.dispute(both);
+    shop.dispute(lost);
+    shop.dispute(won, { isWon: true });
+    const { device } = await synced(t, shop);
+    assert.deepEqual(await allTime(device), ["$20.00", 1]);
+    assert.deepEqual(await tags(device), ["Refunded", "Chargeback", null]);
+});
+
+test("case 5: a bundle is one sale and one alert, and so is a gift", async t => {
+    const shop = emptyShop();
+    const bundle = shop.addProduct({ name: "Bundle", price: 3000 });
+    const { stack, device } = await synced(t, shop);
+    await registerPush(device.request, "device-token");
+    const sale = shop.sellBundle(bundle, [shop.book, shop.book, shop.book]);
+    await stack.settled();
+    await device.sync.listenOnce({ wait: false });
+    assert.deepEqual(await allTime(device), ["$30.00", 1]);
+    assert.deepEqual(device.alerts, [sale.id]);
+
+    const gift = shop.sellGift(shop.book);
+    await stack.settled();
+    await device.sync.listenOnce({ wait: false });
+    assert.deepEqual(await allTime(device), ["$40.00", 2]);
+    assert.deepEqual(device.alerts, [sale.id, gift.id]);
+});
+
+test("case 6: an instalment plan is not recurring revenue", async t => {
+    const shop = emptyShop();
+    shop.subscribe(shop.club);
+    shop.subscribe(shop.book);
+    const { stack, device } = await synced(t, shop);
+    shop.subscribe(shop.book);
+    await stack.settled();
+    await device.refresh();
+    assert.equal(await mrr(device), "$10.00");
+});
+
+test("case 7: sales made in the same second are each counted once", async t => {
+    const shop = emptyShop();
+    const moments = [ago(HOUR_MS), ago(2 * HOUR_MS)];
+    for (let sold = 0; sold < 25; sold++)
+        shop.sell(shop.book, { price: 100, ...moments[sold % 2] });
+    const { device } = await synced(t, shop);
+    assert.deepEqual(await allTime(device), ["$25.00", 25]);
+    await device.assertEquals(shop);
+});
+
+test("a trial is listed, worth nothing and in MRR; a free download counts; a test purchase is neither", async t => {
+    const shop = emptyShop();
+    shop.subscribe(shop.club, { type: "trial", ...ago(2000) });
+    shop.sell(shop.book, { price: 0, ...ago(1000) });
+    const { stack, device } = await synced(t, shop);
+    shop.setStatus(shop.subscribe(shop.club, { type: "test" }), "alive");
+    await stack.settled();
+    await device.refresh();
+    assert.deepEqual(await allTime(device), ["$0.00", 1]);
+    assert.deepEqual(await tags(device), [null, "Free trial"]);
+    assert.equal(await mrr(device), "$10.00");
+});
+
+test("a subscriber's amount is the newest charge, or after a prorated upgrade the tier's price", async t => {
+    const shop = emptyShop();
+    const euros = shop.addProduct({
+        name: "Euro Club",
+        currency: "eur",
+        usdRate: 1.1,
+        tiers: { Basic: { monthly: 1000 }, Pro: { monthly: 2000 } },
+    });
+    const discounted = shop.subscribe(shop.club, ago(40 * DAY_MS));
+    shop.charge(discounted, { price: 800, ...ago(9 * DAY_MS) });
+    const upgraded = shop.subscribe(shop.club, ago(10 * DAY_MS));
+    shop.changeTier(upgraded, "Pro", { price: 1833 });
+    const abroad = shop.subscribe(euros, ago(10 * DAY_MS));
+    shop.changeTier(abroad, "Pro", { price: 1430 });
+    const repriced = shop.subscribe(shop.club, ago(32 * DAY_MS));
+    shop.changeTier(repriced, "Basic", { price: 900, ...ago(DAY_MS) });
+    const { device } = await synced(t, shop);
+
+    const rows = await device.rows("subscribers");
+    const amounts = [discounted, upgraded, abroad, repriced].map(
+        ({ id }) => rows.find(row => row.id === id).amountCents,
+    );
+    assert.deepEqual(amounts, [800, 2500, 2200, 900]);
+});
+
+test("an amount that cannot be known is no guess, and MRR says it is incomplete", async t => {
+    const shop = emptyShop();
+    shop.changeTier(shop.subscribe(shop.club, ago(DAY_MS)), "Pro", { price: 1600 });
+    delete shop.club.tiers.Pro;
+    const { device } = await synced(t, shop);
+    assert.equal((await device.rows("subscribers"))[0].amountCents, null);
+    assert.equal((await device.figures()).mrr.isComplete, false);
+});
+
+test("only alive subscribers count, whatever status Gumroad invents", async t => {
+    const shop = emptyShop();
+    const statuses = [
+        "alive",
+        "pending_cancellation",
+        "pending_failure",
+        "payment_method_update_required",
+    ];
+    for (const status of statuses) shop.setStatus(shop.subscribe(shop.club), status);
+    const { device } = await synced(t, shop);
+    const held = (await device.rows("subscribers")).map(({ status }) => status);
+    assert.deepEqual(held.sort(), ["alive", "cancelled", "failed_payment", "other"]);
+    assert.equal(await mrr(device), "$10.00");
+});

@@ -1,0 +1,174 @@
+import assert from "node:assert/strict";
+import { afterEach, test } from "node:test";
+import { generateShop } from "../../sandbox/generatedShop.js";
+import { ago, DAY_MS, HOUR_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
+import { Device } from "../support/device.js";
+import { emptyShop, synced } from "../support/shops.js";
+
+afterEach(restoreClock);
+
+const salesReads = urls => urls.filter(url => url.startsWith("/v2/sales"));
+
+const pageReads = urls => urls.filter(url => /^\/v2\/sales(\?|$)/.test(url));
+
+const withoutWebhooks = async (t, shop) => {
+    const parts = await synced(t, shop);
+    parts.stack.behaviour.webhookCopies = 0;
+    return parts;
+};
+
+const letADayPass = async stack => {
+    passTime(DAY_MS);
+    await stack.keepUp();
+};
+
+test("a refresh with nothing new costs one page and one summary a year", async t => {
+    const { stack, device } = await synced(t, generateShop({ sales: 600 }));
+    const urls = await stack.requestsDuring(() => device.refresh());
+    assert.equal(pageReads(urls).length, 1);
+    assert.equal(salesReads(urls).length, 4);
+});
+
+test("case 9: one refresh finds a late sale and an old refund, with every webhook lost", async t => {
+    const shop = emptyShop();
+    const old = Array.from({ length: 120 }, (_, days) =>
+        shop.sell(shop.book, ago((days + 1) * 3 * DAY_MS)),
+    );
+    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    shop.sell(shop.book, ago(3 * HOUR_MS));
+    const { stack, device } = await withoutWebhooks(t, shop);
+
+    shop.sell(shop.book, { price: 4000, ...ago(2 * HOUR_MS) });
+    shop.refund(old[81]);
+    shop.refund(old[119], 250);
+    const urls = await stack.requestsDuring(() => device.refresh());
+    await device.assertEquals(shop);
+    assert.ok(pageReads(urls).length <= 6, urls.join("\n"));
+});
+
+test("a permanent difference from the summary is read again once, and hides nothing later", async t => {
+    const shop = emptyShop();
+    const moment = ago(20 * DAY_MS);
+    shop.sell(shop.book, { type: "preorder", ...moment });
+    const sale = shop.sell(shop.book, moment);
+    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    const { stack, device } = await withoutWebhooks(t, shop);
+    assert.equal(pageReads(await stack.requestsDuring(() => device.refresh())).length, 1);
+
+    shop.refund(sale);
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
+test("a summary that lags behind a busy day causes no re-read of it", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    shop.search.lagMs = 2 * MINUTE_MS;
+    for (let sold = 0; sold < 60; sold++) shop.sell(shop.book);
+    await device.refresh();
+    assert.equal(pageReads(await stack.requestsDuring(() => device.refresh())).length, 1);
+    await device.assertEquals(shop);
+});
+
+test("a row that Gumroad skips at a page's edge is found by the audit", async t => {
+    const shop = emptyShop();
+    for (let days = 1; days <= 25; days++) shop.sell(shop.book, ago(days * DAY_MS));
+    const skipped = shop.sell(shop.book, { rowId: Number.MAX_SAFE_INTEGER, ...ago(10.5 * DAY_MS) });
+    const { device } = await synced(t, shop);
+    assert.ok((await device.rows("sales")).some(({ id }) => id === skipped.id));
+});
+
+test("the daily pass finds a chargeback, a won dispute and a late trial that no webhook told of", async t => {
+    const shop = generateShop({ sales: 200, days: 400 });
+    const [product, club] = shop.products;
+    const [lost, won] = [300, 200].map(days => shop.sell(product, ago(days * DAY_MS)));
+    const deleted = shop.addProduct({ name: "Gone", price: 700, isDeleted: true });
+    const orphan = shop.sell(deleted, ago(60 * DAY_MS));
+    shop.dispute(won);
+    const { stack, device } = await withoutWebhooks(t, shop);
+
+    shop.dispute(lost);
+    shop.dispute(won, { isWon: true });
+    shop.dispute(orphan);
+    shop.subscribe(club, { type: "trial", ...ago(7 * DAY_MS) });
+    await letADayPass(stack);
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
+test("with no summary the first sync is serial, and the daily pass finds an old refund", async t => {
+    const shop = generateShop({ sales: 120 });
+    const { stack } = await withoutWebhooks(t, shop);
+    stack.behaviour.hasSummary = false;
+    const device = await Device.signedIn(stack, shop);
+    await device.refresh();
+    await device.assertEquals(shop);
+
+    shop.refund(shop.listed.sales[0]);
+    await letADayPass(stack);
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
+test("a shop with years between its sales is read whole", async t => {
+    const shop = emptyShop();
+    for (const years of [0.1, 4.5, 11]) {
+        for (let sold = 0; sold < 45; sold++)
+            shop.sell(shop.book, ago((years * 365 + sold) * DAY_MS));
+    }
+    const { device } = await synced(t, shop);
+    await device.assertEquals(shop);
+});
+
+test("a device that was away for weeks catches up at the cost of what it missed", async t => {
+    const shop = generateShop({ sales: 1000 });
+    const { stack, device } = await synced(t, shop);
+    const other = await Device.signedIn(stack, shop);
+    await other.refresh();
+    for (let day = 0; day < 40; day++) {
+        passTime(DAY_MS);
+        for (let sold = 0; sold < 5; sold++) shop.sell(shop.products[0]);
+        shop.refund(shop.listed.sales[day * 7]);
+        await stack.settled();
+    }
+    await other.refresh();
+
+    const urls = await stack.requestsDuring(() => device.refresh());
+    assert.ok(salesReads(urls).length <= 34, `${salesReads(urls).length} requests`);
+    await device.assertEquals(shop);
+    await other.assertEquals(shop);
+});
+
+test("case 8: every page of products is read, and a page key that repeats is an error", async t => {
+    const shop = emptyShop();
+    shop.products.reverse();
+    shop.subscribe(shop.club);
+    while (shop.products.length < 23)
+        shop.addProduct({ name: `Zine ${shop.products.length}`, price: 100 });
+    const { stack, device } = await synced(t, shop);
+    assert.equal((await device.rows("products")).length, 23);
+    assert.equal((await device.figures()).mrr.totalCents, 1000);
+
+    stack.behaviour.onReply = ({ query }, json) =>
+        query.page_key && { ...json, next_page_key: query.page_key };
+    const urls = await stack.requestsDuring(() =>
+        assert.rejects(device.refresh(), /repeated a page key/),
+    );
+    assert.equal(urls.filter(url => url.startsWith("/v2/products")).length, 2);
+});
+
+test("a long list of products is read again in the background, at most every 15 minutes", async t => {
+    const shop = generateShop({ sales: 10, products: 120, subscribers: 0 });
+    const { stack, device } = await synced(t, shop);
+    const productPages = async () =>
+        (await stack.requestsDuring(() => device.refresh())).filter(url =>
+            /^\/v2\/products(\?|$)/.test(url),
+        ).length;
+    shop.products[0].isDeleted = true;
+    assert.equal(await productPages(), 0);
+
+    passTime(15 * MINUTE_MS);
+    assert.equal(await productPages(), 12);
+    assert.equal(await productPages(), 0);
+    assert.equal((await device.rows("products")).filter(({ isDeleted }) => !isDeleted).length, 119);
+});

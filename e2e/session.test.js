@@ -1,0 +1,108 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { runCommand } from "../__tests__/support/command.js";
+import { eventually, freePort } from "../__tests__/support/stack.js";
+import { smallShop } from "../sandbox/sampleShops.js";
+import { openApp, signedIn } from "./support/fixture.js";
+
+const FAILED = "Sign-in failed, try again.";
+
+test("a denial says so, and going back from the consent page changes nothing", async t => {
+    const { app } = await openApp(t, smallShop());
+    await app.tap("sign-in");
+    await app.page.getByRole("button", { name: "Deny" }).waitFor();
+    await app.page.goBack();
+    await app.byId("sign-in").waitFor();
+    assert.equal(await app.byText(FAILED).count(), 0);
+
+    await app.answerConsent("Deny");
+    await app.sees(FAILED);
+    await app.signIn();
+});
+
+test("a wrong state, and a callback opened again, sign nobody in", async t => {
+    const shop = smallShop();
+    const { app, stack } = await openApp(t, shop);
+    await app.tap("sign-in");
+    await app.page.waitForURL(/authorize/);
+    await app.page.goto(app.page.url().replace(/state=[^&]+/, "state=forged"));
+    await app.page.getByRole("button", { name: "Approve" }).click();
+    await app.sees(FAILED);
+    assert.deepEqual(stack.sandbox.grants.tokensOf(shop), []);
+
+    const callback = app.page.waitForRequest(/auth\/callback/);
+    await app.signIn();
+    assert.equal(app.page.url(), `${app.url}/`);
+    await app.signOut();
+    await app.page.goto((await callback).url());
+    await app.sees(FAILED);
+});
+
+test("a revoked token ends the session, in every tab, and wipes the cache", async t => {
+    const shop = smallShop();
+    const { app, stack } = await signedIn(t, shop);
+    const other = await app.anotherTab();
+    await other.showsFiguresOf(shop);
+    assert.match(await app.stored(), /buyer\d+@example\.com/);
+    await stack.settled();
+    stack.sandbox.revokeApp(shop);
+
+    await app.page.reload();
+    await Promise.any([app.sees("Session ended."), other.sees("Session ended.")]);
+    for (const tab of [app, other]) await tab.byId("sign-in").waitFor();
+    await eventually(async () =>
+        assert.doesNotMatch(await app.stored(), /example\.com|Paper Lantern/),
+    );
+});
+
+test("signing out offline wipes at once, keeps the theme and plan, and reaches the backend later", async t => {
+    const shop = smallShop();
+    const { app, stack } = await signedIn(t, shop, { permissions: ["notifications"] });
+    await app.buy("indie");
+    await app.byRole("radio", "Dark").click();
+    await app.switchOn("Sale notifications");
+    await app.context.setOffline(true);
+    await app.signOut();
+    await eventually(async () =>
+        assert.doesNotMatch(await app.stored(), /example\.com|Paper Lantern/),
+    );
+    assert.equal(stack.sandbox.grants.tokensOf(shop).length, 1);
+
+    await app.context.setOffline(false);
+    await eventually(() => assert.deepEqual(stack.sandbox.grants.tokensOf(shop), []));
+    await app.signIn();
+    await app.tap("tab-settings");
+    await app.sees("Indie (trial)");
+    assert.ok(await app.byRole("radio", "Dark").isChecked());
+    assert.equal(await app.byRole("switch", "Sale notifications").isChecked(), false);
+});
+
+test("two tabs both follow a sale, and the page contacts no other host", async t => {
+    const shop = smallShop();
+    const { app } = await signedIn(t, shop);
+    const hosts = new Set();
+    app.context.on("request", request => hosts.add(new URL(request.url()).origin));
+    const other = await app.anotherTab();
+    await other.showsFiguresOf(shop);
+    shop.subscribe(shop.products[3]);
+    await app.showsFiguresOf(shop);
+    await other.showsFiguresOf(shop);
+    assert.deepEqual([...hosts], [app.url]);
+});
+
+test("the demo signs in, and a sale from its control page arrives", async t => {
+    const demo = runCommand(["--demo"], { PORT: String(await freePort()) });
+    t.after(() => demo.stop());
+    const [, url, controlUrl] = await demo.prints(/demo: (\S+)\n.*: (\S+)\n/);
+    const { app } = await openApp(t, []);
+    await app.page.goto(url);
+    await app.signIn();
+    const shop = smallShop();
+    await app.showsFiguresOf(shop);
+
+    const control = await app.context.newPage();
+    await control.goto(controlUrl);
+    await control.getByRole("button", { name: "Make a sale" }).first().click();
+    shop.sell(shop.products[0]);
+    await app.showsFiguresOf(shop);
+});
