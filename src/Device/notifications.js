@@ -2,14 +2,14 @@ import notifee, { AndroidImportance, AuthorizationStatus, EventType } from "@not
 import escapeHtml from "escape-html";
 import { Platform } from "react-native";
 
-let lastTappedId = null;
+let lastTapped = null;
 let waitingTap = null;
 let tapListener = null;
 
 // One tap can be reported twice: as an event, and as the notification that launched the app.
 const reportTap = notification => {
-    if (!notification || notification.id === lastTappedId) return;
-    lastTappedId = notification.id;
+    if (!notification || notification.data?.shownAt === lastTapped) return;
+    lastTapped = notification.data?.shownAt;
     const payload = { saleId: notification.data?.saleId ?? null };
     if (tapListener) tapListener(payload);
     else waitingTap = payload;
@@ -40,7 +40,7 @@ export const notify = async ({ id, title, body, saleId }) => {
         title,
         // Android reads notification text as HTML.
         body: Platform.OS === "android" ? escapeHtml(body) : body,
-        data: saleId ? { saleId } : {},
+        data: { shownAt: String(Date.now()), ...(saleId && { saleId }) },
         android: {
             channelId,
             smallIcon: "ic_notification",

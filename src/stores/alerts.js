@@ -81,6 +81,7 @@ const reconcileQuietly = () => reconcile().catch(() => {});
 
 /** Starts alerts for a session. Returns the function that stops them. */
 export const watchAlerts = () => {
+    burst = null;
     const stops = [
         Push.onReceive(onReceive),
         Push.onOpen(tapped => useAlerts.setState({ tapped })),

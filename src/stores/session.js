@@ -35,7 +35,7 @@ export const useSession = create(() => ({
     notice: null,
 }));
 
-const publicRequest = createRequest({ baseUrl: BACKEND_URL });
+const publicRequest = () => createRequest({ baseUrl: BACKEND_URL });
 let running = null;
 
 const readRecord = async () => parseJson(await appStorage.getItem(KEY));
@@ -106,7 +106,7 @@ export const signInWith = async getGrant => {
     try {
         const grant = await getGrant();
         if (!grant) return;
-        const { accessToken, sellerId, sellerName } = await createSession(publicRequest, grant);
+        const { accessToken, sellerId, sellerName } = await createSession(publicRequest(), grant);
         const record = { sellerId, sellerName, signedInAt: new Date().toISOString() };
         await exclusive(KEY, async () => {
             const replaced = await readSecret(KEY);
@@ -129,7 +129,7 @@ export const signInWith = async getGrant => {
 
 export const signIn = () =>
     IS_BACKEND_URL_SAFE
-        ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest)))
+        ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest())))
         : useSession.setState({ notice: SIGN_IN_PROBLEMS.unsafe });
 
 export const stopSession = () => {

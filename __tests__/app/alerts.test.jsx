@@ -1,0 +1,122 @@
+import Clipboard from "@react-native-clipboard/clipboard";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { trigger } from "react-native-haptic-feedback";
+import { passTime } from "../support/clock.js";
+import {
+    isOn,
+    isRendered,
+    launchSignedIn,
+    press,
+    pullToRefresh,
+    relaunch,
+    setAppState,
+    signIn,
+    switchOn,
+    toggle,
+} from "./phone/app.jsx";
+import { backend } from "./phone/backend.js";
+import { keychain } from "./phone/keychain.js";
+import { tapNotification, tray } from "./phone/notifee.js";
+import { wipeAppData } from "./phone/storage.js";
+
+const SETTING = "Sale notifications";
+const buyer = { email: "second@example.com" };
+
+const alertFor = async details => {
+    await backend("sell", { buyer, ...details });
+    await waitFor(() => expect(tray.shown.size).toBe(1));
+    return [...tray.shown.values()][0];
+};
+
+test("an alert names the product as text, and a tap opens the sale", async () => {
+    await backend("renameBook", "<b>Tips</b> & Tricks");
+    await launchSignedIn();
+    await switchOn(SETTING);
+    const alert = await alertFor();
+    const name =
+        Platform.OS === "android" ? "&lt;b&gt;Tips&lt;/b&gt; &amp; Tricks" : "<b>Tips</b> & Tricks";
+    expect([alert.title, alert.body]).toEqual(["New sale", `${name} · $10.00`]);
+
+    await act(async () => tapNotification(alert));
+    await screen.findByText(buyer.email);
+    expect(screen.getByTestId("sale-detail")).toBeOnTheScreen();
+});
+
+test("case 18: a tap with the app closed leads through the lock to an uncached sale, once, and Back to the list", async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    await switchOn("Biometric lock");
+    await setAppState("background");
+    passTime(61_000);
+    const alert = await alertFor({ type: "test" });
+    expect(alert.body).toBe("Open the app to see it.");
+
+    let pass;
+    keychain.prompt.mockReturnValue(new Promise(resolve => (pass = resolve)));
+    relaunch(() => tapNotification(alert));
+    await setAppState("active");
+    await screen.findByText("Locked");
+    expect(isRendered(buyer.email)).toBe(false);
+
+    pass();
+    await screen.findByText(buyer.email);
+    fireEvent.press(screen.getByLabelText("Back"));
+    await screen.findByTestId("sale-row");
+    expect(isRendered(buyer.email)).toBe(false);
+});
+
+test("permission that is denied, or taken away later, keeps the toggle off", async () => {
+    await launchSignedIn();
+    tray.isAllowed = false;
+    await toggle(SETTING, true);
+    await screen.findByText("Allow notifications in system settings");
+    expect(isOn(SETTING)).toBe(false);
+
+    tray.isAllowed = true;
+    await switchOn(SETTING);
+    tray.isAllowed = false;
+    await setAppState("background", "active");
+    await waitFor(() => expect(isOn(SETTING)).toBe(false));
+});
+
+test("haptics mark a refresh, a copy, a purchase and an error, and none play once they are off", async () => {
+    await launchSignedIn();
+    const buy = async answer => {
+        for (const testId of ["tab-settings", "upgrade", "plan-launch", answer])
+            await press(testId);
+    };
+    await pullToRefresh();
+    await press("tab-transactions");
+    await press("sale-row");
+    fireEvent(await screen.findByTestId("buyer-email"), "longPress");
+    expect(Clipboard.setString).toHaveBeenCalledWith("first@example.com");
+    await buy("store-fail");
+    await screen.findByText(/purchase failed/);
+    await press("plan-launch");
+    await press("store-confirm");
+    await screen.findByTestId("current-plan");
+    expect(trigger.mock.calls.flat()).toEqual([
+        "impactLight",
+        "impactLight",
+        "notificationWarning",
+        "notificationSuccess",
+    ]);
+
+    await toggle("Haptics", false);
+    await pullToRefresh();
+    expect(trigger).toHaveBeenCalledTimes(4);
+});
+
+test("a receipt outlasts a reinstall in the keychain, and counts only once restored", async () => {
+    await launchSignedIn();
+    for (const testId of ["tab-settings", "upgrade", "plan-lifetime", "store-confirm"])
+        await press(testId);
+    await screen.findByTestId("current-plan");
+    relaunch(wipeAppData);
+    await signIn();
+    await press("tab-settings");
+    await screen.findByText("Free");
+    await press("restore");
+    await screen.findByText("Lifetime");
+});

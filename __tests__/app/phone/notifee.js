@@ -1,0 +1,64 @@
+// Behaves as notifee 9 does on each platform, and checks notifications with its own validator.
+import { AuthorizationStatus, EventType } from "@notifee/react-native/dist/types/Notification";
+import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
+import { Platform } from "react-native";
+
+export { AndroidImportance } from "@notifee/react-native/dist/types/NotificationAndroid";
+export { AuthorizationStatus, EventType };
+
+export const tray = {};
+
+let onBackground;
+
+export const resetTray = () =>
+    Object.assign(tray, {
+        shown: new Map(),
+        channels: new Set(),
+        listeners: new Set(),
+        launchedBy: null,
+        isAllowed: true,
+    });
+
+const settings = async () => ({
+    authorizationStatus: tray.isAllowed
+        ? AuthorizationStatus.AUTHORIZED
+        : AuthorizationStatus.DENIED,
+});
+
+/** With the app closed, the tap is reported twice: as an event, and as the initial notification. */
+export const tapNotification = notification => {
+    if (Platform.OS === "android" && !notification.android.pressAction) return;
+    const event = { type: EventType.PRESS, detail: { notification } };
+    if (tray.listeners.size > 0) return tray.listeners.forEach(listener => listener(event));
+    tray.launchedBy = event;
+    if (Platform.OS === "android") onBackground(event);
+};
+
+export default {
+    requestPermission: settings,
+    getNotificationSettings: settings,
+    async createChannel({ id }) {
+        if (Platform.OS === "ios") return "";
+        tray.channels.add(id);
+        return id;
+    },
+    async displayNotification(given) {
+        const notification = validateNotification(given);
+        const hasChannel =
+            Platform.OS === "ios" || tray.channels.has(notification.android.channelId);
+        if (hasChannel && tray.isAllowed) tray.shown.set(notification.id, notification);
+    },
+    cancelDisplayedNotifications: async () => tray.shown.clear(),
+    async getInitialNotification() {
+        const event = tray.launchedBy;
+        tray.launchedBy = null;
+        if (event && Platform.OS === "ios")
+            setTimeout(() => tray.listeners.forEach(listener => listener(event)));
+        return event?.detail ?? null;
+    },
+    onBackgroundEvent: listener => (onBackground = listener),
+    onForegroundEvent(listener) {
+        tray.listeners.add(listener);
+        return () => tray.listeners.delete(listener);
+    },
+};

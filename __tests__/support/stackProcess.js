@@ -1,0 +1,31 @@
+// Runs a stack for Jest, which cannot load the backend itself. The parent calls these by message.
+import { emptyShop } from "./shops.js";
+import { approve, Stack } from "./stack.js";
+
+let shop;
+let stack;
+
+const CALLS = {
+    async start() {
+        shop = emptyShop();
+        shop.sell(shop.book, { price: 4321, buyer: { email: "first@example.com" } });
+        stack = await Stack.start([shop]);
+        return stack.url;
+    },
+    close: () => stack.close(),
+    approve: () => approve(stack, shop),
+    sell: details => shop.sell(shop.book, details).id,
+    renameBook: name => (shop.book.name = name),
+    behave: behaviour => void Object.assign(stack.behaviour, behaviour),
+    revokeApp: () => stack.sandbox.revokeApp(shop),
+    tokenCount: () => stack.sandbox.grants.tokensOf(shop).length,
+    stopBackend: () => stack.stopBackend(),
+    startBackend: () => stack.startBackend(),
+};
+
+process.on("message", async ({ id, name, value }) => {
+    await stack?.settled();
+    const result = await CALLS[name](value);
+    await stack.settled();
+    process.send({ id, result });
+});
