@@ -5,6 +5,12 @@ export const endsWithin = (ms, work) => {
     return Promise.race([work.then(() => true), late]).finally(() => clearTimeout(timer));
 };
 
+/** Like Promise.all, but fails only once all have ended, so that nothing is left running. */
+export const allEnded = async work => {
+    await Promise.allSettled(work);
+    return Promise.all(work);
+};
+
 /** Work that outlives the request that began it, and can be stopped and waited for. */
 export class Jobs {
     #running = new Set();

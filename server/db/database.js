@@ -1,15 +1,27 @@
 import { closeSync, openSync } from "node:fs";
 import { join } from "node:path";
 import knex from "knex";
+import QuickLRU from "quick-lru";
 
 // SQLite takes at most 500 rows in one of knex's inserts.
 const BATCH_SIZE = 250;
+const STATEMENTS_KEPT = 100;
 
 export function* batchesOf(rows) {
     for (let start = 0; start < rows.length; start += BATCH_SIZE) {
         yield rows.slice(start, start + BATCH_SIZE);
     }
 }
+
+/** knex prepares each query anew, and SQLite holds a statement's memory until it is collected. */
+const reuseStatements = connection => {
+    const prepare = connection.prepare.bind(connection);
+    const statements = new QuickLRU({ maxSize: STATEMENTS_KEPT });
+    connection.prepare = sql => {
+        if (!statements.has(sql)) statements.set(sql, prepare(sql));
+        return statements.get(sql);
+    };
+};
 
 export const openDatabase = async dataDir => {
     const filename = join(dataDir, "ledger.sqlite");
@@ -27,6 +39,7 @@ export const openDatabase = async dataDir => {
             min: 1,
             max: 1,
             afterCreate: (connection, done) => {
+                reuseStatements(connection);
                 connection.pragma("foreign_keys = ON");
                 connection.pragma("secure_delete = ON");
                 done(null, connection);

@@ -90,7 +90,9 @@ const subscriberRow = z
 
 const getPage = async (send, request, name, schema) => {
     const { json, readNo } = await send(request);
-    const { rows, nextKey } = pageOf(json, name);
+    // A product that was deleted a moment ago has no subscribers left to list.
+    const isGone = name === "subscribers" && /product was not found/.test(json.message);
+    const { rows, nextKey } = isGone ? { rows: [], nextKey: null } : pageOf(json, name);
     return { ...readableRows(schema, rows), nextKey, readNo };
 };
 

@@ -26,7 +26,8 @@ const failureOf = ({ status, headers }, text, json) => {
     if (status >= 500 || !json) {
         return new GumroadError("unreachable", `Gumroad answered ${status} without data.`);
     }
-    return status === 200 ? null : new GumroadError("unexpected", `Gumroad answered ${status}.`);
+    const isAnswer = status === 200 || (status === 404 && json.success === false);
+    return isAnswer ? null : new GumroadError("unexpected", `Gumroad answered ${status}.`);
 };
 
 /** Sends every request to Gumroad: within the budget, with a timeout, and again after a passing fault. */

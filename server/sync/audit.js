@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { addDays, DAY_SECONDS, daysFromToday, startOf, utcDayOf } from "../days.js";
 import { GumroadError } from "../gumroad/errors.js";
+import { allEnded } from "../jobs.js";
 import { daySums } from "../ledger/sales.js";
 import { acceptedGaps, acceptGap, Gap } from "./gaps.js";
 import { readSummary } from "./summary.js";
@@ -94,12 +95,11 @@ export const auditDays = async shop => {
                 isAbout: change => change.day === day,
             }),
         }));
-    await pLimit(DAYS_AT_ONCE).map(
-        gaps.filter(({ gap }) => gap.hasMoved),
-        async ({ day, gap }) => {
-            if (await gap.explainBy(pagesOfSellerDay(shop, send, day))) return;
-            await acceptGap(shop.ledger, day, gap);
-        },
-    );
+    const reread = async ({ day, gap }) => {
+        if (await gap.explainBy(pagesOfSellerDay(shop, send, day))) return;
+        await acceptGap(shop.ledger, day, gap);
+    };
+    const limit = pLimit(DAYS_AT_ONCE);
+    await allEnded(gaps.filter(({ gap }) => gap.hasMoved).map(moved => limit(reread, moved)));
     return true;
 };

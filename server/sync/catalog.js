@@ -67,8 +67,9 @@ export class Catalog {
             this.#readWhole("products", send => [key => getProductsPage(send, key)]),
         ),
         subscribers: mergeRuns(async () => {
-            if (!(await lastCatalogRead(this.shop.ledger, "products")))
+            if (!(await lastCatalogRead(this.shop.ledger, "products"))) {
                 await this.refresh("products");
+            }
             const ids = await memberships(this.shop.ledger).pluck("id");
             await this.#readWhole("subscribers", send =>
                 ids.map(id => key => getSubscribersPage(send, id, key)),
@@ -136,8 +137,9 @@ export class Catalog {
 
     async #readProducts(send, ids) {
         const last = await lastCatalogRead(this.shop.ledger, "products");
-        if (last && ids.size > last.pages && last.pages <= PRODUCTS_PER_PAGE)
+        if (last && ids.size > last.pages && last.pages <= PRODUCTS_PER_PAGE) {
             return this.#readAll("products");
+        }
         for (const id of ids) await this.#write("products", await getProduct(send, id));
     }
 
@@ -153,8 +155,9 @@ export class Catalog {
                 for (const { id } of page.rows) unread.delete(id);
                 if (--pagesLeft === 0) break;
             }
-            for (const id of unread)
+            for (const id of unread) {
                 await this.#write("subscribers", await getSubscriber(send, id));
+            }
         }
     }
 }

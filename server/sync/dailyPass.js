@@ -63,7 +63,7 @@ const auditProducts = async (shop, send, startedAt) => {
  */
 export const runDailyPass = async shop => {
     await shop.ensureWebhooks();
-    if (!shop.seller.isHistoryRead) return false;
+    if (!shop.seller.isHistoryRead) return true;
     const send = shop.sender({ isBulk: true });
     const startedAt = Date.now();
     const hasSummary = await shop.audit();

@@ -26,8 +26,9 @@ export class Hints {
             if (hint.id) this.shop.catalog.noteSubscription(hint.id);
             return;
         }
-        if (this.#waiting.size < MOST_WAITING)
+        if (this.#waiting.size < MOST_WAITING) {
             this.#waiting.set(`${hint.subject} ${hint.id}`, hint);
+        }
         this.shop.jobs.start("A webhook", this.#runRound());
     }
 
@@ -59,8 +60,9 @@ export class Hints {
             await this.#read([...this.#inHand.values()], isPoll);
         } catch (error) {
             // Gumroad will not send them again, so they wait for the next webhook or poll.
-            if (error.isPassing)
+            if (error.isPassing) {
                 this.#waiting = new Map([...this.#inHand, ...this.#waiting].slice(0, MOST_WAITING));
+            }
             throw error;
         } finally {
             this.#inHand = new Map();

@@ -4,7 +4,7 @@ import { addDays, isoOf, utcDayOf } from "../days.js";
 import { ledgerChanged } from "../errors.js";
 import { GumroadError, KeptWaiting } from "../gumroad/errors.js";
 import { endsWithin } from "../jobs.js";
-import { markHistoryRead } from "../ledger/sales.js";
+import { markHistoryRead, newestUnreadableAt } from "../ledger/sales.js";
 import { decodeCursor, encodeCursor, MOST_RANGES, newCursor } from "./cursor.js";
 import { cutRanges, RANGES_AT_ONCE, readWalkPlan, splitRange } from "./walkPlan.js";
 
@@ -41,8 +41,9 @@ class Stretch {
         const day = addDays(utcDayOf(range.reachedAt), -NARROW_DAYS);
         const oldest =
             range.after ?? (this.cursor.until ? utcDayOf(this.cursor.until.createdAt) : "2011");
-        if (!isTooSlow || day <= oldest || this.cursor.ranges.length >= 2 * MOST_RANGES)
+        if (!isTooSlow || day <= oldest || this.cursor.ranges.length >= 2 * MOST_RANGES) {
             return false;
+        }
         this.#replace(range, ...splitRange(range, day));
         return true;
     }
@@ -60,8 +61,9 @@ class Stretch {
                 if (isFirstPage) return;
             }
         } catch (error) {
-            if (!(error instanceof KeptWaiting) && !this.#narrow(range, error))
+            if (!(error instanceof KeptWaiting) && !this.#narrow(range, error)) {
                 this.failures.push(error);
+            }
         }
     }
 }
@@ -85,7 +87,7 @@ const cursorFor = async (shop, { cursor, until }) => {
     return newCursor(known);
 };
 
-const replyFor = (shop, cursor, sales, plan) => {
+const replyFor = async (shop, cursor, sales, plan) => {
     const { ranges } = cursor;
     const readCount = cursor.readCount + sales.length;
     const total = plan ? Math.max(plan.total, readCount) : null;
@@ -100,6 +102,7 @@ const replyFor = (shop, cursor, sales, plan) => {
             minutesLeft:
                 plan && shop.transport.budget.minutesFor((total - readCount) / SALES_PER_REQUEST),
         },
+        unreadableAt: await newestUnreadableAt(shop.ledger),
     };
 };
 
@@ -124,8 +127,9 @@ export const walkSales = async (shop, session, query) => {
     );
     shop.jobs.start("A walk", reading);
     // A hanging request holds up the reply only when there is nothing else to send.
-    if (!(await endsWithin(answerWithinMs * STRAGGLER_GRACE, reading)) && !stretch.hasAdvanced)
+    if (!(await endsWithin(answerWithinMs * STRAGGLER_GRACE, reading)) && !stretch.hasAdvanced) {
         await reading;
+    }
     clearTimeout(closing);
     stretch.close();
 
@@ -134,7 +138,7 @@ export const walkSales = async (shop, session, query) => {
         failures.find(error => !(error instanceof GumroadError)) ?? (!hasAdvanced && failures[0]);
     if (failure) throw failure;
     const isFirstPage = cursor.isFirstPage && !hasAdvanced && cursor.ranges.length === 1;
-    const reply = replyFor(shop, { ...cursor, isFirstPage }, [...sales], plan);
+    const reply = await replyFor(shop, { ...cursor, isFirstPage }, [...sales], plan);
     if (!reply.nextCursor && !cursor.until && !shop.seller.isHistoryRead) {
         await markHistoryRead(shop.ledger);
         shop.seller.isHistoryRead = true;

@@ -1,5 +1,6 @@
 import pRetry from "p-retry";
 import { addWebhook, listWebhooks, removeWebhook, WEBHOOK_EVENTS } from "../gumroad/webhooks.js";
+import { allEnded } from "../jobs.js";
 
 export const WEBHOOK_PATH = "/hooks/gumroad/";
 
@@ -22,19 +23,20 @@ const ensureOne = async (send, event, url) => {
 /** Leaves exactly one webhook for each event, at our present address, if Gumroad takes it. */
 export const ensureWebhooks = async shop => {
     const send = shop.sender({ isBulk: true });
-    for (const event of WEBHOOK_EVENTS) {
-        // An add whose answer was lost may have landed, so each try starts from the list.
-        const isAccepted = await pRetry(() => ensureOne(send, event, shop.webhookUrl), {
+    // An add whose answer was lost may have landed, so each try starts from the list.
+    const ensure = event =>
+        pRetry(() => ensureOne(send, event, shop.webhookUrl), {
             retries: 2,
             minTimeout: shop.timings.firstRetryMs,
             shouldRetry: ({ error }) => error.isPassing,
             signal: shop.jobs.signal,
         });
-        if (!isAccepted) {
-            shop.log.warn("Gumroad takes no webhook at PUBLIC_URL, so open apps poll for sales.");
-            return;
-        }
+    const [first, ...others] = WEBHOOK_EVENTS;
+    if (!(await ensure(first))) {
+        shop.log.warn("Gumroad takes no webhook at PUBLIC_URL, so open apps poll for sales.");
+        return;
     }
+    await allEnded(others.map(ensure));
 };
 
 /** Goes by the secret alone, as the seller may already have signed in again and been given another. */
