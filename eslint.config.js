@@ -68,6 +68,7 @@ export default [
         languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
         rules: {
             "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+            curly: ["error", "multi-line"],
             eqeqeq: "error",
             "prefer-const": "error",
         },

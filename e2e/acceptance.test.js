@@ -21,8 +21,9 @@ test("check 1, sign in: the totals match the platform, or are zero for a new acc
 
     await app.signOut();
     await app.signIn(fresh);
-    for (const figure of ["today", "month", "all", "mrr"])
+    for (const figure of ["today", "month", "all", "mrr"]) {
         await app.holds(`total-${figure}`, "$0.00");
+    }
     await app.sees("No sales yet.");
 });
 
@@ -133,7 +134,7 @@ test("check 7, sale alert: a test purchase alerts, and the tap opens it from a c
         ]),
     );
 
-    await app.page.goto("about:blank");
+    await app.leave();
     const reopened = await app.anotherTab(await app.tapNotification());
     await reopened.sees(purchase.buyer.email);
     await reopened.sees("Test");

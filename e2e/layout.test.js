@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { AxeBuilder } from "@axe-core/playwright";
+import { ago, DAY_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
 import { eventually } from "../__tests__/support/stack.js";
+import { dollars, truthOf } from "../__tests__/support/truth.js";
 import { generateShop } from "../sandbox/generatedShop.js";
 import { smallShop } from "../sandbox/sampleShops.js";
 import { DESKTOP, PHONE, TABLET } from "./support/browser.js";
@@ -60,8 +62,9 @@ for (const [colorScheme, viewport] of [
                 .setLegacyMode()
                 .analyze();
             for (const { id, impact, nodes } of violations) {
-                if (["serious", "critical"].includes(impact))
+                if (["serious", "critical"].includes(impact)) {
                     found.push(`${screen}: ${id} ${nodes[0].html}`);
+                }
             }
         });
         assert.deepEqual(found, []);
@@ -143,12 +146,31 @@ test("a revenue card opens the list at its period, which keeps its place and scr
     await app.tap("tab-settings");
     await app.tap("tab-transactions");
     await isAtTop("Earlier");
+    for (let sold = 0; sold < 3; sold++) shop.sell(shop.products[0]);
+    await app.page
+        .locator(`[data-testid="total-all"]:text-is("${dollars(truthOf(shop).all.totalCents)}")`)
+        .waitFor({ state: "attached" });
+    await isAtTop("Earlier");
 
     await app.page.mouse.move(200, 300);
     await eventually(async () => {
         await app.page.mouse.wheel(0, 30_000);
         assert.ok(await app.byText(shop.listed.sales[0].buyer.email).count());
     });
+});
+
+test("the day's first sale shows at the top of an open list", async t => {
+    const shop = emptyShop();
+    for (let days = 2; days < 60; days++) {
+        shop.sell(shop.book, { price: 100, ...ago(days * DAY_MS) });
+    }
+    const { app } = await signedIn(t, shop);
+    await app.tap("tab-transactions");
+    await app.sees("Past 30 days");
+    const { buyer } = shop.sell(shop.book);
+    await app.sees(buyer.email);
+    await app.page.waitForTimeout(500);
+    assert.ok((await app.byRole("heading", "Today").boundingBox()).y > 40);
 });
 
 test("the keyboard reaches and works every kind of control, and none on a covered screen", async t => {

@@ -32,8 +32,9 @@ test("a trial turns active, and once cancelled falls back to Free", async t => {
     await app.page.clock.fastForward(3 * DAY_MS);
     await app.holds("current-plan", /Growth\n/);
 
-    for (const testId of ["upgrade", "cancel-subscription", "cancel-subscription-confirm"])
+    for (const testId of ["upgrade", "cancel-subscription", "cancel-subscription-confirm"]) {
         await app.tap(testId);
+    }
     await app.page.getByText(/^Cancelled\./).waitFor();
     await app.byRole("button", "Back").click();
     for (const days of [16, 16]) await app.page.clock.fastForward(days * DAY_MS);

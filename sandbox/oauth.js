@@ -78,8 +78,9 @@ export const oauthRoutes = async (app, { grants, shops }) => {
     app.post("/token", async ({ body }, reply) => {
         if (!isOurClient(body)) return reply.code(401).send({ error: "invalid_client" });
         const { token, error } = grants.redeem(body);
-        if (error)
+        if (error) {
             return reply.code(400).send({ error, error_description: "The grant is invalid." });
+        }
         return {
             access_token: token,
             token_type: "Bearer",

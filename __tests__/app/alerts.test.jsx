@@ -83,8 +83,9 @@ test("permission that is denied, or taken away later, keeps the toggle off", asy
 test("haptics mark a refresh, a copy, a purchase and an error, and none play once they are off", async () => {
     await launchSignedIn();
     const buy = async answer => {
-        for (const testId of ["tab-settings", "upgrade", "plan-launch", answer])
+        for (const testId of ["tab-settings", "upgrade", "plan-launch", answer]) {
             await press(testId);
+        }
     };
     await pullToRefresh();
     await press("tab-transactions");
@@ -110,8 +111,9 @@ test("haptics mark a refresh, a copy, a purchase and an error, and none play onc
 
 test("a receipt outlasts a reinstall in the keychain, and counts only once restored", async () => {
     await launchSignedIn();
-    for (const testId of ["tab-settings", "upgrade", "plan-lifetime", "store-confirm"])
+    for (const testId of ["tab-settings", "upgrade", "plan-lifetime", "store-confirm"]) {
         await press(testId);
+    }
     await screen.findByTestId("current-plan");
     relaunch(wipeAppData);
     await signIn();

@@ -100,8 +100,9 @@ test("too many sign-in attempts are refused without reaching Gumroad", async t =
         redirectUri: stack.settings.redirectUris[0],
     };
     const statuses = [];
-    for (let tries = 0; tries < 62; tries++)
+    for (let tries = 0; tries < 62; tries++) {
         statuses.push((await stack.call("/auth/session", { method: "POST", body })).status);
+    }
     assert.deepEqual(statuses.slice(59), [400, 429, 429]);
     assert.equal(stack.requests.length, 60);
 });

@@ -105,8 +105,9 @@ test("a setting that cannot be read is named, with its cause", t => {
         ["port=8080", /line 1: write it as PORT=value/],
         [Buffer.from("\uFEFFPORT=8080", "utf16le"), /not UTF-8/],
     ];
-    for (const [content, message] of faults)
+    for (const [content, message] of faults) {
         assert.throws(() => settingsIn(t, content, CREDENTIALS), message);
+    }
     assert.throws(
         () => settingsIn(t, "GUMROAD_CLIENT_ID=“id”"),
         /GUMROAD_CLIENT_ID holds a space, a quote/,

@@ -46,8 +46,9 @@ test("a foreign redirect, or a wrong or missing verifier, signs nobody in", asyn
         { codeVerifier: "x".repeat(43) },
         { codeVerifier: undefined },
     ];
-    for (const change of changes)
+    for (const change of changes) {
         assert.equal((await redeem(stack, { ...grant, ...change })).status, 400);
+    }
     assert.deepEqual(stack.sandbox.grants.tokensOf(shop), []);
 });
 

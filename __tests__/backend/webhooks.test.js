@@ -10,8 +10,9 @@ const assertOneOfEach = ({ sandbox, settings }) => {
     const ours = sandbox.webhooks.hooks.filter(hook => !hook.isAnotherApps);
     assert.equal(ours.length, 8);
     assert.equal(new Set(ours.map(hook => hook.resource_name)).size, 8);
-    for (const { post_url } of ours)
+    for (const { post_url } of ours) {
         assert.match(post_url, new RegExp(`^${settings.publicUrl}/hooks/gumroad/[\\w-]{43}$`));
+    }
 };
 
 const post = (url, form) => fetch(url, { method: "POST", body: new URLSearchParams(form) });

@@ -52,8 +52,9 @@ for (const platform of ["ios", "android"]) {
             output,
         );
         const generated = readdirSync(output, { recursive: true }).join("\n");
-        for (const spec of [/keychain/i, /asyncstorage/i, /rnscreens/, /haptic/i])
+        for (const spec of [/keychain/i, /asyncstorage/i, /rnscreens/, /haptic/i]) {
             assert.match(generated, spec);
+        }
     });
 
     test(`${platform}: the bundle builds, compiles with Hermes and holds only the phone's code`, async t => {

@@ -25,8 +25,9 @@ const MOMENTS = [
 
 const cacheWith = async (list, ...batches) => {
     const { cache } = new Device();
-    for (const rows of batches)
+    for (const rows of batches) {
         await cache.commit(await cache.read(), list, rows, { history: null });
+    }
     return cache;
 };
 
@@ -75,8 +76,9 @@ test("totals equal a naive count by calendar date, across time zones and clock c
                     const total = { totalCents: 0, count: 0 };
                     for (const sale of sales) {
                         if (dateOf(now) - dateOf(sale.createdAt) >= days) continue;
-                        if (sale.kind === "trial" || sale.isRefunded || sale.isChargedBack)
+                        if (sale.kind === "trial" || sale.isRefunded || sale.isChargedBack) {
                             continue;
+                        }
                         total.totalCents += sale.priceCents - sale.refundedCents;
                         total.count += 1;
                     }
@@ -111,8 +113,9 @@ test("MRR equals a naive sum of each alive subscriber's rounded share", () => {
             let expected = 0;
             for (const { status, amountCents, recurrence } of drawn) {
                 const divisor = months[recurrence];
-                if (status === "alive")
+                if (status === "alive") {
                     expected += Math.floor((2 * amountCents + divisor) / (2 * divisor));
+                }
             }
             const rows = drawn.map((row, id) => ({ ...row, id: String(id), change: 1 }));
             const { mrr } = await readFigures(

@@ -17,8 +17,9 @@ export const folderFor = test => {
 export const runCommand = (args, env, cwd = tmpdir()) => {
     const child = spawn(process.execPath, [COMMAND, ...args], { env, cwd });
     const run = { child, output: "" };
-    for (const stream of [child.stdout, child.stderr])
+    for (const stream of [child.stdout, child.stderr]) {
         stream.on("data", text => (run.output += text));
+    }
     run.exited = once(child, "close").then(([code]) => code);
     run.prints = pattern =>
         eventually(() => run.output.match(pattern) ?? Promise.reject(new Error(run.output)));

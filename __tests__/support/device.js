@@ -81,8 +81,9 @@ export class Device {
     rows(list) {
         return this.cache.read(async () => {
             const rows = [];
-            for (const entry of this.cache.indexes[list])
+            for (const entry of this.cache.indexes[list]) {
                 rows.push(...(await this.cache.rowsOf(entry)));
+            }
             return rows;
         });
     }

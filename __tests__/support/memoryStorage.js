@@ -10,8 +10,9 @@ export class MemoryStorage {
 
     async getItem(key) {
         const value = this.values.get(key) ?? null;
-        if (value?.length > LARGEST_READABLE)
+        if (value?.length > LARGEST_READABLE) {
             throw new Error("Row too big to fit into CursorWindow");
+        }
         this.bytesRead += value?.length ?? 0;
         return value;
     }

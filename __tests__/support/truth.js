@@ -21,8 +21,9 @@ const total = sales => ({
 const mrrCentsOf = shop => {
     let cents = 0;
     for (const { product, status, charges, tier, recurrence } of shop.subscriptionsById.values()) {
-        if (status !== "alive" || !product.tiers || product.isDeleted || charges.length === 0)
+        if (status !== "alive" || !product.tiers || product.isDeleted || charges.length === 0) {
             continue;
+        }
         const newest = charges.reduce((a, b) => (b.rowId > a.rowId ? b : a));
         const amount = newest.isProrated
             ? product.tiers[tier][recurrence] * product.usdRate

@@ -36,6 +36,22 @@ test("an open app follows sales, refunds, products and MRR with no refresh", asy
     });
 });
 
+test("a sale shows in an open app while its products are still being read", async t => {
+    const shop = emptyShop();
+    const stack = await stackFor(t, [shop]);
+    const device = await Device.signedIn(stack, shop);
+    let release;
+    const held = new Promise(resolve => (release = resolve));
+    stack.behaviour.onReply = ({ url }) => (url.startsWith("/v2/products") ? held : null);
+    const close = device.open();
+    await eventually(async () => assert.ok((await device.figures()).lastSyncAt));
+    shop.sell(shop.book);
+    await eventually(async () => assert.equal((await device.figures()).all.count, 1), 5000).finally(
+        close,
+    );
+    release();
+});
+
 test("a burst of webhooks merges into far fewer requests than sales", async t => {
     const shop = emptyShop();
     const { stack, device } = await synced(t, shop, {
@@ -43,8 +59,9 @@ test("a burst of webhooks merges into far fewer requests than sales", async t =>
     });
     await whileOpen(device, async () => {
         const urls = await stack.requestsDuring(async () => {
-            for (let sold = 0; sold < 150; sold++)
+            for (let sold = 0; sold < 150; sold++) {
                 sold % 3 ? shop.sell(shop.book) : shop.subscribe(shop.club);
+            }
             await eventually(() => device.assertEquals(shop));
         });
         assert.ok(urls.length < 150, `${urls.length} requests`);

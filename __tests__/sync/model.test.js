@@ -131,8 +131,9 @@ const histories = fc.record({
 const assertHoldsWhatTheSummaryShows = async (device, shop) => {
     const held = new Map((await device.rows("sales")).map(sale => [sale.id, sale.refundedCents]));
     for (const { id, type, refundedCents } of listedSales(shop)) {
-        if (type !== "trial" && type !== "commissionCompletion")
+        if (type !== "trial" && type !== "commissionCompletion") {
             assert.equal(held.get(id), refundedCents);
+        }
     }
 };
 

@@ -106,8 +106,9 @@ test("case 6: an instalment plan is not recurring revenue", async t => {
 test("case 7: sales made in the same second are each counted once", async t => {
     const shop = emptyShop();
     const moments = [ago(HOUR_MS), ago(2 * HOUR_MS)];
-    for (let sold = 0; sold < 25; sold++)
+    for (let sold = 0; sold < 25; sold++) {
         shop.sell(shop.book, { price: 100, ...moments[sold % 2] });
+    }
     const { device } = await synced(t, shop);
     assert.deepEqual(await allTime(device), ["$25.00", 25]);
     await device.assertEquals(shop);

@@ -113,8 +113,9 @@ test("with no summary the first sync is serial, and the daily pass finds an old 
 test("a shop with years between its sales is read whole", async t => {
     const shop = emptyShop();
     for (const years of [0.1, 4.5, 11]) {
-        for (let sold = 0; sold < 45; sold++)
+        for (let sold = 0; sold < 45; sold++) {
             shop.sell(shop.book, ago((years * 365 + sold) * DAY_MS));
+        }
     }
     const { device } = await synced(t, shop);
     await device.assertEquals(shop);
@@ -143,8 +144,9 @@ test("case 8: every page of products is read, and a page key that repeats is an 
     const shop = emptyShop();
     shop.products.reverse();
     shop.subscribe(shop.club);
-    while (shop.products.length < 23)
+    while (shop.products.length < 23) {
         shop.addProduct({ name: `Zine ${shop.products.length}`, price: 100 });
+    }
     const { stack, device } = await synced(t, shop);
     assert.equal((await device.rows("products")).length, 23);
     assert.equal((await device.figures()).mrr.totalCents, 1000);

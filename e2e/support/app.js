@@ -81,14 +81,16 @@ export class App {
     }
 
     async signOut() {
-        for (const testId of ["tab-settings", "sign-out", "sign-out-confirm"])
+        for (const testId of ["tab-settings", "sign-out", "sign-out-confirm"]) {
             await this.tap(testId);
+        }
         await this.byId("sign-in").waitFor();
     }
 
     async buy(planId) {
-        for (const testId of ["tab-settings", "upgrade", `plan-${planId}`, "store-confirm"])
+        for (const testId of ["tab-settings", "upgrade", `plan-${planId}`, "store-confirm"]) {
             await this.tap(testId);
+        }
         await this.byId("current-plan").waitFor();
     }
 
@@ -150,6 +152,18 @@ export class App {
                 title,
                 body,
             })),
+        );
+    }
+
+    /** Closes the app, and waits until its service worker knows. */
+    async leave() {
+        await this.page.close();
+        const [worker] = this.context.serviceWorkers();
+        await eventually(async () =>
+            assert.equal(
+                await worker.evaluate(async () => (await self.clients.matchAll()).length),
+                0,
+            ),
         );
     }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../Config/sizes.js";
-import { useAccess, useShop } from "../stores/shop.js";
+import { useAccess } from "../stores/access.js";
+import { useShop } from "../stores/shop.js";
 import Blurred from "./Blurred.jsx";
 import Card from "./Card.jsx";
 import EmptyState from "./EmptyState.jsx";

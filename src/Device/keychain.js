@@ -11,8 +11,9 @@ export const readSecret = async name => {
         const stored = await Keychain.getGenericPassword({ service: serviceOf(name) });
         return stored ? stored.password : null;
     } catch (error) {
-        if (error.code === Keychain.ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED)
+        if (error.code === Keychain.ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
             throw new KeychainIsLocked();
+        }
         return null;
     }
 };

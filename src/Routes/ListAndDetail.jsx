@@ -6,7 +6,7 @@ import Gated from "../Components/Gated.jsx";
 import Screen from "../Components/Screen.jsx";
 import { useBreakpoints } from "../Components/useBreakpoints.js";
 import { useColors } from "../Components/useColors.js";
-import { useAccess } from "../stores/shop.js";
+import { useAccess } from "../stores/access.js";
 import { STACK_OPTIONS } from "./stackOptions.js";
 
 const Stack = createNativeStackNavigator();

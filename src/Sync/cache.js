@@ -59,10 +59,12 @@ export class Cache {
 
     async #load() {
         const state = parseJson(await this.storage.getItem("state"));
-        if (state?.version !== FORMAT_VERSION || state.owner !== this.owner)
+        if (state?.version !== FORMAT_VERSION || state.owner !== this.owner) {
             return this.#beginAfresh();
-        if (state.generation === this.state?.generation && state.revision === this.state.revision)
+        }
+        if (state.generation === this.state?.generation && state.revision === this.state.revision) {
             return;
+        }
         const stored = await this.storage.getMany(LIST_NAMES);
         const indexes = Object.fromEntries(LIST_NAMES.map(list => [list, parseJson(stored[list])]));
         if (!Object.values(indexes).every(Array.isArray)) return this.#beginAfresh();
@@ -124,8 +126,9 @@ export class Cache {
                 ? groupByChunk(index, rows, LISTS[list].orderOf)
                 : []) {
                 const ids = new Set(group.map(({ id }) => id));
-                for (const row of await this.rowsOf(index[place]))
+                for (const row of await this.rowsOf(index[place])) {
                     if (ids.has(row.id)) found.set(row.id, row);
+                }
             }
             return found;
         });

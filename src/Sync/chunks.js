@@ -52,7 +52,8 @@ export const mergeRows = (stored, rows, orderOf) => {
 export const splitEvenly = (rows, mostRows) => {
     const size = Math.ceil(rows.length / Math.ceil(rows.length / mostRows));
     const pieces = [];
-    for (let start = 0; start < rows.length; start += size)
+    for (let start = 0; start < rows.length; start += size) {
         pieces.push(rows.slice(start, start + size));
+    }
     return pieces;
 };

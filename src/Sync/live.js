@@ -6,8 +6,7 @@ const RESUME_AFTER_MS = 60_000;
 /** Runs a sync for as long as the app is open: it listens, and refreshes again after an outage. */
 export class LiveSync {
     #stop = new AbortController();
-    #refreshes = new Set();
-    #isOffline = false;
+    #isBehind = false;
     #failedAt = null;
 
     constructor({ sync, exclusive, onOffline, onRefresh, onFailure }) {
@@ -24,19 +23,16 @@ export class LiveSync {
     }
 
     setOffline(isOffline) {
-        this.#isOffline = isOffline;
+        this.#isBehind ||= isOffline;
         this.onOffline(isOffline);
     }
 
     /** Never rejects: a failure goes to `onFailure`. */
     refresh(onCaughtUp) {
         this.#failedAt = null;
+        this.#isBehind = false;
         this.onRefresh();
-        const refreshing = this.#watch(this.sync.refresh(onCaughtUp)).then(() =>
-            this.#refreshes.delete(refreshing),
-        );
-        this.#refreshes.add(refreshing);
-        return refreshing;
+        return this.#watch(this.sync.refresh(onCaughtUp));
     }
 
     #watch(work) {
@@ -53,8 +49,7 @@ export class LiveSync {
         const { signal } = this.#stop;
         let failures = 0;
         while (!signal.aborted) {
-            await Promise.all(this.#refreshes);
-            const wasOffline = this.#isOffline;
+            await this.sync.salesAtRest;
             try {
                 // One tab listens at a time, as a browser allows few connections to one host.
                 const { isGumroadReachable } = await this.exclusive("listen", () =>
@@ -62,7 +57,7 @@ export class LiveSync {
                 );
                 const isRested =
                     this.#failedAt !== null && Date.now() - this.#failedAt >= RESUME_AFTER_MS;
-                const isBehind = wasOffline || failures > 0 || isRested;
+                const isBehind = this.#isBehind || failures > 0 || isRested;
                 if (isGumroadReachable && isBehind) this.refresh();
                 else this.#watch(this.sync.followCatalog());
                 failures = 0;

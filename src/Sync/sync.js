@@ -12,6 +12,8 @@ const MOST_RESETS = 2;
  * commit. Steps run one at a time within a lane, so products and subscribers never hold up sales.
  */
 export class Sync {
+    // Resolves when the latest refresh has done with sales, whatever is left of the catalog.
+    salesAtRest = Promise.resolve();
     #catalogVersion = null;
     #syncedCatalogVersion = null;
 
@@ -62,7 +64,7 @@ export class Sync {
     });
 
     #importHistory = mergeRuns(async () => {
-        if (!(await this.cache.read()).history) return;
+        if (!(await this.cache.read()).history) return false;
         await this.#repeat("sales", async (parts, state) => {
             if (!state.since) throw new CacheWasReset();
             if (!(await importStep(this, state))) return false;
@@ -70,11 +72,16 @@ export class Sync {
             while (await this.#changesStep(this, await this.cache.read(), {}));
             return true;
         });
-        await Promise.all([
+        return true;
+    });
+
+    /** Subscribers have waited for the import, and the shop has gone on selling meanwhile. */
+    #followImport = hasImported =>
+        hasImported &&
+        Promise.all([
             this.#repeat("catalog", catalogStep, { list: "subscribers" }),
             this.#catchUp(),
         ]);
-    });
 
     async #syncCatalog(kept) {
         const version = this.#catalogVersion;
@@ -94,7 +101,11 @@ export class Sync {
     async refresh(onCaughtUp) {
         for (let resets = 0; ; resets++) {
             const sales = this.#catchUp().then(onCaughtUp).then(this.#importHistory);
-            const outcomes = await Promise.allSettled([sales, this.#refreshCatalog()]);
+            this.salesAtRest = Promise.allSettled([sales]);
+            const outcomes = await Promise.allSettled([
+                sales.then(this.#followImport),
+                this.#refreshCatalog(),
+            ]);
             const failures = outcomes.flatMap(({ reason }) => reason ?? []);
             if (failures.length === 0) return;
             const isReset = failures.some(failure => failure instanceof CacheWasReset);

@@ -12,8 +12,12 @@ export const takePosition = async ({ cache, request }, state) => {
 
 export const importStep = async ({ cache, request }, state) => {
     if (!state.history) return false;
-    const { sales, nextCursor, completeFrom, progress } = await fetchSales(request, state.history);
+    const { sales, nextCursor, completeFrom, progress, unreadableAt } = await fetchSales(
+        request,
+        state.history,
+    );
     await cache.commit(state, "sales", sales, {
+        unreadableAt,
         knownId: state.knownId ?? sales[0]?.id ?? null,
         history: nextCursor && {
             cursor: nextCursor,

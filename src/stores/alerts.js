@@ -10,7 +10,8 @@ import { Push } from "../Device/push.js";
 import { findSale } from "../Sync/browse.js";
 import { isLockedNow } from "./lock.js";
 import { saveSettings, useSettings } from "./settings.js";
-import { currentAccess, recount, refreshQuietly, useShop } from "./shop.js";
+import { currentAccess } from "./access.js";
+import { recount, refreshQuietly, useShop } from "./shop.js";
 import { reportingFailure, showToast } from "./toasts.js";
 
 const BURST_GAP_MS = 3000;
@@ -47,14 +48,16 @@ const showBurst = mergeRuns(async () => {
                   body: "Open the app to see them.",
                   saleId: null,
               };
-    if (useSettings.getState().saleAlerts)
+    if (useSettings.getState().saleAlerts) {
         await notify({ id, ...alert }).catch(() => showToast(alert.title));
+    }
 });
 
 const onReceive = ({ saleId }) => {
     const now = performance.now();
-    if (!burst || now - burst.lastAt > BURST_GAP_MS)
+    if (!burst || now - burst.lastAt > BURST_GAP_MS) {
         burst = { id: `sales ${saleId}`, saleIds: new Set() };
+    }
     burst.lastAt = now;
     burst.saleIds.add(saleId);
     showBurst();
@@ -111,7 +114,8 @@ export const setSaleAlerts = reportingFailure(
         const { request } = useShop.getState();
         const pushToken = await Push.getToken();
         await registerPush(request, pushToken);
-        if (useShop.getState().request === request)
+        if (useShop.getState().request === request) {
             await saveSettings({ saleAlerts: true, pushToken });
+        }
     },
 );

@@ -24,9 +24,9 @@ export const restorePurchases = reportingFailure(
     async () => {
         const entitlement = await Billing.restore();
         if (!entitlement) showToast("No purchases to restore.");
-        else if (entitlement.status === "expired")
+        else if (entitlement.status === "expired") {
             showToast("Your subscription has ended, so there is nothing to restore.");
-        else showToast(`Restored ${planLabelOf(entitlement)}.`);
+        } else showToast(`Restored ${planLabelOf(entitlement)}.`);
     },
 );
 

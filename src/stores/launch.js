@@ -22,8 +22,9 @@ export const launch = () => {
             await loadSettings();
             await restoreSession();
         } catch (error) {
-            if (!(error instanceof KeychainIsLocked))
+            if (!(error instanceof KeychainIsLocked)) {
                 showError("This device's storage can't be opened. Trying again…");
+            }
             retry = setTimeout(start, RETRY_START_MS);
             return;
         }

@@ -94,8 +94,9 @@ export const watchLock = () => {
 export const setBiometricLock = reportingFailure(
     "The lock couldn't be changed, so it is as it was.",
     async isOn => {
-        if (isOn && !(await whilePrompting(enrolOwner)))
+        if (isOn && !(await whilePrompting(enrolOwner))) {
             throw new Error("The owner was not verified.");
+        }
         await saveSettings({ biometricLock: isOn });
         if (!isOn) await forgetOwner();
     },

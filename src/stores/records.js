@@ -14,11 +14,12 @@ const useCached = (list, read, key) => {
     const [answer, setAnswer] = useState(null);
     useEffect(() => {
         let isCurrent = true;
-        if (index)
+        if (index) {
             read(cache, key).then(
                 value => isCurrent && setAnswer({ key, value: value ?? null }),
                 ignore,
             );
+        }
         return () => {
             isCurrent = false;
         };

@@ -66,8 +66,9 @@ const run = (record, token) => {
 const erase = async tokenToRevoke => {
     await appStorage.removeItem(KEY);
     await wipeCache({ storage: cacheStorage, exclusive });
-    if (tokenToRevoke)
+    if (tokenToRevoke) {
         await queueSignOut({ token: tokenToRevoke, pushToken: useSettings.getState().pushToken });
+    }
     await removeSecret(KEY);
     await saveSettings({ biometricLock: false, saleAlerts: false, pushToken: null });
     await Promise.all([forgetOwner(), clearNotifications()]);

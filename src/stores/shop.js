@@ -6,12 +6,10 @@ import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
 import { Push } from "../Device/push.js";
 import { cacheStorage, exclusive } from "../Device/storage.js";
 import { periodStarts } from "../Revenue/periods.js";
-import { accessOf, activePlanOf } from "../Revenue/plans.js";
 import { Cache, CacheIsClosed, CacheWasReset } from "../Sync/cache.js";
 import { readFigures } from "../Sync/figures.js";
 import { LiveSync } from "../Sync/live.js";
 import { Sync } from "../Sync/sync.js";
-import { useEntitlement } from "./entitlement.js";
 import { queryClient, retrying } from "./queries.js";
 import { haptic } from "./settings.js";
 import { showError } from "./toasts.js";
@@ -31,33 +29,29 @@ export const useShop = create(() => CLOSED);
 
 let open = null;
 
-const messageFor = error => {
-    if (error.kind === "busy")
-        return "Gumroad is busy, so syncing has stopped. Refresh to try again.";
-    if (error.kind === "unreachable")
-        return "Gumroad can't be reached, so syncing has stopped. Refresh to try again.";
-    if (error.kind)
-        return "The server has a problem, so syncing has stopped. Refresh to try again.";
-    return "This device couldn't store your sales. Free some space, then refresh.";
-};
+const CAUSES = { busy: "Gumroad is busy", unreachable: "Gumroad or the server can't be reached" };
+
+const messageFor = ({ kind }) =>
+    kind
+        ? `${CAUSES[kind] ?? "The server has a problem"}, so syncing has stopped. Refresh to try again.`
+        : "This device couldn't store your sales. Free some space, then refresh.";
+
+// The Offline banner and the sign-in screen tell of these already.
+const isToldElsewhere = error =>
+    ["offline", "sessionEnded"].includes(error.kind) || error instanceof CacheIsClosed;
 
 /** Works the figures out again from the cache. */
 export const recount = async () => open?.recount();
 
 /** Opens the signed-in seller's cache, and keeps it in step until `closeShop`. */
 export const openShop = ({ owner, request, isOwnerSignedIn }) => {
-    const stops = [];
     let nextRecount;
+    let wasAway = false;
     // What lands after a sign-out must not reach the screen of whoever signs in next.
     const isOpen = () => useShop.getState().cache === cache;
     const set = values => isOpen() && useShop.setState(values);
     const onFailure = error => {
-        if (
-            !isOpen() ||
-            ["offline", "sessionEnded"].includes(error.kind) ||
-            error instanceof CacheIsClosed
-        )
-            return;
+        if (!isOpen() || isToldElsewhere(error)) return;
         set({ failure: messageFor(error) });
         showError(messageFor(error));
     };
@@ -105,24 +99,25 @@ export const openShop = ({ owner, request, isOwnerSignedIn }) => {
     const refresh = onCaughtUp => live.refresh(onCaughtUp);
 
     const appState = AppState.addEventListener("change", state => {
-        const hasReturned = state === "active" && open.wasAway;
-        if (state !== "inactive") open.wasAway = state === "background";
+        const hasReturned = state === "active" && wasAway;
+        if (state !== "inactive") wasAway = state === "background";
         if (hasReturned) recountNow().then(() => refresh());
     });
-    stops.push(
-        () => appState.remove(),
-        onConnectionChange(refresh),
-        () => live.stop(),
-        () => clearTimeout(nextRecount),
-    );
-    open = { recount: recountNow, refresh, set, stops, wasAway: false };
+    const stopWatchingConnection = onConnectionChange(refresh);
+    const close = () => {
+        appState.remove();
+        stopWatchingConnection();
+        live.stop();
+        clearTimeout(nextRecount);
+    };
+    open = { recount: recountNow, refresh, set, close };
     useShop.setState({ ...CLOSED, cache, request });
     recountNow();
     live.start();
 };
 
 export const closeShop = () => {
-    for (const stop of open?.stops ?? []) stop();
+    open?.close();
     open = null;
     useShop.setState(CLOSED);
     queryClient.clear();
@@ -139,17 +134,6 @@ export const refreshShop = async () => {
         set({ isRefreshing: false });
     });
     set({ isRefreshing: false });
-};
-
-const accessIn = (shop, { entitlement }) =>
-    entitlement ? accessOf(activePlanOf(entitlement), shop.figures?.month) : "unknown";
-
-export const currentAccess = () => accessIn(useShop.getState(), useEntitlement.getState());
-
-/** "open", "overLimit" or "unknown". Figures and buyers are rendered only when it is "open". */
-export const useAccess = () => {
-    const entitlements = useEntitlement();
-    return useShop(shop => (shop.figures ? accessIn(shop, entitlements) : "unknown"));
 };
 
 onWordFromOtherTabs("cache", recount);

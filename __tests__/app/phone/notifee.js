@@ -52,8 +52,9 @@ export default {
     async getInitialNotification() {
         const event = tray.launchedBy;
         tray.launchedBy = null;
-        if (event && Platform.OS === "ios")
+        if (event && Platform.OS === "ios") {
             setTimeout(() => tray.listeners.forEach(listener => listener(event)));
+        }
         return event?.detail ?? null;
     },
     onBackgroundEvent: listener => (onBackground = listener),

@@ -5,7 +5,8 @@ import { formatMoney } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 import { formatCount } from "../../Config/wording.js";
-import { useAccess, useShop } from "../../stores/shop.js";
+import { useAccess } from "../../stores/access.js";
+import { useShop } from "../../stores/shop.js";
 import FigureTile from "./FigureTile.jsx";
 
 const TILES = [
@@ -20,10 +21,11 @@ const FEWEST_CHARACTERS = 10;
 const figureOf = (figures, id) => {
     const { totalCents, count, isComplete, isRead, activeByProduct } = figures[id];
     const amount = formatMoney(totalCents);
-    if (id !== "mrr")
+    if (id !== "mrr") {
         return isRead || count > 0
             ? { amount, isComplete, count: formatCount(count, "sale") }
             : null;
+    }
     const members = Object.values(activeByProduct).reduce((sum, active) => sum + active, 0);
     return isRead ? { amount, isComplete, count: formatCount(members, "subscriber") } : null;
 };

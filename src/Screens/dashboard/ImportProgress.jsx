@@ -11,8 +11,9 @@ const describe = (importing, isPaused) => {
     const { readCount, total, minutesLeft } = importing;
     const percent = total ? Math.min(99, Math.floor((100 * readCount) / total)) : null;
     if (isPaused) return { percent, words: "Paused. It will go on from where it stopped." };
-    if (percent === null)
+    if (percent === null) {
         return { percent, words: "Newest first, so recent figures are ready soonest" };
+    }
     return {
         percent,
         words: minutesLeft === null ? `${percent}%` : `${percent}% · ${timeLeft(minutesLeft)}`,

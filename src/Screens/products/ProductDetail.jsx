@@ -15,7 +15,7 @@ const ProductDetail = ({ params }) => {
     const mrr = useShop(shop => shop.figures?.mrr);
     if (!products || !mrr) return <EmptyState title="Loading the product…" />;
     const product = products.find(({ id }) => id === params.id);
-    if (!product)
+    if (!product) {
         return (
             <EmptyState
                 icon="help"
@@ -23,6 +23,7 @@ const ProductDetail = ({ params }) => {
                 hint="It may have been deleted on Gumroad."
             />
         );
+    }
     return (
         <Page testID="product-detail">
             <Headline

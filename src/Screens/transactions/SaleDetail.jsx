@@ -31,7 +31,7 @@ const SaleDetail = ({ params }) => {
         );
     }
     if (sale === undefined) return <EmptyState title="Loading the sale…" />;
-    if (sale === null)
+    if (sale === null) {
         return (
             <EmptyState
                 icon="help"
@@ -39,6 +39,7 @@ const SaleDetail = ({ params }) => {
                 hint="Gumroad has no such sale in this account."
             />
         );
+    }
     return (
         <Page testID="sale-detail">
             <Headline title={formatMoney(sale.priceCents)} caption={sale.productName}>

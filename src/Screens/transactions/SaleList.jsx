@@ -17,14 +17,26 @@ const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
     const [firstItem] = useState(() => itemOfPeriod(sections, period));
     // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
     const [reach, setReach] = useState(firstItem + ITEMS_PER_STEP);
+    const [isAtTop, setIsAtTop] = useState(firstItem === 0);
     const itemCount = itemCountOf(sections);
     const length = Math.min(reach, itemCount);
-    const items = useMemo(() => new Array(length).fill(true), [length]);
+    const items = useMemo(() => new Array(length).fill(itemCount), [length, itemCount]);
+
+    // Counted from the oldest, a sale keeps its key as new ones arrive, so the list holds its place.
+    // During the first sync it is the old end that grows.
+    const keyOf = (_, index) => {
+        const { title, position } = itemAt(sections, index);
+        return (
+            title ??
+            (figures.all.isRead ? `up ${figures.all.rowCount - position}` : `down ${position}`)
+        );
+    };
 
     const renderItem = ({ index }) => {
         const { title, position } = itemAt(sections, index);
-        if (!title)
+        if (!title) {
             return <SaleRow position={position} selectedId={selectedId} onSelect={onSelect} />;
+        }
         return (
             <Label
                 role="heading"
@@ -43,6 +55,10 @@ const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
             testID="sale-list"
             data={items}
             renderItem={renderItem}
+            keyExtractor={keyOf}
+            // At the top, a new sale should push the others down rather than arrive out of sight.
+            maintainVisibleContentPosition={{ disabled: isAtTop }}
+            onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= SPACE.md)}
             getItemType={(_, index) =>
                 sections.some(({ item }) => item === index) ? "heading" : "sale"
             }
