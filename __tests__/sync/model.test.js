@@ -121,6 +121,8 @@ const histories = fc.record({
     seed: fc.nat(999),
     sales: fc.nat(150),
     days: fc.constantFrom(35, 500),
+    startsSynced: fc.boolean(),
+    webhookCopies: fc.constantFrom(0, 0, 1),
     timeZone: fc.constantFrom(...TIME_ZONES),
     events: fc.array(fc.tuple(fc.constantFrom(...Object.keys(EVENTS), ...COMMON), fc.nat(9999)), {
         maxLength: 30,
@@ -137,7 +139,7 @@ const assertHoldsWhatTheSummaryShows = async (device, shop) => {
     }
 };
 
-const playOut = async ({ events, ...details }) => {
+const playOut = async ({ events, startsSynced, webhookCopies, ...details }) => {
     const shop = generateShop({
         ...details,
         products: 4,
@@ -147,6 +149,8 @@ const playOut = async ({ events, ...details }) => {
     try {
         const devices = [await Device.signedIn(stack, shop), await Device.signedIn(stack, shop)];
         const world = { shop, stack, devices, running: [] };
+        stack.behaviour.webhookCopies = webhookCopies;
+        if (startsSynced) await Promise.all(devices.map(device => device.refresh()));
         for (const [name, number] of events) await EVENTS[name](world, number);
         await Promise.all(world.running);
 
