@@ -130,6 +130,27 @@ const histories = fc.record({
     }),
 });
 
+// Played before the drawn histories, as a short run can miss the rarer repairs.
+const EXAMPLES = [0, 1].map(webhookCopies => [
+    {
+        seed: 1,
+        sales: 120,
+        days: 500,
+        timeZone: TIME_ZONES[0],
+        startsSynced: true,
+        webhookCopies,
+        events: [
+            ["sellMany", 20],
+            ["refresh", 0],
+            ["dispute", 3],
+            ["refund", 5],
+            ["listLate", 199],
+            ["listTrialLate", 69],
+            ["settle", 0],
+        ],
+    },
+]);
+
 const assertHoldsWhatTheSummaryShows = async (device, shop) => {
     const held = new Map((await device.rows("sales")).map(sale => [sale.id, sale.refundedCents]));
     for (const { id, type, refundedCents } of listedSales(shop)) {
@@ -177,5 +198,6 @@ test("after any history, one refresh puts right what the summary shows, and a da
     fc.assert(fc.asyncProperty(histories, playOut), {
         numRuns: HISTORIES,
         seed: SEED,
+        examples: EXAMPLES,
         includeErrorInReport: true,
     }));

@@ -53,7 +53,9 @@ export const openShop = ({ owner, request, isOwnerSignedIn }) => {
     const onFailure = error => {
         if (!isOpen() || isToldElsewhere(error)) return;
         set({ failure: messageFor(error) });
-        showError(messageFor(error));
+        // The Offline banner takes the place of the one that would carry this message.
+        if (error.isOutage) showError(messageFor(error));
+        else haptic("warning");
     };
 
     const recountNow = mergeRuns(async () => {
