@@ -38,9 +38,10 @@ const EVENTS = {
             [
                 () => shop.sellBundle(first, [first, second]),
                 () => shop.sellGift(second),
-                ...["test", "preorder", "commissionCompletion"].map(
-                    type => () => shop.sell(first, { type }),
-                ),
+                () => shop.sell(first, { type: "test" }),
+                // Odd prices: a difference that exactly cancels a missed change hides it (docs/sync.md).
+                () => shop.sell(first, { type: "preorder", price: 1013 }),
+                () => shop.sell(first, { type: "commissionCompletion", price: 1237 }),
             ],
             number,
         )();
@@ -69,7 +70,12 @@ const EVENTS = {
             pick(
                 [
                     () => world.shop.charge(member),
-                    () => world.shop.changeTier(member, "Pro", { price: 333, isProrated: true }),
+                    () => {
+                        // Only a period that is paid for can be prorated.
+                        world.shop.charge(member);
+                        passTime(1000);
+                        world.shop.changeTier(member, "Pro", { price: 333, isProrated: true });
+                    },
                     ...["cancelled", "pending_failure", "alive"].map(
                         status => () => world.shop.setStatus(member, status),
                     ),
