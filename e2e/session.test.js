@@ -90,7 +90,7 @@ test("two tabs both follow a sale, and the page contacts no other host", async t
     assert.deepEqual([...hosts], [app.url]);
 });
 
-test("the demo signs in, and a sale from its control page arrives", async t => {
+test("the demo signs in, shows a sale from its control page, and stops quietly under an open app", async t => {
     const demo = runCommand(["--demo"], { PORT: String(await freePort()) });
     t.after(() => demo.stop());
     const [, url, controlUrl] = await demo.prints(/demo: (\S+)\n.*: (\S+)\n/);
@@ -105,4 +105,9 @@ test("the demo signs in, and a sale from its control page arrives", async t => {
     await control.getByRole("button", { name: "Make a sale" }).first().click();
     shop.sell(shop.products[0]);
     await app.showsFiguresOf(shop);
+
+    await app.page.waitForTimeout(500);
+    const printed = demo.output;
+    assert.equal(await demo.stop(), 0);
+    assert.equal(demo.output, printed);
 });

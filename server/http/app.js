@@ -52,8 +52,9 @@ export const buildApp = parts => {
     app.setValidatorCompiler(validatorFor);
     app.setErrorHandler((error, request, reply) => {
         const { status, code, message } = refusalFor(error);
-        // The route's pattern, not its address, which can hold a webhook's secret.
-        if (status >= 500) {
+        // The route's pattern, not its address, which can hold a webhook's secret. A request that
+        // the server's own stop cut off has not failed.
+        if (status >= 500 && app.server.listening) {
             parts.log.warn(
                 `${request.method} ${request.routeOptions.url}: ${status === 500 ? error.stack : message}`,
             );
