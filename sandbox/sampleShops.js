@@ -46,8 +46,9 @@ export const largeShop = () =>
     generateShop({
         key: "large",
         name: "Northlight Type",
-        about: "2,000 sales over nearly three years, above the Free limit.",
-        sales: 2000,
+        about: "1,500 sales over nearly three years, above the Free limit.",
+        // Few enough to import within one minute's budget, after a look at the small shop.
+        sales: 1500,
         products: 14,
     });
 

@@ -1,10 +1,9 @@
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { BREAKPOINT } from "../Config/sizes.js";
 
 export const useBreakpoints = () => {
     const { width } = useWindowDimensions();
-    return {
-        isSideBySide: width >= BREAKPOINT.sideBySide,
-        hasSidebar: width >= BREAKPOINT.sidebar,
-    };
+    // On a tablet the status bar's white text would lie over a white sidebar.
+    const hasSidebar = Platform.OS === "web" && width >= BREAKPOINT.sidebar;
+    return { isSideBySide: width >= BREAKPOINT.sideBySide, hasSidebar };
 };
