@@ -41,6 +41,21 @@ test("a query that times out for being too wide is asked again with dates", asyn
     await device.assertEquals(shop);
 });
 
+test("pages of sales that go in a circle are an error, not a loop", async t => {
+    const shop = generateShop({ sales: 50 });
+    const stack = await stackFor(t, [shop]);
+    stack.behaviour.hasSummary = false;
+    let firstKey;
+    stack.behaviour.onReply = (request, json) => {
+        if (!json.sales) return json;
+        firstKey ??= json.next_page_key;
+        return { ...json, next_page_key: json.next_page_key ?? firstKey };
+    };
+    const device = await Device.signedIn(stack, shop);
+    await assert.rejects(device.refresh(), /repeated a page key/);
+    assert.equal((await device.figures()).all.isComplete, false);
+});
+
 test("an import finishes on a day when one request in seven fails, and the app never hears of it", async t => {
     const shop = generateShop({ sales: 800 });
     const stack = await stackFor(t, [shop], { timings: { requestTimeoutMs: 500 } });

@@ -1,7 +1,7 @@
 const PASSING_KINDS = new Set(["unreachable", "timeout", "queryTimeout", "throttled"]);
 
 /**
- * `kind` is one of the passing kinds, "deadToken", "badGrant" or "unexpected".
+ * `kind` is one of the passing kinds, "deadToken", "badGrant", "repeatedKey" or "unexpected".
  * The message never quotes a reply, as replies hold buyer data.
  */
 export class GumroadError extends Error {

@@ -32,7 +32,7 @@ export async function* pagesFrom(firstKey, readPage) {
         const page = await readPage(key);
         key = page.nextKey;
         if (key && seen.has(key)) {
-            throw new GumroadError("unexpected", "Gumroad repeated a page key.");
+            throw new GumroadError("repeatedKey", "Gumroad repeated a page key.");
         }
         seen.add(key);
         yield page;

@@ -9,8 +9,6 @@ import { readSummary } from "./summary.js";
 export const LATEST_ARRIVAL_DAYS = 10;
 const DAYS_AT_ONCE = 4;
 const UNREADABLE_DAYS_PER_AUDIT = 3;
-// The first few pages of an audit go ahead of other sellers' imports.
-const LIVE_PAGES = 8;
 
 export const drain = async pages => {
     while (!(await pages.next()).done);
@@ -73,8 +71,7 @@ const byDay = rows => new Map(rows.map(row => [row.day, row]));
  */
 export const auditDays = async shop => {
     if (!shop.seller.isHistoryRead) return true;
-    let pagesRead = 0;
-    const send = request => shop.sender({ isBulk: ++pagesRead > LIVE_PAGES })(request);
+    const send = shop.taperingSender();
     const [summary] = await Promise.all([summaryOrNull(shop), retryUnreadable(shop, send)]);
     if (!summary) return false;
 

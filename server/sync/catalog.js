@@ -21,7 +21,7 @@ const BACKGROUND_EVERY_MS = 15 * 60_000;
 const MEMBERSHIPS_AT_ONCE = 4;
 const MOST_NAMED = 5000;
 const SUBSCRIBERS_PER_PAGE = 100;
-const PRODUCTS_PER_PAGE = 10;
+
 const WRITERS = { products: writeProducts, subscribers: writeSubscribers };
 
 /** Keeps one seller's products and subscribers current, reading only what was named where it can. */
@@ -86,12 +86,6 @@ export class Catalog {
         return this.shop.jobs.start(`Reading ${table}`, read);
     }
 
-    /** The first few requests go ahead of other sellers' imports. */
-    #sender() {
-        let sent = 0;
-        return request => this.shop.sender({ isBulk: ++sent > MOST_FOREGROUND_PAGES })(request);
-    }
-
     async #write(table, page) {
         const { ledger } = this.shop;
         const before = ledger.lastChange;
@@ -101,13 +95,16 @@ export class Catalog {
 
     async #readWhole(table, pageReaders) {
         const read = { readNo: this.shop.transport.nextReadNo(), pages: 0, hasUnreadable: false };
-        await pLimit(MEMBERSHIPS_AT_ONCE).map(pageReaders(this.#sender()), async readPage => {
-            for await (const page of pagesFrom(null, readPage)) {
-                read.pages++;
-                read.hasUnreadable ||= page.hasUnreadable;
-                await this.#write(table, page);
-            }
-        });
+        await pLimit(MEMBERSHIPS_AT_ONCE).map(
+            pageReaders(this.shop.taperingSender()),
+            async readPage => {
+                for await (const page of pagesFrom(null, readPage)) {
+                    read.pages++;
+                    read.hasUnreadable ||= page.hasUnreadable;
+                    await this.#write(table, page);
+                }
+            },
+        );
         await finishCatalogRead(this.shop.ledger, table, read);
         this.shop.emit("news");
     }
@@ -119,7 +116,7 @@ export class Catalog {
         this.#productIds = new Set();
         this.#subscriptionIds = new Set();
         try {
-            const send = this.#sender();
+            const send = this.shop.taperingSender();
             // A test subscription has no charge in the ledger, and Gumroad answers for it by id alone.
             const charges = await ledger.whereIn("sales", "subscriptionId", [...subscriptionIds]);
             const members = new Map(charges.map(sale => [sale.subscriptionId, sale.productId]));
@@ -137,9 +134,7 @@ export class Catalog {
 
     async #readProducts(send, ids) {
         const last = await lastCatalogRead(this.shop.ledger, "products");
-        if (last && ids.size > last.pages && last.pages <= PRODUCTS_PER_PAGE) {
-            return this.#readAll("products");
-        }
+        if (ids.size > last?.pages) return this.#readAll("products");
         for (const id of ids) await this.#write("products", await getProduct(send, id));
     }
 

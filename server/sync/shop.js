@@ -14,6 +14,7 @@ import { ensureWebhooks } from "./webhooks.js";
 
 const OUTAGE_KINDS = new Set(["unreachable", "timeout"]);
 const WALKS_AT_ONCE = 8;
+const LIVE_REQUESTS = 10;
 
 /**
  * One seller while the server runs: their ledger, their line to Gumroad and the work under way.
@@ -71,6 +72,12 @@ export class Shop extends EventEmitter {
                 }
             }
         };
+    }
+
+    /** For work of unknown length: the first few requests go ahead of imports, and the rest wait with them. */
+    taperingSender() {
+        let sent = 0;
+        return request => this.sender({ isBulk: ++sent > LIVE_REQUESTS })(request);
     }
 
     /** Reads pages of the sales list into the ledger, newest first, for as long as the caller asks. */

@@ -134,8 +134,9 @@ export const walkSales = async (shop, session, query) => {
     stretch.close();
 
     const { failures, hasAdvanced, sales } = stretch;
-    const failure =
-        failures.find(error => !(error instanceof GumroadError)) ?? (!hasAdvanced && failures[0]);
+    // A range that failed stays in the cursor for the next reply, unless its pages go in a circle.
+    const isFatal = error => !(error instanceof GumroadError) || error.kind === "repeatedKey";
+    const failure = failures.find(isFatal) ?? (!hasAdvanced && failures[0]);
     if (failure) throw failure;
     const isFirstPage = cursor.isFirstPage && !hasAdvanced && cursor.ranges.length === 1;
     const reply = await replyFor(shop, { ...cursor, isFirstPage }, [...sales], plan);
