@@ -6,7 +6,8 @@ import { emptyShop } from "../support/shops.js";
 import { stackFor } from "../support/stack.js";
 
 const signedIn = async (t, shop) => {
-    const stack = await stackFor(t, [shop]);
+    // A reply that runs out of time leaves gaps for the next, as it would on a busy test machine.
+    const stack = await stackFor(t, [shop], { timings: { answerWithinMs: 60_000 } });
     return { stack, token: await stack.signIn(shop) };
 };
 

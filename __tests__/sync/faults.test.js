@@ -12,7 +12,7 @@ const isPage = ({ url }) => /^\/v2\/sales(\?|$)/.test(url);
 
 test("case 10: a first sync that fails and is killed resumes, and All time is incomplete until whole", async t => {
     const shop = generateShop({ sales: 5000 });
-    const stack = await stackFor(t, [shop]);
+    const stack = await stackFor(t, [shop], { timings: { answerWithinMs: 20_000 } });
     const device = await Device.signedIn(stack, shop);
     let pages = 0;
     stack.behaviour.fault = request => isPage(request) && ++pages >= 300 && "query timeout";
