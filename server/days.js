@@ -1,11 +1,11 @@
+import { isoOf } from "../common/iso.js";
+
 // Calendar days are "YYYY-MM-DD" strings, and times are whole epoch seconds.
 
 export const DAY_SECONDS = 86_400;
 export const DAY_MS = DAY_SECONDS * 1000;
 
 export const nowInSeconds = () => Math.floor(Date.now() / 1000);
-
-export const isoOf = seconds => new Date(seconds * 1000).toISOString().replace(".000", "");
 
 export const utcDayOf = seconds => isoOf(seconds).slice(0, 10);
 

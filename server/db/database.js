@@ -60,10 +60,16 @@ export const openDatabase = async dataDir => {
     return db;
 };
 
-export const lastReadNoIn = async db => {
+/** The highest value of `column` in any of `queries`, or 0 when they have no rows. */
+export const highestIn = async (queries, column) => {
+    const rows = await Promise.all(queries.map(query => query.max({ highest: column }).first()));
+    return Math.max(...rows.map(({ highest }) => highest ?? 0));
+};
+
+export const lastReadNoIn = db => {
     const tables = ["sales", "unreadableSales", "products", "subscribers"];
-    const rows = await Promise.all(
-        tables.map(table => db(table).max({ readNo: "readNo" }).first()),
+    return highestIn(
+        tables.map(table => db(table)),
+        "readNo",
     );
-    return Math.max(...rows.map(row => row.readNo ?? 0));
 };

@@ -1,3 +1,4 @@
+import { highestIn } from "../db/database.js";
 import { reprice } from "./amounts.js";
 
 const GONE = { products: { isDeleted: true }, subscribers: { status: "other" } };
@@ -74,10 +75,10 @@ export const memberships = ledger =>
     ledger.from("products").where({ isSubscription: true, isDeleted: false });
 
 /** A number that moves whenever a product, a subscriber or their completeness changes. */
-export const catalogVersion = async ledger => {
+export const catalogVersion = ledger => {
     const tables = ["products", "subscribers", "catalogReads"];
-    const rows = await Promise.all(
-        tables.map(table => ledger.from(table).max({ last: "change" }).first()),
+    return highestIn(
+        tables.map(table => ledger.from(table)),
+        "change",
     );
-    return Math.max(...rows.map(({ last }) => last ?? 0));
 };

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { batchesOf } from "../db/database.js";
+import { batchesOf, highestIn } from "../db/database.js";
 import { ledgerChanged, sessionEnded } from "../errors.js";
 
 const PAGE_SIZE = 2000;
@@ -86,10 +86,10 @@ class Transaction extends Tables {
 export class Ledger extends Tables {
     static async open(db, sellerId) {
         const ledger = new Ledger(db, sellerId);
-        const { last } = await ledger.from("epochs").max({ last: "lastChange" }).first();
+        const last = await highestIn([ledger.from("epochs")], "lastChange");
         ledger.epoch = randomBytes(9).toString("base64url");
         // Starting from the clock keeps numbers above those that a restore has lost.
-        ledger.lastChange = Math.max(last ?? 0, Date.now() * 100);
+        ledger.lastChange = Math.max(last, Date.now() * 100);
         await ledger.put("epochs", [{ id: ledger.epoch, lastChange: ledger.lastChange }]);
         return ledger;
     }

@@ -1,5 +1,5 @@
+import { isoOf } from "../../common/iso.js";
 import { worthOf } from "../../src/Revenue/worth.js";
-import { isoOf } from "../days.js";
 import { reprice } from "./amounts.js";
 
 // The device files a sale by its time, so the time first seen stands.

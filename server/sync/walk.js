@@ -1,6 +1,7 @@
 import { setMaxListeners } from "node:events";
 import pLimit from "p-limit";
-import { addDays, isoOf, utcDayOf } from "../days.js";
+import { isoOf } from "../../common/iso.js";
+import { addDays, utcDayOf } from "../days.js";
 import { ledgerChanged } from "../errors.js";
 import { GumroadError, KeptWaiting } from "../gumroad/errors.js";
 import { endsWithin } from "../jobs.js";

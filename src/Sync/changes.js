@@ -24,7 +24,7 @@ const applyToHeld = async (cache, changes, passedOn) => {
 
 /** Sales near the head of the list come ten to a request; any others are fetched one by one. */
 const fetchLacking = async ({ cache, request }, state, lacking) => {
-    const unfetched = new Map(lacking.map(change => [change.id, change]));
+    const unfetched = new Set(lacking.map(({ id }) => id));
     const headFrom =
         (await readSaleAt(cache, MOST_HELD_PER_LACKING * lacking.length))?.createdAt ?? "";
     const atHead = lacking.filter(({ createdAt }) => createdAt >= headFrom);
@@ -39,7 +39,7 @@ const fetchLacking = async ({ cache, request }, state, lacking) => {
             cursor = nextCursor;
         } while (cursor);
     }
-    const ids = [...unfetched.keys()];
+    const ids = [...unfetched];
     while (ids.length > 0) {
         const sales = await pLimit(FETCHES_AT_ONCE).map(ids.splice(0, FETCHES_PER_COMMIT), id =>
             fetchSale(request, id),

@@ -1,14 +1,11 @@
+import { isoOf } from "../../common/iso.js";
 import { addMrr } from "../Revenue/mrr.js";
-
 import { addTotals, totalOf } from "../Revenue/worth.js";
 import { chunkFor } from "./chunks.js";
 
 const ALL_TIME = "0";
 
 const sizeOf = entries => entries.reduce((size, entry) => size + entry.size, 0);
-
-// Sales carry whole seconds, and are compared as text.
-const isoOf = ms => new Date(ms).toISOString().replace(".000", "");
 
 /** Whole chunks come from the index, so only the one that the period starts in is read. */
 const totalFrom = async (cache, start) => {
@@ -40,8 +37,8 @@ export const readFigures = (cache, starts) =>
     cache.read(async () => {
         const { history, lastSyncAt, unreadableAt, products } = cache.state;
         return {
-            today: await totalFrom(cache, isoOf(starts.today)),
-            month: await totalFrom(cache, isoOf(starts.month)),
+            today: await totalFrom(cache, isoOf(starts.today / 1000)),
+            month: await totalFrom(cache, isoOf(starts.month / 1000)),
             all: await totalFrom(cache, ALL_TIME),
             mrr: mrrIn(cache),
             indexes: cache.indexes,
