@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { AxeBuilder } from "@axe-core/playwright";
-import { ago, DAY_MS } from "../__tests__/support/clock.js";
+import { ago, DAY_MS, HOUR_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
 import { eventually } from "../__tests__/support/stack.js";
 import { dollars, truthOf } from "../__tests__/support/truth.js";
@@ -157,6 +157,19 @@ test("a revenue card opens the list at its period, which keeps its place and scr
         await app.page.mouse.wheel(0, 30_000);
         assert.ok(await app.byText(shop.listed.sales[0].buyer.email).count());
     });
+});
+
+test("scrolling the list shows each sale once, in order", async t => {
+    const shop = emptyShop();
+    for (let hours = 150; hours > 0; hours--) {
+        shop.sell(shop.book, { price: 1, ...ago(hours * 9 * HOUR_MS) });
+    }
+    const { app } = await signedIn(t, shop);
+    await app.tap("tab-transactions");
+    assert.deepEqual(
+        await app.buyersThroughAScroll(),
+        shop.listed.sales.map(({ buyer }) => buyer.email).reverse(),
+    );
 });
 
 test("the day's first sale shows at the top of an open list", async t => {

@@ -112,6 +112,30 @@ export class App {
         await this.holds("total-mrr", dollars(mrrCents));
     }
 
+    /** Scrolls the list of sales to its end, and answers with the buyer seen at each place in it. */
+    async buyersThroughAScroll() {
+        await this.byId("sale-row").first().waitFor();
+        return this.byId("sale-list").evaluate(async list => {
+            const buyersByPlace = new Map();
+            for (
+                let before = -1;
+                list.scrollTop > before;
+                list.scrollTop += list.clientHeight / 2
+            ) {
+                before = list.scrollTop;
+                await new Promise(resolve => setTimeout(resolve, 80));
+                const view = list.getBoundingClientRect();
+                for (const row of list.querySelectorAll('[data-testid="sale-row"]')) {
+                    const { top } = row.getBoundingClientRect();
+                    if (top < view.top || top > view.bottom) continue;
+                    const place = Math.round((top + list.scrollTop) / 8);
+                    buyersByPlace.set(place, row.textContent.match(/buyer\d+@example\.com/)?.[0]);
+                }
+            }
+            return [...buyersByPlace].sort(([a], [b]) => a - b).map(([, buyer]) => buyer);
+        });
+    }
+
     /** Once this resolves, the app can open with the network off. */
     isInstalled() {
         return this.page.waitForFunction(() => navigator.serviceWorker.controller);

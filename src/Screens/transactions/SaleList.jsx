@@ -20,7 +20,8 @@ const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
     const [isAtTop, setIsAtTop] = useState(firstItem === 0);
     const itemCount = itemCountOf(sections);
     const length = Math.min(reach, itemCount);
-    const items = useMemo(() => new Array(length).fill(itemCount), [length, itemCount]);
+    // FlashList redraws a recycled cell only when its item changes, so no two items are the same.
+    const items = useMemo(() => Array.from({ length }, () => ({ itemCount })), [length, itemCount]);
 
     // Counted from the oldest, a sale keeps its key as new ones arrive, so the list holds its place.
     // During the first sync it is the old end that grows.
