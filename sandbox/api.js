@@ -69,15 +69,20 @@ const summarize = ({ shop, query }) => {
     if (from > to) throw badRequest("'from' must be on or before 'to'.");
     if (to - from >= 366 * DAY_SECONDS) throw badRequest("Date range cannot exceed 366 days.");
     const days = shop.search.daysBetween(dayOf(from), dayOf(to));
+    const breakdowns = {
+        day: () => days.map(([key, sums]) => ({ key, label: key, ...sums })),
+        product: () =>
+            shop.search
+                .productsBetween(dayOf(from), dayOf(to))
+                .map(([{ id, name }, sums]) => ({ key: id, label: name, ...sums })),
+    };
     return {
         success: true,
         ...days.reduce((total, [, sums]) => addSums(total, sums), noSums()),
         currency: "usd",
         from: dayOf(from),
         to: dayOf(to),
-        ...(query.group_by === "day" && {
-            breakdown: days.map(([key, sums]) => ({ key, label: key, ...sums })),
-        }),
+        breakdown: breakdowns[query.group_by]?.(),
     };
 };
 
@@ -105,7 +110,7 @@ export const apiRoutes = async (app, { behaviour }) => {
 
     app.get("/products/:id", async ({ shop, params }) => {
         const product = productOf(shop, params.id);
-        if (!product || product.isDeleted) return notFound("product");
+        if (!product) return notFound("product");
         return { success: true, product: productJson(shop, product) };
     });
 

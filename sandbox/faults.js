@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 const html = (reply, status, text) =>
     reply.code(status).type("text/html").send(`<html><body><h1>${text}</h1></body></html>`);
 
@@ -18,6 +20,8 @@ export const FAULTS = {
     redirect: reply => reply.redirect("/no-such-page"),
     timeout: reply => reply.hijack(),
     "dropped connection": reply => reply.hijack().raw.destroy(),
-    "query timeout": reply =>
-        reply.code(400).send({ status: 400, error: "Query timed out. Try a smaller date range." }),
+    "query timeout": async (reply, { queryTimeoutMs }) => {
+        await sleep(queryTimeoutMs, null, { ref: false });
+        reply.code(400).send({ status: 400, error: "Query timed out. Try a smaller date range." });
+    },
 };

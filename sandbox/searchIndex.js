@@ -40,6 +40,7 @@ export class SearchIndex {
     lagMs = 0;
     #days = new Map();
     #products = new Map();
+    #productsByDay = new Map();
     #waiting = [];
     #format;
 
@@ -77,6 +78,9 @@ export class SearchIndex {
 
     #book({ day, product, indexed }, sign) {
         this.#days.set(day, addSums(this.#days.get(day) ?? noSums(), indexed.day, sign));
+        if (!this.#productsByDay.has(day)) this.#productsByDay.set(day, new Map());
+        const products = this.#productsByDay.get(day);
+        products.set(product, addSums(products.get(product) ?? noSums(), indexed.day, sign));
         const sums = this.#products.get(product) ?? { cents: 0, count: 0 };
         this.#products.set(product, addSums(sums, indexed.product, sign));
     }
@@ -86,6 +90,16 @@ export class SearchIndex {
         return [...this.#days]
             .filter(([day]) => day >= from && day <= to)
             .sort(([a], [b]) => a.localeCompare(b));
+    }
+
+    productsBetween(from, to) {
+        const products = new Map();
+        for (const [day] of this.daysBetween(from, to)) {
+            for (const [product, sums] of this.#productsByDay.get(day)) {
+                products.set(product, addSums(products.get(product) ?? noSums(), sums));
+            }
+        }
+        return [...products];
     }
 
     productSums(product) {

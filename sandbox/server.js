@@ -13,6 +13,7 @@ const isApiCall = ({ url }) => /^\/(v2\/|oauth\/(token|revoke))/.test(url);
 export const startSandbox = async shops => {
     const behaviour = {
         latencyMs: 0,
+        queryTimeoutMs: 15_000,
         hasSummary: true,
         refusesLoopbackHooks: false,
         webhookCopies: 1,
@@ -41,7 +42,7 @@ export const startSandbox = async shops => {
         const { fault } = behaviour;
         const name = typeof fault === "function" ? fault(request) : fault;
         if (name) {
-            FAULTS[name](reply);
+            await FAULTS[name](reply, behaviour);
             return reply;
         }
     });

@@ -130,7 +130,7 @@ export const productJson = (shop, product) => {
         id: product.id,
         name: product.name,
         published: product.published,
-        deleted: false,
+        deleted: Boolean(product.isDeleted),
         price: tiers ? 0 : product.price,
         currency: product.currency,
         formatted_price: formattedPrice(product.price, product.currency),

@@ -1,12 +1,14 @@
 import { mkdirSync } from "node:fs";
 import { Accounts } from "./accounts/accounts.js";
 import { createVault, keptTokenKey } from "./accounts/secrets.js";
+import { Sessions } from "./accounts/sessions.js";
 import { lastReadNoIn, openDatabase } from "./db/database.js";
 import { SetupError } from "./errors.js";
 import { Transport } from "./gumroad/transport.js";
 import { buildApp } from "./http/app.js";
 import { createLocalSender } from "./push/localSender.js";
 import { createRelay } from "./push/relay.js";
+import { Syncs } from "./sync/syncs.js";
 import { TIMINGS } from "./timings.js";
 
 const openData = async ({ dataDir, tokenKey }) => {
@@ -43,16 +45,38 @@ export const startBackend = async (settings, { timings = TIMINGS, log = console 
     const transport = new Transport({ ...settings, timings, lastReadNo: await lastReadNoIn(db) });
     const sender = createLocalSender();
     const relay = createRelay({ db, sender, log });
-    const accounts = new Accounts({ db, vault, transport, relay, settings, timings, log });
-    const app = buildApp({ accounts, relay, mailboxes: sender, settings, log });
+    const sessions = new Sessions(db, vault);
+    const syncs = new Syncs({ db, vault, sessions, transport, relay, settings, timings, log });
+    const accounts = new Accounts({
+        db,
+        vault,
+        sessions,
+        syncs,
+        transport,
+        settings,
+        timings,
+        log,
+    });
+    const app = buildApp({
+        db,
+        accounts,
+        sessions,
+        syncs,
+        relay,
+        mailboxes: sender,
+        settings,
+        timings,
+        log,
+    });
     const upkeep = setInterval(() => accounts.keepUp(), timings.upkeepMs);
 
     const close = async () => {
         clearInterval(upkeep);
         // Connections go first: a request cut off by the stop must not be answered "Session ended."
         await app.close();
+        const stopping = accounts.stop();
         transport.close();
-        await accounts.close();
+        await stopping;
         await db.destroy();
     };
     try {
@@ -62,5 +86,6 @@ export const startBackend = async (settings, { timings = TIMINGS, log = console 
         await close();
         throw error;
     }
-    return { accounts, close };
+    accounts.keepUp();
+    return { db, accounts, close };
 };

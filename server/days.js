@@ -14,3 +14,11 @@ export const startOf = day => Date.parse(day) / 1000;
 export const addDays = (day, count) => utcDayOf(startOf(day) + count * DAY_SECONDS);
 
 export const daysFromToday = count => addDays(utcDayOf(nowInSeconds()), count);
+
+export const daysBetween = (first, last) => (startOf(last) - startOf(first)) / DAY_SECONDS;
+
+/** True too when the clock has been set back past `sinceMs`, so that no wait can outlast its length. */
+export const hasPassed = (sinceMs, ms) => {
+    const elapsedMs = Date.now() - sinceMs;
+    return elapsedMs >= ms || elapsedMs < 0;
+};

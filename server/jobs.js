@@ -1,3 +1,6 @@
+import { setMaxListeners } from "node:events";
+import pLimit from "p-limit";
+
 /** Whether `work` ended within `ms`. It goes on either way; a failure in time is thrown. */
 export const endsWithin = (ms, work) => {
     let timer;
@@ -11,6 +14,21 @@ export const allEnded = async work => {
     return Promise.all(work);
 };
 
+/** Does `work` for each item in order, `atOnce` at a time, and begins no more after a failure. */
+export const forEachAtOnce = (items, atOnce, work) => {
+    const limit = pLimit(atOnce);
+    let hasFailed = false;
+    const workUnlessFailed = async item => {
+        try {
+            if (!hasFailed) await work(item);
+        } catch (error) {
+            hasFailed = true;
+            throw error;
+        }
+    };
+    return allEnded(items.map(item => limit(workUnlessFailed, item)));
+};
+
 /** Work that outlives the request that began it, and can be stopped and waited for. */
 export class Jobs {
     #running = new Set();
@@ -19,16 +37,23 @@ export class Jobs {
 
     constructor(log) {
         this.log = log;
+        setMaxListeners(0, this.signal);
+    }
+
+    /** For work whose failure is told elsewhere. */
+    track(work) {
+        const watched = work.catch(() => {}).finally(() => this.#running.delete(watched));
+        this.#running.add(watched);
+        return work;
     }
 
     start(name, work) {
-        const watched = work
-            .catch(error => {
-                if (!this.signal.aborted) this.log.warn(`${name} failed: ${error.message}`);
-            })
-            .finally(() => this.#running.delete(watched));
-        this.#running.add(watched);
-        return work;
+        work.catch(error => this.logFailure(name, error));
+        return this.track(work);
+    }
+
+    logFailure(name, error) {
+        if (!this.signal.aborted) this.log.warn(`${name} failed: ${error.message}`);
     }
 
     get isIdle() {

@@ -2,12 +2,11 @@ import assert from "node:assert/strict";
 import { get } from "node:http";
 import { test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
-import { emptyShop } from "../support/shops.js";
-import { stackFor } from "../support/stack.js";
+import { emptyShop, synced } from "../support/shops.js";
+import { eventually, isSalesPage, NO_RETRIES, stackFor } from "../support/stack.js";
 
 const signedIn = async (t, shop) => {
-    // A reply that runs out of time leaves gaps for the next, as it would on a busy test machine.
-    const stack = await stackFor(t, [shop], { timings: { answerWithinMs: 60_000 } });
+    const stack = await stackFor(t, [shop]);
     return { stack, token: await stack.signIn(shop) };
 };
 
@@ -19,6 +18,7 @@ test("/sales pages through everything, newest first, in the documented shape", a
         const { json } = await stack.call(`/sales?cursor=${cursor}`, { token });
         sales.push(...json.sales);
         cursor = json.nextCursor;
+        assert.ok(!(cursor?.length > 200), cursor);
     }
     const iso = at => new Date(at * 1000).toISOString().replace(".000", "");
     assert.equal(new Set(sales.map(({ id }) => id)).size, 3000);
@@ -53,15 +53,19 @@ test("/sales pages through everything, newest first, in the documented shape", a
     });
 });
 
-test("a membership's price is its lowest tier, and an amount is null until the sales are read", async t => {
+test("a membership's price is its lowest tier, and an amount is null until its charges are read", async t => {
     const shop = emptyShop();
     shop.subscribe(shop.club);
-    const { stack, token } = await signedIn(t, shop);
-    const amounts = async () =>
-        (await stack.call("/subscribers", { token })).json.subscribers.map(row => row.amountCents);
-    assert.deepEqual(await amounts(), [null]);
-    await stack.call("/sales", { token });
-    assert.deepEqual(await amounts(), [1000]);
+    const stack = await stackFor(t, [shop]);
+    stack.behaviour.fault = request => isSalesPage(request) && "500";
+    const token = await stack.signIn(shop);
+    const first = (await stack.call("/subscribers", { token })).json;
+    assert.deepEqual([first.isRead, first.subscribers[0].amountCents], [true, null]);
+    stack.behaviour.fault = "";
+    await eventually(async () => {
+        const { json } = await stack.call(`/subscribers?since=${first.since}`, { token });
+        assert.equal(json.subscribers[0].amountCents, 1000);
+    });
 
     const club = (await stack.call("/products", { token })).json.products.find(
         ({ isSubscription }) => isSubscription,
@@ -128,4 +132,16 @@ test("a page opened under another loopback name moves to PUBLIC_URL", async t =>
     );
     response.resume();
     assert.equal(response.headers.location, `${stack.url}/app/plans`);
+});
+
+test("a reply from Gumroad past the size limit is refused, and not read again at once", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop, { timings: NO_RETRIES });
+    stack.behaviour.onReply = (request, json) =>
+        (isSalesPage(request) && { ...json, padding: "x".repeat(17 * 2 ** 20) }) || json;
+    const urls = await stack.requestsDuring(async () => {
+        const { status, json } = await stack.call("/sales", device);
+        assert.deepEqual([status, json.message], [502, "Gumroad's reply was too large."]);
+    });
+    assert.equal(urls.length, 1);
 });

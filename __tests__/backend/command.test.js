@@ -7,7 +7,7 @@ import { readVariables, settingsFrom } from "../../server/settings.js";
 import { folderFor, runCommand } from "../support/command.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { freePort, stackFor } from "../support/stack.js";
+import { freePort, isSalesPage, stackFor } from "../support/stack.js";
 
 const CREDENTIALS = { GUMROAD_CLIENT_ID: "id", GUMROAD_CLIENT_SECRET: "secret" };
 
@@ -68,18 +68,20 @@ test("the demo ignores .env, sells from its control page and stops cleanly", asy
 test("killing the server in the middle of an import loses and doubles nothing", async t => {
     const shop = generateShop({ sales: 3000 });
     const stack = await stackFor(t, [shop]);
-    const device = await Device.signedIn(stack, shop);
     await stack.stopBackend();
     const server = runCommand([], stack.variables, folderFor(t));
     t.after(() => server.stop("SIGKILL"));
     await server.prints(/Redirect URI/);
-    stack.behaviour.fault = () => void (stack.requests.length === 300 && server.stop("SIGKILL"));
-    await assert.rejects(device.refresh(), { kind: "offline" });
-
+    stack.behaviour.fault = () => void (stack.requests.length === 200 && server.stop("SIGKILL"));
+    const device = new Device(stack, await stack.signIn(shop));
     await server.exited;
+
     await stack.startBackend();
-    await device.refresh();
+    await stack.settled();
+    await device.pull();
     await device.assertEquals(shop);
+    const pages = stack.requests.filter(isSalesPage).length;
+    assert.ok(pages < 400, `${pages} pages`);
 });
 
 test("a .env gives the same settings however it was typed or saved", t => {

@@ -2,11 +2,12 @@ import assert from "node:assert/strict";
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { afterEach, test } from "node:test";
+import { generateShop } from "../../sandbox/generatedShop.js";
 import { smallShop } from "../../sandbox/sampleShops.js";
 import { DAY_MS, passTime, restoreClock } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { approve, stackFor } from "../support/stack.js";
+import { approve, eventually, stackFor } from "../support/stack.js";
 
 afterEach(restoreClock);
 
@@ -63,7 +64,9 @@ test("no seller can read another's data", async t => {
     const token = await stack.signIn(mine);
 
     assert.equal((await stack.call(`/sales/${saleId}`, { token })).status, 404);
-    assert.equal((await stack.call(`/sales?until=${saleId}`, { token })).status, 410);
+    for (const end of ["from", "until"]) {
+        assert.equal((await stack.call(`/sales?${end}=${saleId}`, { token })).status, 410);
+    }
     for (const path of ["/sales/changes", "/products", "/subscribers"]) {
         assert.equal((await stack.call(`${path}?since=${since}`, { token })).status, 410);
     }
@@ -100,7 +103,7 @@ test("case 15: error pages, redirects and a wrong client secret end no session",
 test("a dead token ends its own session and no other", async t => {
     const shop = smallShop();
     const { stack, device } = await synced(t, shop);
-    const doomed = await stack.signIn(shop);
+    const doomed = await stack.signInAndImport(shop);
     stack.sandbox.grants.shopsByToken.delete(stack.sandbox.grants.tokensOf(shop)[1]);
 
     assert.equal((await stack.call("/sales", { token: doomed })).status, 401);
@@ -169,7 +172,7 @@ test("no buyer and no usable token is in the backend's files or log, and Gumroad
     const shop = smallShop();
     const stack = await stackFor(t, [shop]);
     const replies = [await redeem(stack, await approve(stack, shop))];
-    const device = new Device(stack.url, replies[0].json.accessToken);
+    const device = new Device(stack, replies[0].json.accessToken);
     await device.refresh();
     await stack.settled();
     const sale = shop.subscribe(shop.products[3]).firstCharge;
@@ -208,4 +211,34 @@ test("no buyer and no usable token is in the backend's files or log, and Gumroad
     );
     assert.ok(replies.every(({ text }) => !text.includes(gumroadToken)));
     for (const path of filesOf(stack)) assert.equal(statSync(path).mode & 0o077, 0, path);
+});
+
+test("after the app is revoked on Gumroad, a new sign-in leaves the old device nothing more", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    await device.open().refresh();
+    stack.sandbox.revokeApp(shop);
+    await stack.signInAndImport(shop);
+    shop.sell(shop.book);
+
+    await eventually(() => assert.equal(device.sync.problem?.cause, "sessionEnded"));
+    assert.deepEqual(await device.rows("sales"), []);
+});
+
+test("a ledger is erased a little at a time, across a restart, and its seller can sign in meanwhile", async t => {
+    const shop = generateShop({ sales: 3000 });
+    const { stack, device } = await synced(t, shop);
+    const deletedCounts = [];
+    stack.backend.db.on(
+        "query-response",
+        (result, { method }) => method === "del" && deletedCounts.push(result),
+    );
+    await stack.call("/auth/session", { method: "DELETE", token: device.token });
+    await stack.restartBackend();
+    assert.ok(Math.max(...deletedCounts) <= 250, `${deletedCounts}`);
+
+    const again = await Device.signedIn(stack, shop);
+    await again.refresh();
+    await again.assertEquals(shop);
+    assert.deepEqual(await stack.backend.db("sales").count({ rows: "*" }), [{ rows: 3000 }]);
 });

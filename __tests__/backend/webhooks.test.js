@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
-import { DAY_MS, passTime, restoreClock } from "../support/clock.js";
+import { restoreClock } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { stackFor } from "../support/stack.js";
+import { eventually, stackFor } from "../support/stack.js";
 
 afterEach(restoreClock);
 
@@ -28,7 +28,7 @@ test("sign-ins leave exactly one webhook of each kind, and other apps' alone", a
         isAnotherApps: true,
     };
     stack.sandbox.webhooks.hooks.push(foreign);
-    await Promise.all([stack.signIn(shop), stack.signIn(shop)]);
+    await Promise.all([stack.signInAndImport(shop), stack.signInAndImport(shop)]);
     assertOneOfEach(stack);
     assert.ok(stack.sandbox.webhooks.hooks.includes(foreign));
 });
@@ -41,20 +41,19 @@ test("an add whose answer is lost is not doubled", async t => {
         stack.behaviour.onReply = null;
         request.raw.socket.destroy();
     };
-    await stack.signIn(shop);
-    assertOneOfEach(stack);
+    await stack.signInAndImport(shop);
+    await eventually(() => assertOneOfEach(stack));
 });
 
 test("webhooks come back after a revoke, and follow a change of address", async t => {
     const shop = emptyShop();
     const { stack } = await synced(t, shop);
     stack.sandbox.revokeApp(shop);
-    await stack.signIn(shop);
+    await stack.signInAndImport(shop);
     assertOneOfEach(stack);
 
     await stack.restartBackend({ PUBLIC_URL: `http://127.0.0.1:${stack.settings.port}` });
-    passTime(DAY_MS);
-    await stack.keepUp();
+    await stack.letADayPass();
     assertOneOfEach(stack);
 });
 
@@ -81,7 +80,7 @@ test("a webhook is never believed, and its address cannot be guessed", async t =
     assert.equal((await post(`${stack.url}/hooks/gumroad/${shop.digitId}`, forms[0])).status, 404);
     await stack.settled();
 
-    await device.sync.listenOnce({ wait: false });
+    await device.pull();
     await device.assertEquals(shop);
     assert.deepEqual(device.alerts, []);
 });
@@ -95,8 +94,8 @@ test("a webhook is not lost to a passing outage", async t => {
     await stack.settled();
 
     stack.behaviour.fault = "";
-    shop.sell(shop.book);
-    await stack.settled();
-    await device.sync.listenOnce({ wait: false });
-    await device.assertEquals(shop);
+    await eventually(async () => {
+        await device.pull();
+        await device.assertEquals(shop);
+    });
 });

@@ -5,6 +5,7 @@ import { formatDateTime } from "../../src/Config/dates.js";
 import { mrrGroupsOf, mrrOf } from "../../src/Revenue/mrr.js";
 import { periodStarts } from "../../src/Revenue/periods.js";
 import { readFigures } from "../../src/Sync/figures.js";
+import { BEGINNING_OF_TIME } from "../../src/Sync/state.js";
 import { Device } from "../support/device.js";
 
 const SEED = 7;
@@ -26,7 +27,9 @@ const MOMENTS = [
 const cacheWith = async (list, ...batches) => {
     const { cache } = new Device();
     for (const rows of batches) {
-        await cache.commit(await cache.read(), list, rows, { history: null });
+        await cache.commit(await cache.read(), list, rows, () => ({
+            completeFrom: BEGINNING_OF_TIME,
+        }));
     }
     return cache;
 };

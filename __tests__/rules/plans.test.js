@@ -1,10 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { estimateBetween } from "../../src/Revenue/estimate.js";
 import { accessOf, activePlanOf, planLabelOf } from "../../src/Revenue/plans.js";
 import { entitlementOf } from "../../src/Revenue/receipts.js";
 import { DAY_MS } from "../support/clock.js";
 
 const BOUGHT = Date.parse("2026-01-10T12:00Z");
+
+const between = (leastCents, mostCents = leastCents) => ({ leastCents, mostCents });
 
 const labelAfter = (days, receipt) =>
     planLabelOf(
@@ -20,17 +23,29 @@ test("a plan shows figures below its limit and not at it", () => {
         launch: 100_000,
         growth: 500_000,
     })) {
-        assert.equal(accessOf(plan, { totalCents: limit - 1, isRead: true }), "open");
-        assert.equal(accessOf(plan, { totalCents: limit, isRead: true }), "overLimit");
+        assert.equal(accessOf(plan, between(limit - 1)), "open");
+        assert.equal(accessOf(plan, between(limit)), "overLimit");
     }
     for (const plan of ["indie", "lifetime"]) {
-        assert.equal(accessOf(plan, { totalCents: 1e12, isRead: false }), "open");
+        assert.equal(accessOf(plan, between(1e12, Infinity)), "open");
     }
 });
 
-test("a limited plan shows nothing until the last 30 days are read", () => {
-    assert.equal(accessOf("free", { totalCents: 100, isRead: false }), "unknown");
-    assert.equal(accessOf("free", { totalCents: 15_000, isRead: false }), "overLimit");
+test("a limited plan shows nothing while the last 30 days could turn out either way", () => {
+    assert.equal(accessOf("free", between(100, Infinity)), "unknown");
+    assert.equal(accessOf("free", between(15_000, Infinity)), "overLimit");
+});
+
+test("an estimate decides the limit only when it leaves no doubt", () => {
+    const [from, noon, to] = ["2026-01-01T00:00Z", "2026-01-01T12:00Z", "2026-01-02T00:00Z"];
+    const accessWith = (totalCents, start) =>
+        accessOf("free", estimateBetween([{ from, to, totalCents, count: 1 }], start, null));
+    assert.equal(accessWith(10_000, from), "open");
+    assert.equal(accessWith(14_500, from), "unknown");
+    assert.equal(accessWith(15_500, from), "unknown");
+    assert.equal(accessWith(20_000, from), "overLimit");
+    // All of that day's sales may have been made before the period began.
+    assert.equal(accessWith(90_000, noon), "unknown");
 });
 
 test("a trial turns active after three days and then renews", () => {

@@ -2,101 +2,133 @@ import assert from "node:assert/strict";
 import { ApiError, createRequest } from "../../src/Api/request.js";
 import { createLocks } from "../../src/Device/locks.js";
 import { periodStarts } from "../../src/Revenue/periods.js";
-import { Cache } from "../../src/Sync/cache.js";
+import { pullCatalog, pullChanges } from "../../src/Sync/feed.js";
 import { readFigures } from "../../src/Sync/figures.js";
-import { LiveSync } from "../../src/Sync/live.js";
 import { Sync } from "../../src/Sync/sync.js";
 import { MemoryStorage } from "./memoryStorage.js";
+import { eventually } from "./stack.js";
 import { comparable, listedSales, truthOf } from "./truth.js";
+
+const QUICK_RETRY = { firstMs: 20, longestMs: 150 };
 
 /** The app's real cache and sync, with no screens, on storage that outlives a relaunch. */
 export class Device {
     storage = new MemoryStorage();
+    exclusive = createLocks();
+    owner = "seller";
+    isOpen = false;
+    isOffline = false;
     alerts = [];
+    // Each problem that the app has shown, and null for each time that it cleared.
+    problems = [];
     // The app is killed as the reply to this many more requests arrives.
     requestsBeforeKill = Infinity;
     onChange = () => {};
 
+    /** A closed app, with nothing cached, of a seller whose import has ended. */
     static async signedIn(stack, shop) {
-        return new Device(stack.url, await stack.signIn(shop));
+        return new Device(stack, await stack.signInAndImport(shop));
     }
 
-    constructor(baseUrl, token) {
-        Object.assign(this, { baseUrl, token });
-        this.relaunch();
+    /** `details` stand in for the members above. */
+    constructor(stack, token, details) {
+        Object.assign(this, { baseUrl: stack?.url, token, ...details });
+        stack?.devices.push(this);
+        this.#launch();
     }
 
-    relaunch(exclusive = createLocks()) {
+    get cache() {
+        return this.sync.cache;
+    }
+
+    #launch() {
         const send = createRequest(this);
-        let isKilled = false;
-        const request = async (...call) => {
-            const reply = isKilled ? null : await send(...call);
-            isKilled ||= this.requestsBeforeKill-- === 0;
-            if (isKilled) throw new ApiError("offline", "The app was killed.");
-            return reply;
-        };
-        this.request = request;
-        this.cache = new Cache({
+        this.request = send;
+        const sync = new Sync({
             storage: this.storage,
-            exclusive,
-            owner: "seller",
+            exclusive: this.exclusive,
+            owner: this.owner,
             isOwnerSignedIn: async () => true,
-            onChange: () => this.onChange(),
+            retry: QUICK_RETRY,
+            request: async (...call) => {
+                const reply = this.isOffline ? null : await send(...call);
+                const isKilled = this.requestsBeforeKill-- === 0;
+                if (isKilled) sync.stop();
+                if (isKilled || this.isOffline) throw new ApiError("offline", "No connection.");
+                return reply;
+            },
+            onChange: lists => this.onChange(lists),
+            onAlert: ({ saleId }) => this.alerts.push(saleId),
+            onProblem: problem => {
+                if (problem?.cause !== this.problems.at(-1)?.cause) this.problems.push(problem);
+            },
         });
-        const onReply = ({ alerts }) => this.alerts.push(...alerts.map(({ saleId }) => saleId));
-        this.sync = new Sync({
-            cache: this.cache,
-            request,
-            exclusive,
-            retrying: step => step(),
-            onReply,
-        });
+        this.sync = sync;
     }
 
-    refresh() {
-        return this.sync.refresh();
-    }
-
-    /** Keeps the app open until the function that this returns is called. */
     open() {
-        const ignore = () => {};
-        const live = new LiveSync({
-            sync: this.sync,
-            exclusive: createLocks(),
-            onOffline: ignore,
-            onRefresh: ignore,
-            onFailure: ignore,
-        });
-        const listening = live.start();
-        return () => {
-            live.stop();
-            return listening;
-        };
+        if (!this.isOpen) this.sync.start();
+        this.isOpen = true;
+        return this;
+    }
+
+    /** Closes the app, and forgets all that it held in memory. */
+    async close() {
+        this.isOpen = false;
+        await this.sync.stop();
+        this.#launch();
+    }
+
+    /** Refreshes, opening the app for just that long if it is closed. Resolves with its problem. */
+    async refresh() {
+        if (this.isOpen) return this.sync.refresh();
+        this.isOpen = true;
+        const problem = await this.sync.start();
+        await this.close();
+        return problem;
+    }
+
+    /** Takes what the ledger holds, with no read of Gumroad. */
+    async pull() {
+        let reply;
+        do reply = await pullChanges(this.sync, {});
+        while (reply.hasMore);
+        await pullCatalog(this.sync, reply);
     }
 
     figures() {
         return readFigures(this.cache, periodStarts(Date.now()));
     }
 
+    async certainties() {
+        const { today, month, all, mrr } = await this.figures();
+        return [today, month, all, mrr].map(({ certainty }) => certainty);
+    }
+
     rows(list) {
-        return this.cache.read(async () => {
+        const { cache } = this;
+        return cache.read(async () => {
             const rows = [];
-            for (const entry of this.cache.indexes[list]) {
-                rows.push(...(await this.cache.rowsOf(entry)));
-            }
+            for (const entry of cache.indexes[list]) rows.push(...(await cache.rowsOf(entry)));
             return rows;
         });
     }
 
-    /** Every figure is whole and equals the shop's own, and every listed sale is held exactly once. */
+    /** Every figure is exact and equals the shop's own, and every listed sale is held exactly once. */
     async assertEquals(shop) {
-        const figures = await this.figures();
-        assert.deepEqual(comparable(figures), truthOf(shop));
-        assert.ok(
-            [figures.all, figures.mrr].every(({ isComplete }) => isComplete),
-            "a figure is incomplete",
-        );
+        assert.deepEqual(comparable(await this.figures()), truthOf(shop));
+        assert.deepEqual(await this.certainties(), ["exact", "exact", "exact", "exact"]);
         const ids = sales => sales.map(({ id }) => id).sort();
         assert.deepEqual(ids(await this.rows("sales")), ids(listedSales(shop)));
+    }
+
+    comesToEqual(shop, withinMs) {
+        return eventually(() => this.assertEquals(shop), withinMs);
+    }
+
+    async assertHasBuyers(shop) {
+        for (const { id, buyerEmail } of await this.rows("sales")) {
+            assert.equal(buyerEmail, shop.salesById.get(id).buyer.email);
+        }
     }
 }

@@ -7,6 +7,7 @@ export class MemoryStorage {
     bytesWritten = 0;
     // How many more writes succeed before one fails.
     writesBeforeFailure = Infinity;
+    isFull = false;
 
     async getItem(key) {
         const value = this.values.get(key) ?? null;
@@ -23,7 +24,7 @@ export class MemoryStorage {
     }
 
     async setMany(entries) {
-        if (this.writesBeforeFailure-- === 0) throw new Error("The disk is full");
+        if (this.isFull || this.writesBeforeFailure-- === 0) throw new Error("The disk is full");
         for (const [key, value] of Object.entries(entries)) {
             this.values.set(key, value);
             this.bytesWritten += value.length;

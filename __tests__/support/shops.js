@@ -24,3 +24,9 @@ export const synced = async (test, shop, options) => {
     await stack.settled();
     return { stack, device };
 };
+
+export const withoutWebhooks = async (test, shop, options) => {
+    const parts = await synced(test, shop, options);
+    parts.stack.behaviour.webhookCopies = 0;
+    return parts;
+};

@@ -10,14 +10,24 @@ import { startSandbox } from "../../sandbox/server.js";
 import { startBackend } from "../../server/backend.js";
 import { settingsFrom } from "../../server/settings.js";
 import { TIMINGS } from "../../server/timings.js";
+import { DAY_MS, passTime } from "./clock.js";
 
 const QUICK_TIMINGS = {
     ...TIMINGS,
-    firstRetryMs: 1,
+    firstResendMs: 1,
+    taskRetry: { firstMs: 50, longestMs: 2000 },
     firstThrottleMs: 1,
     hintRestMs: 0,
     catalogRestMs: 0,
 };
+
+/** For a test that counts what one try costs. */
+export const NO_RETRIES = { taskRetry: { firstMs: 3_600_000, longestMs: 3_600_000 } };
+
+/** An open app polls four times a second, where users' do every 25 seconds. */
+export const QUICK_POLLS = { pollMs: 200, longPollMs: 250, refreshPollMs: 2400 };
+
+export const isSalesPage = ({ url }) => /^\/v2\/sales(\?|$)/.test(url);
 
 export const freePort = async () => {
     const server = createServer().listen(0, "127.0.0.1");
@@ -64,14 +74,22 @@ export const approve = async ({ sandbox, settings }, shop) => {
 export class Stack {
     requests = [];
     logged = [];
+    devices = [];
 
     static async start(shops, { variables, timings } = {}) {
         const stack = new Stack();
         stack.timings = { ...QUICK_TIMINGS, ...timings };
         stack.sandbox = await startSandbox(shops);
         stack.behaviour = stack.sandbox.behaviour;
-        stack.behaviour.onRequest = ({ method, url }) =>
-            stack.requests.push({ method, url, at: performance.now() });
+        stack.behaviour.onRequest = request => {
+            const { method, url } = request;
+            stack.requests.push({
+                method,
+                url,
+                shop: stack.shopOf(request),
+                at: performance.now(),
+            });
+        };
         stack.variables = {
             ...variablesFor(stack.sandbox),
             HOST: "127.0.0.1",
@@ -82,6 +100,11 @@ export class Stack {
         stack.configure(variables);
         await stack.startBackend();
         return stack;
+    }
+
+    /** The shop that a request to the sandbox is for. */
+    shopOf({ headers }) {
+        return this.sandbox.grants.shopsByToken.get(headers.authorization?.slice("Bearer ".length));
     }
 
     configure(variables) {
@@ -121,6 +144,11 @@ export class Stack {
         await this.settled();
     }
 
+    async letADayPass() {
+        passTime(DAY_MS);
+        await this.keepUp();
+    }
+
     /** The addresses that reached the sandbox while `work` ran and settled. */
     async requestsDuring(work) {
         await this.settled();
@@ -143,16 +171,23 @@ export class Stack {
         return { status: response.status, text, json: text ? JSON.parse(text) : null };
     }
 
+    /** Resolves with the token at once, as the import begins. */
     async signIn(shop) {
         const { json } = await this.call("/auth/session", {
             method: "POST",
             body: await approve(this, shop),
         });
-        await this.settled();
         return json.accessToken;
     }
 
+    async signInAndImport(shop) {
+        const token = await this.signIn(shop);
+        await this.settled();
+        return token;
+    }
+
     async close() {
+        await Promise.all(this.devices.map(device => device.close()));
         await Promise.all([this.stopBackend(), this.sandbox.close()]);
         rmSync(this.settings.dataDir, { recursive: true, force: true });
     }

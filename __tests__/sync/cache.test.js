@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
-import { createLocks } from "../../src/Device/locks.js";
 import { Cache, CacheIsClosed, wipeCache } from "../../src/Sync/cache.js";
 import { Device } from "../support/device.js";
 import { synced } from "../support/shops.js";
@@ -9,28 +8,26 @@ import { stackFor } from "../support/stack.js";
 import { comparable, truthOf } from "../support/truth.js";
 
 test("case 13: 50,000 sales fit a store that cannot read 2 MB, through a failed write and a restart offline", async t => {
-    const shop = generateShop({ sales: 50_000, subscribers: 20_000 });
+    const shop = generateShop({ sales: 50_000, subscribers: 10_000 });
     const stack = await stackFor(t, [shop]);
     const device = await Device.signedIn(stack, shop);
     const { storage } = device;
 
     storage.writesBeforeFailure = 12;
-    await assert.rejects(device.refresh(), /disk is full/);
-    device.relaunch();
-    const { importing, all } = await device.figures();
-    assert.equal(importing.readCount, all.rowCount, "the cursor is level with the rows");
+    await assert.rejects(device.pull(), /disk is full/);
+    await device.close();
+    assert.deepEqual(await device.certainties(), Array(4).fill("unknown"));
 
-    await device.refresh();
-    await stack.settled();
+    await device.pull();
+    await device.assertEquals(shop);
     storage.bytesWritten = 0;
     shop.subscribe(shop.products[1]);
     await stack.settled();
-    await device.sync.listenOnce({ wait: false });
-    await device.sync.followCatalog();
+    await device.pull();
     assert.ok(storage.bytesWritten < 300_000, `${storage.bytesWritten} bytes written for one sale`);
 
     await stack.stopBackend();
-    device.relaunch();
+    await device.close();
     storage.bytesRead = 0;
     assert.deepEqual(comparable(await device.figures()), truthOf(shop));
     assert.ok(storage.bytesRead < 300_000, `${storage.bytesRead} bytes read to open`);
@@ -43,7 +40,7 @@ const DAMAGES = {
     "a missing index": values => values.delete("sales"),
     "a state that is not JSON": values => values.set("state", "\0\0"),
     "another format version": values =>
-        values.set("state", values.get("state").replace('"version":1', '"version":99')),
+        values.set("state", values.get("state").replace('"version":2', '"version":99')),
 };
 
 for (const [name, damage] of Object.entries(DAMAGES)) {
@@ -51,9 +48,9 @@ for (const [name, damage] of Object.entries(DAMAGES)) {
         const shop = generateShop({ sales: 60 });
         const { device } = await synced(t, shop);
         damage(device.storage.values);
-        device.relaunch();
-        await device.refresh();
-        await device.assertEquals(shop);
+        await device.close();
+        await device.open().refresh();
+        await device.comesToEqual(shop);
     });
 }
 
@@ -61,9 +58,8 @@ test("two tabs that sync at once share one whole cache", async t => {
     const shop = generateShop({ sales: 900 });
     const stack = await stackFor(t, [shop]);
     const first = await Device.signedIn(stack, shop);
-    const second = Object.assign(new Device(stack.url, first.token), { storage: first.storage });
-    const locks = createLocks();
-    for (const tab of [first, second]) tab.relaunch(locks);
+    const { storage, exclusive } = first;
+    const second = new Device(stack, first.token, { storage, exclusive });
 
     await Promise.all([first.refresh(), second.refresh()]);
     shop.sell(shop.products[0]);

@@ -1,138 +1,189 @@
 import assert from "node:assert/strict";
 import { cpSync, rmSync } from "node:fs";
-import { test } from "node:test";
+import { afterEach, test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
-import { ago, DAY_MS, HOUR_MS } from "../support/clock.js";
-import { Device } from "../support/device.js";
-import { emptyShop, synced } from "../support/shops.js";
-import { eventually, stackFor } from "../support/stack.js";
+import { ago, DAY_MS, HOUR_MS, restoreClock } from "../support/clock.js";
+import { emptyShop, synced, withoutWebhooks } from "../support/shops.js";
+import { eventually, isSalesPage, NO_RETRIES } from "../support/stack.js";
 import { comparable, truthOf } from "../support/truth.js";
 
-const isPage = ({ url }) => /^\/v2\/sales(\?|$)/.test(url);
+afterEach(restoreClock);
 
-test("case 10: a first sync that fails and is killed resumes, and All time is incomplete until whole", async t => {
-    const shop = generateShop({ sales: 5000 });
-    const stack = await stackFor(t, [shop], { timings: { answerWithinMs: 20_000 } });
-    const device = await Device.signedIn(stack, shop);
-    let pages = 0;
-    stack.behaviour.fault = request => isPage(request) && ++pages >= 300 && "query timeout";
-    await assert.rejects(device.refresh(), { kind: "unreachable" });
+const ALL_EXACT = Array(4).fill("exact");
 
-    device.relaunch();
-    const { month, all } = await device.figures();
-    assert.deepEqual([month.isComplete, all.isComplete], [true, false]);
-    assert.equal(month.totalCents, truthOf(shop).month.totalCents);
+const hasProblem = (device, cause) =>
+    eventually(() => assert.equal(device.sync.problem?.cause, cause));
+
+const causesSeenBy = device => device.problems.map(problem => problem?.cause ?? null);
+
+for (const [fault, cause] of Object.entries({ 500: "gumroadFailing", 429: "gumroadBusy" })) {
+    test(`while Gumroad answers ${fault}, one notice stands, across a reopening, and the figures stand too`, async t => {
+        const shop = emptyShop();
+        shop.sell(shop.book);
+        const { stack, device } = await synced(t, shop);
+        await device.open().refresh();
+        const before = await device.figures();
+        stack.behaviour.fault = fault;
+        shop.sell(shop.book);
+        await hasProblem(device, cause);
+        await device.close();
+        await device.open().refresh();
+        await eventually(() => assert.ok(device.sync.problem.failures >= 4));
+        assert.deepEqual(await device.figures(), before);
+
+        stack.behaviour.fault = "";
+        await device.comesToEqual(shop);
+        await hasProblem(device, undefined);
+        assert.deepEqual(causesSeenBy(device), [cause, null]);
+    });
+}
+
+test("only a backend that cannot be reached is offline, and the app catches up by itself", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    await device.open().refresh();
+    await stack.stopBackend();
+    await hasProblem(device, "offline");
+    assert.deepEqual(await device.certainties(), ALL_EXACT);
+    shop.sell(shop.book);
+    await stack.settled();
+    await stack.startBackend();
+    await device.comesToEqual(shop);
+    assert.deepEqual(causesSeenBy(device), ["offline", null]);
+});
+
+test("members who join or cancel while Gumroad fails are put right with no refresh", async t => {
+    const shop = emptyShop();
+    const member = shop.subscribe(shop.club, { tier: "Pro" });
+    const { stack, device } = await synced(t, shop);
+    await device.open().refresh();
+    const { readAt } = (await device.figures()).mrr;
+    stack.behaviour.fault = ({ url }) => url.includes("subscribers") && "500";
+    shop.setStatus(member, "pending_cancellation");
+    shop.subscribe(shop.club);
+    await eventually(() => assert.deepEqual(device.sync.problem?.unchecked, ["members"]));
+    assert.equal((await device.figures()).mrr.readAt, readAt);
 
     stack.behaviour.fault = "";
-    await stack.restartBackend();
-    const urls = await stack.requestsDuring(() => device.refresh());
-    await device.assertEquals(shop);
-    assert.ok(urls.length < 350, `${urls.length} requests`);
+    await device.comesToEqual(shop);
 });
 
-test("a query that times out for being too wide is asked again with dates", async t => {
-    const shop = generateShop({ sales: 150, days: 100 });
-    const stack = await stackFor(t, [shop]);
-    stack.behaviour.hasSummary = false;
-    stack.behaviour.fault = ({ url }) =>
-        url.includes("page_key") && !url.includes("after=") && "query timeout";
-    const device = await Device.signedIn(stack, shop);
-    await device.refresh();
-    await device.assertEquals(shop);
+for (const [route, unchecked] of Object.entries({ summary: "refunds", subscribers: "members" })) {
+    test(`a refresh while the ${route} route fails says so, and the next one asks Gumroad again`, async t => {
+        const shop = emptyShop();
+        const sale = shop.sell(shop.book, ago(50 * DAY_MS));
+        const member = shop.subscribe(shop.club);
+        const { stack, device } = await withoutWebhooks(t, shop, { timings: NO_RETRIES });
+        stack.behaviour.fault = ({ url }) => url.includes(route) && "502";
+        shop.refund(sale);
+        shop.setStatus(member, "cancelled");
+        assert.deepEqual((await device.refresh()).unchecked, [unchecked]);
+
+        stack.behaviour.fault = "";
+        assert.equal(await device.refresh(), null);
+        await device.assertEquals(shop);
+    });
+}
+
+test("an audit that fails after the route has answered is tried again by itself", async t => {
+    const shop = emptyShop();
+    const sale = shop.sell(shop.book, ago(50 * DAY_MS));
+    const { stack, device } = await withoutWebhooks(t, shop, { timings: { answerWithinMs: 20 } });
+    shop.refund(sale);
+    Object.assign(stack.behaviour, {
+        latencyMs: 40,
+        fault: ({ url }) => url.includes("before=") && "500",
+    });
+    assert.deepEqual((await device.open().refresh()).unchecked, ["refunds"]);
+    stack.behaviour.fault = "";
+    await device.comesToEqual(shop);
 });
 
-test("pages of sales that go in a circle are an error, not a loop", async t => {
-    const shop = generateShop({ sales: 50 });
-    const stack = await stackFor(t, [shop]);
-    stack.behaviour.hasSummary = false;
-    let firstKey;
-    stack.behaviour.onReply = (request, json) => {
-        if (!json.sales) return json;
-        firstKey ??= json.next_page_key;
-        return { ...json, next_page_key: json.next_page_key ?? firstKey };
-    };
-    const device = await Device.signedIn(stack, shop);
-    await assert.rejects(device.refresh(), /repeated a page key/);
-    assert.equal((await device.figures()).all.isComplete, false);
+test("a backend that cannot write says so, in the app and at /health, and then mends", async t => {
+    const shop = emptyShop();
+    const old = shop.sell(shop.book);
+    const { stack, device } = await synced(t, shop);
+    await device.open().refresh();
+    const { lastSyncAt } = await device.figures();
+    await stack.backend.db.raw("PRAGMA query_only = ON");
+    shop.sell(shop.book, { price: 700 });
+    shop.dispute(old);
+    await hasProblem(device, "serverStorage");
+    const { status, json } = await stack.call("/health");
+    assert.deepEqual([status, json.error], [503, "server_storage"]);
+    assert.equal((await device.figures()).lastSyncAt, lastSyncAt);
+
+    await stack.backend.db.raw("PRAGMA query_only = OFF");
+    await device.comesToEqual(shop);
+    await eventually(async () => assert.equal((await stack.call("/health")).status, 200));
 });
 
-test("an import finishes on a day when one request in seven fails, and the app never hears of it", async t => {
-    const shop = generateShop({ sales: 800 });
-    const stack = await stackFor(t, [shop], { timings: { requestTimeoutMs: 500 } });
-    const device = await Device.signedIn(stack, shop);
-    const faults = ["429", "500", "dropped connection", "HTML 200", "502", "redirect", "timeout"];
-    let sent = 0;
-    stack.behaviour.fault = () => ++sent % 7 === 0 && faults[(sent / 7) % faults.length];
-    await device.refresh();
-    await device.assertEquals(shop);
+test("a device that cannot write says so, and then mends", async t => {
+    const shop = emptyShop();
+    const { device } = await synced(t, shop);
+    await device.open().refresh();
+    const before = await device.figures();
+    device.storage.isFull = true;
+    shop.sell(shop.book);
+    await eventually(() => assert.ok(device.sync.problem?.failures >= 3));
+    assert.deepEqual(await device.figures(), before);
+
+    device.storage.isFull = false;
+    await device.comesToEqual(shop);
+    await hasProblem(device, undefined);
+    assert.deepEqual(causesSeenBy(device), ["deviceStorage", null]);
 });
 
-test("a catch-up that is cut short says so, and leaves no hole", async t => {
+test("a catch-up that is cut short is an estimate, and leaves no hole", async t => {
     const shop = emptyShop();
     shop.sell(shop.book, ago(DAY_MS));
-    const { stack, device } = await synced(t, shop);
-    stack.behaviour.webhookCopies = 0;
+    const { stack, device } = await withoutWebhooks(t, shop);
+    const { lastSyncAt } = await device.figures();
     stack.behaviour.hasSummary = false;
     for (let sold = 0; sold < 35; sold++) shop.sell(shop.book, ago(HOUR_MS));
     stack.behaviour.fault = ({ url }) => url.includes("page_key") && "500";
-    await assert.rejects(device.refresh());
-    assert.equal((await device.figures()).all.isComplete, false);
+    assert.deepEqual((await device.refresh()).unchecked, ["sales"]);
+    const figures = await device.figures();
+    assert.deepEqual([figures.all.doubt, figures.lastSyncAt], ["catchingUp", lastSyncAt]);
 
     stack.behaviour.fault = "";
     shop.sell(shop.book);
-    device.relaunch();
+    await stack.restartBackend();
     await device.refresh();
     await device.assertEquals(shop);
 });
 
-test("a sale made during a long import shows before the import ends", async t => {
-    const shop = generateShop({ sales: 2000 });
-    const stack = await stackFor(t, [shop], {
-        variables: { GUMROAD_REQUESTS_PER_MINUTE: "100" },
-        timings: { answerWithinMs: 200 },
-    });
-    const device = await Device.signedIn(stack, shop);
-    const importing = device.refresh().catch(() => {});
-    await eventually(() => assert.ok(stack.requests.length >= 90));
-    const sale = shop.sell(shop.products[0]);
-    await eventually(async () =>
-        assert.ok((await device.rows("sales")).some(({ id }) => id === sale.id)),
-    );
-
-    const { all, importing: progress } = await device.figures();
-    assert.equal(all.isComplete, false);
-    assert.ok(progress.minutesLeft >= 1);
-    assert.ok(stack.requests.length <= 100);
-    device.requestsBeforeKill = 0;
-    await importing;
-});
-
-test("a malformed row blocks no other, and only the figures it belongs to are incomplete", async t => {
-    const shop = generateShop({ sales: 60 });
+test("a malformed row blocks no other, makes estimates only of its own figures, and costs a refresh nothing", async t => {
+    const shop = generateShop({ sales: 200, subscribers: 0 });
     const broken = shop.sell(shop.products[0], {
         wireOverrides: { price: "n/a" },
-        ...ago(10 * DAY_MS),
+        ...ago(20 * DAY_MS),
     });
     shop.sell(shop.products[0], {
         wireOverrides: { full_name: 7, new_field: {}, variants: [], country: null },
     });
-    const { device } = await synced(t, shop);
-    const { today, month, all } = await device.figures();
-    assert.deepEqual([today.isComplete, month.isComplete, all.isComplete], [true, false, false]);
-    assert.equal(all.totalCents, truthOf(shop).all.totalCents - broken.price);
+    const { stack, device } = await synced(t, shop);
+    assert.deepEqual(await device.certainties(), ["exact", "estimate", "estimate", "exact"]);
+    assert.equal(
+        comparable(await device.figures()).all.totalCents,
+        truthOf(shop).all.totalCents - broken.price,
+    );
+    const urls = await stack.requestsDuring(() => device.refresh());
+    assert.equal(urls.filter(url => isSalesPage({ url })).length, 1);
 
     broken.wireOverrides = {};
-    await device.refresh();
+    await stack.letADayPass();
+    await device.pull();
     await device.assertEquals(shop);
 });
 
-test("a malformed subscriber blocks no other, and MRR says it is incomplete", async t => {
+test("a malformed subscriber blocks no other, and MRR is an estimate", async t => {
     const shop = emptyShop();
     shop.subscribe(shop.club);
     shop.subscribe(shop.club).wireOverrides = { recurrence: "fortnightly" };
     const { device } = await synced(t, shop);
-    const { totalCents, isComplete } = (await device.figures()).mrr;
-    assert.deepEqual([totalCents, isComplete], [1000, false]);
+    const { totalCents, certainty } = (await device.figures()).mrr;
+    assert.deepEqual([totalCents, certainty], [1000, "estimate"]);
 });
 
 test("a slow reply never overwrites what a later read wrote", async t => {
@@ -141,7 +192,7 @@ test("a slow reply never overwrites what a later read wrote", async t => {
     const { stack, device } = await synced(t, shop);
     stack.behaviour.hasSummary = false;
     stack.behaviour.onReply = async request => {
-        if (!isPage(request)) return;
+        if (!isSalesPage(request)) return;
         stack.behaviour.onReply = null;
         shop.refund(sale);
         await eventually(async () => {
@@ -170,5 +221,7 @@ test("after the backend is restored from a backup, the device reads everything a
     stack.behaviour.webhookCopies = 0;
     shop.dispute(shop.listed.sales[1]);
     await device.refresh();
-    assert.deepEqual(comparable(await device.figures()), truthOf(shop));
+    await stack.letADayPass();
+    await device.pull();
+    await device.assertEquals(shop);
 });

@@ -1,54 +1,44 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { afterEach, test } from "node:test";
+import { generateShop } from "../../sandbox/generatedShop.js";
+import { TIMINGS } from "../../server/timings.js";
 import { registerPush } from "../../src/Api/push.js";
 import { fetchSale } from "../../src/Api/sales.js";
-import { ago, DAY_MS, HOUR_MS } from "../support/clock.js";
+import { ago, DAY_MS, HOUR_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
 import { Device } from "../support/device.js";
-import { emptyShop, synced } from "../support/shops.js";
-import { eventually, stackFor } from "../support/stack.js";
+import { emptyShop, synced, withoutWebhooks } from "../support/shops.js";
+import { eventually, QUICK_POLLS, stackFor } from "../support/stack.js";
 
-const whileOpen = async (device, work) => {
-    const close = device.open();
-    try {
-        await device.refresh();
-        await work();
-    } finally {
-        await close();
-    }
-};
+afterEach(restoreClock);
 
 test("an open app follows sales, refunds, products and MRR with no refresh", async t => {
     const shop = emptyShop();
     const { device } = await synced(t, shop);
-    const follows = () => eventually(() => device.assertEquals(shop));
-    await whileOpen(device, async () => {
-        const sale = shop.sell(shop.book);
-        await follows();
-        const member = shop.subscribe(shop.club, { recurrence: "quarterly" });
-        await follows();
-        shop.refund(sale, 400);
-        shop.setStatus(member, "pending_cancellation");
-        await follows();
-        await eventually(async () => {
-            const book = (await device.rows("products")).find(({ id }) => id === shop.book.id);
-            assert.equal(book.revenueCents, 600);
-        });
+    await device.open().refresh();
+    const sale = shop.sell(shop.book);
+    await device.comesToEqual(shop);
+    const member = shop.subscribe(shop.club, { recurrence: "quarterly" });
+    await device.comesToEqual(shop);
+    shop.refund(sale, 400);
+    shop.setStatus(member, "pending_cancellation");
+    await device.comesToEqual(shop);
+    await eventually(async () => {
+        const book = (await device.rows("products")).find(({ id }) => id === shop.book.id);
+        assert.equal(book.revenueCents, 600);
     });
+    await device.assertHasBuyers(shop);
 });
 
 test("a sale shows in an open app while its products are still being read", async t => {
     const shop = emptyShop();
     const stack = await stackFor(t, [shop]);
-    const device = await Device.signedIn(stack, shop);
     let release;
     const held = new Promise(resolve => (release = resolve));
     stack.behaviour.onReply = ({ url }) => (url.startsWith("/v2/products") ? held : null);
-    const close = device.open();
-    await eventually(async () => assert.ok((await device.figures()).lastSyncAt));
+    const device = new Device(stack, await stack.signIn(shop)).open();
+    await eventually(() => assert.equal(stack.sandbox.webhooks.hooks.length, 8));
     shop.sell(shop.book);
-    await eventually(async () => assert.equal((await device.figures()).all.count, 1), 5000).finally(
-        close,
-    );
+    await eventually(async () => assert.equal((await device.figures()).all.count, 1), 5000);
     release();
 });
 
@@ -57,15 +47,23 @@ test("a burst of webhooks merges into far fewer requests than sales", async t =>
     const { stack, device } = await synced(t, shop, {
         timings: { hintRestMs: 200, catalogRestMs: 200 },
     });
-    await whileOpen(device, async () => {
-        const urls = await stack.requestsDuring(async () => {
-            for (let sold = 0; sold < 150; sold++) {
-                sold % 3 ? shop.sell(shop.book) : shop.subscribe(shop.club);
-            }
-            await eventually(() => device.assertEquals(shop));
-        });
-        assert.ok(urls.length < 150, `${urls.length} requests`);
+    await device.open().refresh();
+    const urls = await stack.requestsDuring(async () => {
+        for (let sold = 0; sold < 150; sold++) {
+            sold % 3 ? shop.sell(shop.book) : shop.subscribe(shop.club);
+        }
+        await device.comesToEqual(shop);
     });
+    assert.ok(urls.length < 150, `${urls.length} requests`);
+});
+
+test("many refunds are read by the page, not one by one", async t => {
+    const shop = generateShop({ sales: 300, subscribers: 0, days: 60 });
+    const { stack, device } = await synced(t, shop, { timings: { hintRestMs: 2000 } });
+    const urls = await stack.requestsDuring(() => shop.sales.forEach(sale => shop.refund(sale)));
+    await device.pull();
+    await device.assertEquals(shop);
+    assert.ok(urls.length < 150, `${urls.length} requests`);
 });
 
 test("a webhook for a sale listed late costs two reads of the list, not a day's pages", async t => {
@@ -74,37 +72,52 @@ test("a webhook for a sale listed late costs two reads of the list, not a day's 
     const { stack, device } = await synced(t, shop);
     const urls = await stack.requestsDuring(() => shop.sell(shop.book, ago(2 * HOUR_MS)));
     assert.equal(urls.filter(url => url.startsWith("/v2/sales")).length, 2);
-    await device.sync.listenOnce({ wait: false });
+    await device.pull();
     await device.assertEquals(shop);
 });
 
-test("where Gumroad refuses webhooks, as for a laptop, polling shows the sale", async t => {
+test("where Gumroad refuses webhooks, as for a laptop, polling shows sales and cancellations", async t => {
     const shop = emptyShop();
-    const stack = await stackFor(t, [shop], { timings: { pollMs: 100, longPollMs: 150 } });
+    const member = shop.subscribe(shop.club);
+    const stack = await stackFor(t, [shop], { timings: QUICK_POLLS });
     stack.behaviour.refusesLoopbackHooks = true;
     const device = await Device.signedIn(stack, shop);
     assert.deepEqual(stack.sandbox.webhooks.hooks, []);
-    await whileOpen(device, async () => {
-        for (let sold = 0; sold < 25; sold++) shop.sell(shop.book);
-        await eventually(() => device.assertEquals(shop));
-    });
+    await device.open().refresh();
+    for (let sold = 0; sold < 25; sold++) shop.sell(shop.book);
+    await device.comesToEqual(shop);
+    shop.setStatus(member, "pending_cancellation");
+    await device.comesToEqual(shop);
 });
 
-test("polling stops once a webhook has arrived, and starts again when a sale comes unannounced", async t => {
+test("with its real timings, an open app polls for sales within a minute and members within five", async t => {
     const shop = emptyShop();
-    const { stack, device } = await synced(t, shop, { timings: { pollMs: 0, longPollMs: 30 } });
-    const polls = async () =>
-        (await stack.requestsDuring(() => device.sync.listenOnce({ wait: true }))).length;
-    assert.equal(await polls(), 1);
+    const member = shop.subscribe(shop.club);
+    const { device } = await withoutWebhooks(t, shop, { timings: { longPollMs: 50 } });
+    await device.open().refresh();
     shop.sell(shop.book);
-    await stack.settled();
-    await device.sync.listenOnce({ wait: false });
-    assert.equal(await polls(), 0);
+    passTime(MINUTE_MS - TIMINGS.longPollMs);
+    await device.comesToEqual(shop);
+    shop.setStatus(member, "pending_cancellation");
+    passTime(4 * MINUTE_MS);
+    await device.comesToEqual(shop);
+});
 
-    stack.behaviour.webhookCopies = 0;
+test("polls go on, and the daily pass comes, when the clock steps back or ahead and back", async t => {
+    const shop = emptyShop();
+    const old = shop.sell(shop.book, ago(40 * DAY_MS));
+    const { stack, device } = await withoutWebhooks(t, shop, { timings: { longPollMs: 50 } });
+    await device.open().refresh();
+    passTime(-HOUR_MS);
     shop.sell(shop.book);
-    await device.refresh();
-    assert.equal(await polls(), 1);
+    await device.comesToEqual(shop);
+
+    passTime(30 * DAY_MS);
+    await stack.keepUp();
+    passTime(-30 * DAY_MS);
+    shop.dispute(old);
+    await stack.letADayPass();
+    await device.comesToEqual(shop);
 });
 
 test("case 12: a sale missed while the backend was down is listed, and a repeated webhook alerts once", async t => {

@@ -42,7 +42,7 @@ test("case 3: partial refunds add up once, though a webhook repeats", async t =>
     shop.refund(sale, 300);
     await stack.settled();
 
-    await device.sync.listenOnce({ wait: false });
+    await device.pull();
     assert.deepEqual(await allTime(device), ["$15.00", 1]);
     assert.deepEqual(await tags(device), ["Partly refunded"]);
 });
@@ -81,13 +81,13 @@ test("case 5: a bundle is one sale and one alert, and so is a gift", async t => 
     await registerPush(device.request, "device-token");
     const sale = shop.sellBundle(bundle, [shop.book, shop.book, shop.book]);
     await stack.settled();
-    await device.sync.listenOnce({ wait: false });
+    await device.pull();
     assert.deepEqual(await allTime(device), ["$30.00", 1]);
     assert.deepEqual(device.alerts, [sale.id]);
 
     const gift = shop.sellGift(shop.book);
     await stack.settled();
-    await device.sync.listenOnce({ wait: false });
+    await device.pull();
     assert.deepEqual(await allTime(device), ["$40.00", 2]);
     assert.deepEqual(device.alerts, [sale.id, gift.id]);
 });
@@ -152,13 +152,13 @@ test("a subscriber's amount is the newest charge, or after a prorated upgrade th
     assert.deepEqual(amounts, [800, 2500, 2200, 900]);
 });
 
-test("an amount that cannot be known is no guess, and MRR says it is incomplete", async t => {
+test("an amount that cannot be known is no guess, and MRR is an estimate", async t => {
     const shop = emptyShop();
     shop.changeTier(shop.subscribe(shop.club, ago(DAY_MS)), "Pro", { price: 1600 });
     delete shop.club.tiers.Pro;
     const { device } = await synced(t, shop);
     assert.equal((await device.rows("subscribers"))[0].amountCents, null);
-    assert.equal((await device.figures()).mrr.isComplete, false);
+    assert.equal((await device.figures()).mrr.certainty, "estimate");
 });
 
 test("only alive subscribers count, whatever status Gumroad invents", async t => {

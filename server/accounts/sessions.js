@@ -1,14 +1,23 @@
 import { EventEmitter } from "node:events";
-import { DAY_MS } from "../days.js";
+import { DAY_MS, hasPassed } from "../days.js";
+import { sessionEnded } from "../errors.js";
+import { beginErasing } from "../ledger/erase.js";
 import { hashOf, randomToken } from "./secrets.js";
 
 const UNUSED_LIFE_MS = 90 * DAY_MS;
 const TOUCH_EVERY_MS = 60 * 60_000;
 
-/** The sessions on record. Emits "ended" with the seller's id and whether that was their last. */
+/**
+ * The sessions on record. Emits "ended" with the seller's id and whether that was their last,
+ * and `changed ${tokenHash}` for the requests that one session has waiting.
+ *
+ * Revoking the app on Gumroad kills all of a seller's tokens, and nobody is told. So a new sign-in,
+ * or one dead token, leaves their other sessions with `needsCheck`.
+ */
 export class Sessions extends EventEmitter {
     constructor(db, vault) {
         super();
+        this.setMaxListeners(0);
         Object.assign(this, { db, vault });
     }
 
@@ -29,6 +38,7 @@ export class Sessions extends EventEmitter {
                 .onConflict("gumroadId")
                 .merge(["buyerId"])
                 .returning("id");
+            await trx("sessions").where({ sellerId: id }).update({ needsCheck: true });
             await trx("sessions").insert({
                 tokenHash: hashOf(accessToken),
                 sellerId: id,
@@ -44,17 +54,31 @@ export class Sessions extends EventEmitter {
         return this.db("sessions").where("usedAt", ">", Date.now() - UNUSED_LIFE_MS);
     }
 
-    async find(accessToken) {
+    /** The live session that `accessToken` names. */
+    async require(accessToken = "") {
         const tokenHash = hashOf(accessToken);
         const session = await this.#live().where({ tokenHash }).first();
-        if (session && Date.now() - session.usedAt > TOUCH_EVERY_MS) {
+        if (!session) throw sessionEnded();
+        if (hasPassed(session.usedAt, TOUCH_EVERY_MS)) {
             await this.db("sessions").where({ tokenHash }).update({ usedAt: Date.now() });
         }
         return session;
     }
 
     lastUsedOf(sellerId) {
-        return this.#live().where({ sellerId }).orderBy("usedAt", "desc").first();
+        return this.#live()
+            .where({ sellerId })
+            .orderBy("needsCheck")
+            .orderBy("usedAt", "desc")
+            .first();
+    }
+
+    noteChanged({ tokenHash }) {
+        this.emit(`changed ${tokenHash}`);
+    }
+
+    markChecked({ tokenHash }) {
+        return this.db("sessions").where({ tokenHash }).update({ needsCheck: false });
     }
 
     gumroadTokenOf(session) {
@@ -62,12 +86,13 @@ export class Sessions extends EventEmitter {
     }
 
     /** Drops the session, and with the last one the ledger. What Gumroad must be told is queued. */
-    async end({ tokenHash, sellerId, gumroadToken }) {
+    async end({ tokenHash, sellerId, gumroadToken }, { isRevoked = false } = {}) {
         const ending = await this.db.transaction(async trx => {
             if (!(await trx("sessions").where({ tokenHash }).delete())) return null;
             const isLast = !(await trx("sessions").where({ sellerId }).first());
             const [seller] = isLast ? await trx("sellers").where({ id: sellerId }) : [];
-            if (isLast) await trx("sellers").where({ id: sellerId }).delete();
+            if (isLast) await beginErasing(trx, sellerId);
+            if (isRevoked) await trx("sessions").where({ sellerId }).update({ needsCheck: true });
             await trx("revocations").insert({
                 gumroadToken,
                 hookSecret: seller?.hookSecret,
@@ -75,7 +100,9 @@ export class Sessions extends EventEmitter {
             });
             return { isLast };
         });
-        if (ending) this.emit("ended", sellerId, ending.isLast);
+        if (!ending) return;
+        this.noteChanged({ tokenHash });
+        this.emit("ended", sellerId, ending.isLast);
     }
 
     async endUnused() {

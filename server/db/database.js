@@ -60,6 +60,11 @@ export const openDatabase = async dataDir => {
     return db;
 };
 
+export const isStorageError = error => /^SQLITE_/.test(error.code);
+
+/** Rejects if the database cannot be written to, as on a full disk. */
+export const checkWritable = db => db.raw("PRAGMA user_version = 0");
+
 /** The highest value of `column` in any of `queries`, or 0 when they have no rows. */
 export const highestIn = async (queries, column) => {
     const rows = await Promise.all(queries.map(query => query.max({ highest: column }).first()));

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
 import { id, optionalText, pageOf, readableRows } from "./replies.js";
 
+export const SUBSCRIBERS_PER_PAGE = 100;
+
 const STATUSES = new Map([
     ["alive", "alive"],
     ["pending_cancellation", "cancelled"],
@@ -80,12 +82,14 @@ const subscriberRow = z
         product_id: id,
         recurrence: z.enum(Object.keys(MONTHS_BY_RECURRENCE)),
         status: optionalText,
+        purchase_ids: z.array(id),
     })
     .transform(row => ({
         id: row.id,
         productId: row.product_id,
         recurrence: row.recurrence,
         status: STATUSES.get(row.status) ?? "other",
+        chargeIds: JSON.stringify(row.purchase_ids.toSorted()),
     }));
 
 const getPage = async (send, request, name, schema) => {

@@ -1,9 +1,14 @@
 import { z } from "zod";
 import { nowInSeconds, utcDayOf } from "../days.js";
-import { expect, id, optionalText, pageOf } from "./replies.js";
+import { id, optionalText, pageOf } from "./replies.js";
+
+export const SALES_PER_PAGE = 10;
+// Gumroad opened in 2011.
+export const FIRST_DAY = "2011-01-01";
 
 const MONTHS = "JanFebMarAprMayJunJulAugSepOctNovDec".match(/.../g);
 const DEFAULT_TIER = "Untitled";
+const DAYSTAMP = /^(\d\d?) (\w{3}) (\d{4}) +(\d\d?):(\d\d) ([AP])M/;
 
 const flag = z.boolean().nullish().transform(Boolean);
 const seconds = z.iso
@@ -40,15 +45,6 @@ const saleRow = z.object({
     country_iso2: optionalText,
 });
 
-const summaryDays = z.array(
-    z.object({
-        key: z.iso.date(),
-        units: z.number(),
-        gross_cents: z.number(),
-        refunded_cents: z.number(),
-    }),
-);
-
 /** The amount in "€1,200.50 a month" or "99¢", in major units; null when there is none above 0. */
 const amountIn = text => {
     const [, digits, cents] = text?.match(/(\d[\d,]*(?:\.\d+)?)(¢)?/) ?? [];
@@ -65,12 +61,13 @@ const refundedCentsOf = row => {
     return left && left <= total ? row.price - Math.round((row.price * left) / total) : null;
 };
 
-/** The day under which Gumroad's summary files the sale, in the seller's time zone. */
-const sellerDayOf = row => {
-    const [, date, month, year] = row.daystamp?.match(/^(\d\d?) (\w{3}) (\d{4})/) ?? [];
-    return MONTHS.includes(month)
-        ? utcDayOf(Date.UTC(year, MONTHS.indexOf(month), date) / 1000)
-        : utcDayOf(row.created_at);
+/** Seconds by which the seller's time zone, in which the summary cuts its days, is ahead of UTC. */
+const utcOffsetOf = row => {
+    const [, date, month, year, hour, minute, half] = row.daystamp?.match(DAYSTAMP) ?? [];
+    if (!MONTHS.includes(month)) return 0;
+    const hours = (hour % 12) + (half === "P" ? 12 : 0);
+    const local = Date.UTC(year, MONTHS.indexOf(month), date, hours, minute) / 1000;
+    return local - (row.created_at - (row.created_at % 60));
 };
 
 const saleOf = row => {
@@ -78,7 +75,7 @@ const saleOf = row => {
     return {
         id: row.id,
         createdAt: row.created_at,
-        day: sellerDayOf(row),
+        day: utcDayOf(row.created_at + utcOffsetOf(row)),
         kind: row.free_trial_ends_on && !row.recurring_charge ? "trial" : "sale",
         priceCents: row.price,
         refundedCents: refundedCentsOf(row) ?? 0,
@@ -90,12 +87,12 @@ const saleOf = row => {
         quantity: row.quantity,
         isUpgrade: row.is_upgrade_purchase,
         listingAmount: amountIn(row.formatted_total_price),
-        // What only the device keeps. The ledger has no column for any of it.
-        details: {
-            orderId: row.order_id,
-            productName: row.product_name ?? "Unnamed product",
-            variant: options.filter(name => name !== DEFAULT_TIER).join(", ") || null,
-            isRecurringCharge: row.recurring_charge,
+        orderId: row.order_id,
+        productName: row.product_name ?? "Unnamed product",
+        variant: options.filter(name => name !== DEFAULT_TIER).join(", ") || null,
+        isRecurringCharge: row.recurring_charge,
+        // Only the device keeps this. The ledger has no column for any of it.
+        buyer: {
             buyerEmail: row.email ?? row.purchase_email ?? "",
             buyerName: row.full_name,
             country: row.country_iso2 ?? row.country,
@@ -116,6 +113,7 @@ const salesOf = (rows, newerThanAll) => {
         if (!row || refundedCentsOf(row) === null) {
             page.unreadable.push({ id: rowId ?? `at ${page.oldestAt}`, createdAt: page.oldestAt });
         }
+        if (row) page.utcOffset ??= utcOffsetOf(row);
         if (row && !isShadow(row)) page.sales.push(saleOf(row));
     }
     return page;
@@ -140,18 +138,4 @@ export const getSale = async (send, saleId, sellerBuyerId) => {
         isOwnPurchase: Boolean(sellerBuyerId) && json.sale?.purchaser_id === sellerBuyerId,
         readNo,
     };
-};
-
-/** Each of the seller's days from `from` to `to`, both included, at most 366 of them. */
-export const getSummary = async (send, from, to) => {
-    const { json } = await send({
-        path: "/v2/sales/summary",
-        query: { from, to, group_by: "day" },
-    });
-    return expect(summaryDays, json.breakdown, "summary").map(day => ({
-        day: day.key,
-        units: day.units,
-        grossCents: Math.round(day.gross_cents),
-        refundedCents: Math.round(day.refunded_cents),
-    }));
 };

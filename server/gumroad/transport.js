@@ -1,12 +1,15 @@
+import { setMaxListeners } from "node:events";
+import getStream, { MaxBufferError } from "get-stream";
 import pRetry from "p-retry";
 import { parseJson } from "../../common/json.js";
 import { Budget } from "./budget.js";
-import { GumroadError, KeptWaiting } from "./errors.js";
+import { GumroadError, throttled } from "./errors.js";
+import { Priority } from "./share.js";
 
-const RETRIES = 3;
+const RESENDS = 3;
+// Far above the largest real reply, which is an unpaged list of products.
+const LARGEST_REPLY_CHARACTERS = 16 * 2 ** 20;
 const BAD_GRANTS = new Set(["invalid_grant", "invalid_request"]);
-
-const throttled = () => new GumroadError("throttled", "Gumroad is limiting requests.");
 
 const failureOf = ({ status, headers }, text, json) => {
     if (status === 429) return throttled();
@@ -30,13 +33,14 @@ const failureOf = ({ status, headers }, text, json) => {
     return isAnswer ? null : new GumroadError("unexpected", `Gumroad answered ${status}.`);
 };
 
-/** Sends every request to Gumroad: within the budget, with a timeout, and again after a passing fault. */
+/** Sends every request to Gumroad: within the budget, with a timeout, and again after a brief fault. */
 export class Transport {
     #stop = new AbortController();
 
     constructor({ apiUrl, requestsPerMinute, timings, lastReadNo }) {
         Object.assign(this, { apiUrl, timings, lastReadNo });
         this.budget = new Budget(requestsPerMinute, timings.firstThrottleMs);
+        setMaxListeners(0, this.#stop.signal);
     }
 
     /** Reads are numbered as they begin, so that a slow reply never overwrites a newer one. */
@@ -48,58 +52,65 @@ export class Transport {
      * Resolves with `{ json, readNo }`. `signal` ends the wait for the budget, not a request in flight.
      * `isRepeatable: false` is for a call that takes effect each time it arrives.
      */
-    async send({ owner, isBulk, signal, isRepeatable = true, ...request }) {
-        const { firstRetryMs, retryWindowMs } = this.timings;
-        await this.#takeTurn({ owner, isBulk, signal: signal ?? this.#stop.signal });
-        const retryUntil = performance.now() + retryWindowMs;
+    async send({ owner, priority, signal = this.#stop.signal, isRepeatable = true, ...request }) {
+        await this.budget.take({ owner, priority, signal });
         return pRetry(
             async attempt => {
+                // A resend goes first, so that a real outage is soon known for one.
                 if (attempt > 1) {
-                    const leftMs = Math.max(1, Math.ceil(retryUntil - performance.now()));
-                    await this.#takeTurn({ owner, signal: AbortSignal.timeout(leftMs) });
+                    await this.budget.take({ owner, priority: Priority.WATCHED, signal });
                 }
                 return this.#sendOnce(request);
             },
             {
-                retries: isRepeatable ? RETRIES : 0,
-                minTimeout: firstRetryMs,
-                maxRetryTime: retryWindowMs,
-                shouldRetry: ({ error }) => error.isPassing,
+                retries: isRepeatable ? RESENDS : 0,
+                minTimeout: this.timings.firstResendMs,
+                maxRetryTime: this.timings.resendWindowMs,
+                // A query that was too wide would be refused again, so its caller narrows it.
+                shouldRetry: ({ error }) => error.isRetryable && error.kind !== "queryTimeout",
                 signal: this.#stop.signal,
             },
         );
     }
 
-    #takeTurn(turn) {
-        return this.budget.take(turn).catch(error => {
-            // Someone is watching a live read, and should hear that Gumroad is refusing.
-            throw error instanceof KeptWaiting && !turn.isBulk && this.budget.isThrottled
-                ? throttled()
-                : error;
-        });
-    }
-
-    async #sendOnce({ method = "GET", path, query = {}, form, token }) {
-        const readNo = this.nextReadNo();
+    async #fetch({ method = "GET", path, query = {}, form, token }) {
         const search = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
-        let response, text;
+        const flight = new AbortController();
+        const abort = () => flight.abort();
+        const timer = setTimeout(abort, this.timings.requestTimeoutMs);
+        this.#stop.signal.addEventListener("abort", abort);
         try {
-            response = await fetch(`${this.apiUrl}${path}${search.size ? `?${search}` : ""}`, {
-                method,
-                headers: {
-                    accept: "application/json",
-                    ...(token && { authorization: `Bearer ${token}` }),
+            const response = await fetch(
+                `${this.apiUrl}${path}${search.size ? `?${search}` : ""}`,
+                {
+                    method,
+                    headers: {
+                        accept: "application/json",
+                        ...(token && { authorization: `Bearer ${token}` }),
+                    },
+                    body: form && new URLSearchParams(form),
+                    redirect: "manual",
+                    signal: flight.signal,
                 },
-                body: form && new URLSearchParams(form),
-                redirect: "manual",
-                signal: AbortSignal.timeout(this.timings.requestTimeoutMs),
-            });
-            text = await response.text();
+            );
+            const text = await getStream(response.body, { maxBuffer: LARGEST_REPLY_CHARACTERS });
+            return { response, text };
         } catch (error) {
-            throw error.name === "TimeoutError"
+            if (error instanceof MaxBufferError) {
+                throw new GumroadError("unexpected", "Gumroad's reply was too large.");
+            }
+            throw flight.signal.aborted
                 ? new GumroadError("timeout", "Gumroad did not answer in time.")
                 : new GumroadError("unreachable", "Gumroad could not be reached.");
+        } finally {
+            clearTimeout(timer);
+            this.#stop.signal.removeEventListener("abort", abort);
         }
+    }
+
+    async #sendOnce(request) {
+        const readNo = this.nextReadNo();
+        const { response, text } = await this.#fetch(request);
         const json = parseJson(text);
         if (response.status === 429) {
             this.budget.throttle(Number(response.headers.get("retry-after")));

@@ -3,6 +3,7 @@ import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import { z } from "zod";
+import { checkWritable, isStorageError } from "../db/database.js";
 import { badRequest, Refusal } from "../errors.js";
 import { GumroadError, KeptWaiting } from "../gumroad/errors.js";
 import { sellerRoutes } from "./sellerRoutes.js";
@@ -13,6 +14,13 @@ import { webhookRoute } from "./webhookRoute.js";
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUESTS_PER_MINUTE = 6000;
 
+const storageFailing = () =>
+    new Refusal(
+        503,
+        "server_storage",
+        "The server cannot write to DATA_DIR. Its disk may be full.",
+    );
+
 const refusalFor = error => {
     if (error instanceof Refusal) return error;
     if (error instanceof KeptWaiting || error.kind === "throttled") {
@@ -22,10 +30,11 @@ const refusalFor = error => {
     if (error instanceof GumroadError) {
         return new Refusal(
             502,
-            error.isPassing ? "gumroad_unreachable" : "gumroad_unexpected",
+            error.isRetryable ? "gumroad_unreachable" : "gumroad_unexpected",
             error.message,
         );
     }
+    if (isStorageError(error)) return storageFailing();
     if (error.statusCode === 429) return new Refusal(429, "too_many_requests", error.message);
     if (error.statusCode < 500) return new Refusal(error.statusCode, "bad_request", error.message);
     return new Refusal(500, "server_error", "The server failed. Its log has the cause.");
@@ -72,7 +81,12 @@ export const buildApp = parts => {
         api.addHook("onRequest", async (request, reply) => {
             reply.header("cache-control", "no-store");
         });
-        api.get("/health", async () => ({ status: "ready" }));
+        api.get("/health", async () => {
+            await checkWritable(parts.db);
+            // A disk can have room for that one page, and none for a seller's sales.
+            if (await parts.syncs.hasStorageProblem()) throw storageFailing();
+            return { status: "ready" };
+        });
         api.register(signInRoutes, parts);
         api.register(sellerRoutes, parts);
         api.register(webhookRoute, parts);

@@ -1,71 +1,104 @@
 import { z } from "zod";
-import { sessionEnded } from "../errors.js";
-import { readCatalog, readChanges } from "../sync/feed.js";
+import { Priority } from "../gumroad/share.js";
+import { endsWithin } from "../jobs.js";
+import { LONGEST_CURSOR } from "../sync/cursor.js";
 import { readOneSale } from "../sync/oneSale.js";
-import { walkSales } from "../sync/walk.js";
+import { holdRequest } from "./longPoll.js";
 
 const saleId = z.string().min(1).max(200);
 const since = z
     .string()
-    .regex(/^([\w-]{12}\.\d{1,16})?$/, "not a position that this server gave out")
+    .regex(/^([\w-]{12}\.\d{1,16}|0)?$/, "not a position that this server gave out")
     .optional();
 const flag = z.stringbool().default(false);
 
 const WALK = {
-    querystring: z.object({ cursor: z.string().max(15_000).optional(), until: saleId.optional() }),
+    querystring: z.object({
+        cursor: z.string().max(LONGEST_CURSOR).optional(),
+        from: saleId.optional(),
+        until: saleId.optional(),
+        spare: flag,
+    }),
 };
 const CHANGES = {
-    querystring: z.object({ since, audit: z.enum(["start", "finish"]).optional(), wait: flag }),
+    querystring: z.object({
+        since,
+        audit: z.enum(["start", "finish"]).optional(),
+        wait: flag,
+        problemKey: z.string().max(200).optional(),
+    }),
 };
 const CATALOG = { querystring: z.object({ since, kept: flag }) };
 const PUSH = { body: z.object({ token: z.string().min(1).max(4096) }) };
 
 /** Every route here acts for the seller whose session the bearer token names, and for no other. */
-export const sellerRoutes = async (app, { accounts, relay, mailboxes }) => {
-    const sessionOf = async ({ headers }) => {
-        const [, token] = headers.authorization?.match(/^Bearer (\S+)$/i) ?? [];
-        const session = token && (await accounts.sessions.find(token));
-        if (!session) throw sessionEnded();
-        return session;
-    };
+export const sellerRoutes = async (
+    app,
+    { accounts, sessions, syncs, relay, mailboxes, timings },
+) => {
+    const tokenOf = ({ headers }) => headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     app.decorateRequest("session", null);
-    app.decorateRequest("shop", null);
     app.addHook("preParsing", async request => {
-        request.session = await sessionOf(request);
-        request.shop = await accounts.shopOf(request.session.sellerId);
+        request.session = await sessions.require(tokenOf(request));
     });
 
-    app.get("/sales", { schema: WALK }, ({ shop, session, query }) =>
-        walkSales(shop, session, query),
-    );
-
-    app.get("/sales/changes", { schema: CHANGES }, async (request, reply) => {
-        const news = await readChanges(request.shop, {
-            ...request.query,
-            hasAlerts: () => mailboxes.has(request.session.pushToken),
-            hungUp: new Promise(resolve => reply.raw.once("close", resolve)),
+    /** A route that sends the seller's data. A session that ends while it works is sent none. */
+    const dataRoute = (path, schema, read) =>
+        app.get(path, { schema }, async request => {
+            await accounts.check(request.session);
+            const sync = await syncs.of(request.session.sellerId);
+            return read(sync, request).finally(async () =>
+                accounts.check(await sessions.require(tokenOf(request))),
+            );
         });
-        if (reply.raw.destroyed) return {};
-        // The session may have ended, or registered for alerts, during the wait.
-        const { pushToken } = await sessionOf(request);
-        return { ...news, alerts: mailboxes.collect(pushToken) };
+
+    dataRoute("/sales", WALK, (sync, { query }) => sync.walks.next(query));
+
+    dataRoute("/sales/:id", { params: z.object({ id: saleId }) }, (sync, { params }) => {
+        const send = sync.gumroad.sender(
+            Priority.WATCHED,
+            AbortSignal.timeout(timings.resendWindowMs),
+        );
+        return readOneSale(sync, send, params.id);
     });
 
-    app.get(
-        "/sales/:id",
-        { schema: { params: z.object({ id: saleId }) } },
-        ({ shop, session, params }) => readOneSale(shop, session, params.id),
-    );
+    dataRoute("/sales/changes", CHANGES, async (sync, request) => {
+        const { query, session } = request;
+        const number = query.since
+            ? await sync.ledger.numberOf(query.since)
+            : sync.ledger.lastChange;
+        if (query.audit === "start") sync.refresh();
+        if (query.wait) sync.pollIfDue(syncs.openApps.slowdownWith(session.sellerId));
+        const refresh = query.audit && sync.latestRefresh;
+        await holdRequest({ sync, sessions, mailboxes, timings }, request, { number, refresh });
+        // Alerts are sent once, so none is collected for a caller who has gone.
+        if (request.raw.socket.destroyed) return {};
+        const isAuditing = Boolean(refresh) && !refresh.isDone;
+        return {
+            isAuditing,
+            ...(await sync.feed.readSales(number)),
+            alerts: mailboxes.collect(session.pushToken),
+        };
+    });
 
     for (const table of ["products", "subscribers"]) {
-        app.get(`/${table}`, { schema: CATALOG }, ({ shop, query }) =>
-            readCatalog(shop, table, query),
-        );
+        dataRoute(`/${table}`, CATALOG, async ({ ledger, catalog, feed }, { query }) => {
+            const number = query.since ? await ledger.numberOf(query.since) : undefined;
+            const list = catalog[table];
+            if (!query.kept) {
+                await endsWithin(
+                    timings.answerWithinMs,
+                    Promise.all([list.refresh(), list.readOnce()]),
+                );
+            }
+            return feed.readCatalog(table, number);
+        });
     }
 
     app.post("/push/register", { schema: PUSH }, async ({ session, body }, reply) => {
         if (session.pushToken !== body.token) mailboxes.collect(body.token);
         await relay.register(session, body.token);
+        sessions.noteChanged(session);
         return reply.code(204).send();
     });
 
@@ -75,7 +108,7 @@ export const sellerRoutes = async (app, { accounts, relay, mailboxes }) => {
     });
 
     app.delete("/auth/session", async ({ session }, reply) => {
-        await accounts.sessions.end(session);
+        await sessions.end(session);
         return reply.code(204).send();
     });
 };

@@ -44,11 +44,8 @@ const amountOf = ({ recurrence }, charges, product) => {
         : newest.priceCents;
 };
 
-/** Works out these subscribers' amounts again. Until history is read, the newest charge is unknown. */
+/** Works out these subscribers' amounts again, from the charges that the ledger holds. */
 export const reprice = async (transaction, subscriberIds) => {
-    if (subscriberIds.length === 0) return;
-    const seller = await transaction.db("sellers").where({ id: transaction.sellerId }).first();
-    if (!seller.isHistoryRead) return;
     for (const ids of batchesOf([...new Set(subscriberIds)])) {
         const subscribers = await transaction.whereIn("subscribers", "id", ids);
         if (subscribers.length === 0) continue;

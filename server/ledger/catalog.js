@@ -28,28 +28,26 @@ export const CATALOG_JSON = {
     }),
 };
 
-export const writeProducts = (ledger, { rows, readNo }) =>
-    ledger.write(async transaction => {
-        const { changes } = await transaction.record("products", rows, readNo);
-        for (const { before, row } of changes) {
-            if (!before || before.tiers === row.tiers) continue;
-            const members = transaction.from("subscribers").where({ productId: row.id });
-            await reprice(transaction, await members.pluck("id"));
-        }
-    });
+/** The subscribers whose amounts may have changed with these rows. */
+const AFFECTED_MEMBERS = {
+    products: (transaction, changes) => {
+        const repriced = changes.filter(({ before, row }) => before && before.tiers !== row.tiers);
+        const productIds = repriced.map(({ row }) => row.id);
+        return transaction.from("subscribers").whereIn("productId", productIds).pluck("id");
+    },
+    subscribers: (transaction, changes) => changes.map(({ row }) => row.id),
+};
 
-export const writeSubscribers = (ledger, { rows, readNo }) =>
-    ledger.write(async transaction => {
-        const { changes } = await transaction.record("subscribers", rows, readNo);
-        await reprice(
-            transaction,
-            changes.map(({ row }) => row.id),
-        );
+/** Writes a page of "products" or "subscribers". */
+export const writeCatalog = (ledger, table, { rows, readNo }) =>
+    ledger.transact(async transaction => {
+        const changes = await transaction.record(table, rows, readNo);
+        await reprice(transaction, await AFFECTED_MEMBERS[table](transaction, changes));
     });
 
 /** Ends a full read that began at `readNo`. Gumroad drops what has ended from its lists unannounced. */
-export const finishCatalogRead = (ledger, table, { readNo, pages, hasUnreadable }) =>
-    ledger.write(async transaction => {
+export const finishCatalogRead = (ledger, table, { readNo, readAt, pages, hasUnreadable }) =>
+    ledger.transact(async transaction => {
         const unseen = await transaction
             .from(table)
             .where("readNo", "<", readNo)
@@ -61,10 +59,12 @@ export const finishCatalogRead = (ledger, table, { readNo, pages, hasUnreadable 
             readNo,
         );
         const before = await lastCatalogRead(transaction, table);
-        const isNews = !before || Boolean(before.hasUnreadable) !== hasUnreadable;
-        const change = isNews ? transaction.nextChange() : before.change;
+        // Open apps hear of every finished read, but fetch the list again only if it differs.
+        const next = transaction.nextChange();
+        const change =
+            before && Boolean(before.hasUnreadable) === hasUnreadable ? before.change : next;
         await transaction.put("catalogReads", [
-            { id: table, readAt: Date.now(), pages, hasUnreadable, change },
+            { id: table, readAt, pages, hasUnreadable, change },
         ]);
     });
 

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { EventEmitter } from "node:events";
 import { batchesOf, highestIn } from "../db/database.js";
 import { ledgerChanged, sessionEnded } from "../errors.js";
 
@@ -38,17 +39,38 @@ class Tables {
     }
 }
 
+/** Sees the ledger at one moment. `seller` is the seller's own row, with the state of their sync. */
 class Transaction extends Tables {
+    epoch;
     lastChange;
+    seller;
 
     nextChange() {
         return ++this.lastChange;
     }
 
+    /** Takes a change number, as open apps show this state. */
+    async updateSeller(values) {
+        await this.db("sellers").where({ id: this.sellerId }).update(values);
+        Object.assign(this.seller, values);
+        this.nextChange();
+    }
+
+    /** One page of the rows that changed after `number`, oldest change first. */
+    async changedAfter(table, number) {
+        const rows = await this.from(table)
+            .where("change", ">", number)
+            .orderBy("change")
+            .limit(PAGE_SIZE);
+        const hasMore = rows.length === PAGE_SIZE;
+        const reached = hasMore ? rows.at(-1).change : this.lastChange;
+        return { rows, hasMore, since: `${this.epoch}.${reached}` };
+    }
+
     /**
      * The one way in which what was read from Gumroad is written. A row takes a new change number
      * if it differs, and is left alone if a read that began later has written it.
-     * `fixed` columns keep their first value.
+     * `fixed` columns keep the first value that they are given, and make no change.
      */
     async record(table, rows, readNo, fixed = []) {
         const stored = await this.byId(
@@ -60,21 +82,18 @@ class Transaction extends Tables {
         for (const read of rows) {
             const before = stored.get(read.id);
             if (before?.readNo > readNo) continue;
-            const columns = Object.keys(read).filter(column => !before || !fixed.includes(column));
-            const isChanged =
-                !before || columns.some(column => !isSame(read[column], before[column]));
-            const row = {
-                ...before,
-                readNo,
-                change: isChanged ? this.nextChange() : before.change,
-            };
-            for (const column of columns) row[column] = read[column];
+            const differs = column =>
+                !fixed.includes(column) && !isSame(read[column], before[column]);
+            const isChanged = !before || Object.keys(read).some(differs);
+            const change = isChanged ? this.nextChange() : before.change;
+            const row = { ...before, ...read, readNo, change };
+            for (const column of fixed) row[column] = before?.[column] ?? read[column];
             if (isChanged) changes.push({ before, row });
             stored.set(row.id, row);
             written.set(row.id, row);
         }
         await this.put(table, [...written.values()]);
-        return { stored, changes };
+        return changes;
     }
 }
 
@@ -84,53 +103,61 @@ class Transaction extends Tables {
  * after the backup that was restored, is recognised as foreign.
  */
 export class Ledger extends Tables {
+    /** Emits "change" once a new change number has been stored. */
+    events = new EventEmitter().setMaxListeners(0);
+
     static async open(db, sellerId) {
         const ledger = new Ledger(db, sellerId);
-        const last = await highestIn([ledger.from("epochs")], "lastChange");
-        ledger.epoch = randomBytes(9).toString("base64url");
-        // Starting from the clock keeps numbers above those that a restore has lost.
-        ledger.lastChange = Math.max(last, Date.now() * 100);
-        await ledger.put("epochs", [{ id: ledger.epoch, lastChange: ledger.lastChange }]);
+        await db.transaction(async trx => {
+            const tables = new Tables(trx, sellerId);
+            ledger.seller = await trx("sellers").where({ id: sellerId, isErasing: false }).first();
+            if (!ledger.seller) throw sessionEnded();
+            const last = await highestIn([tables.from("epochs")], "lastChange");
+            ledger.epoch = randomBytes(9).toString("base64url");
+            // Starting from the clock keeps numbers above those that a restore has lost.
+            ledger.lastChange = Math.max(last, Date.now() * 100);
+            await tables.put("epochs", [{ id: ledger.epoch, lastChange: ledger.lastChange }]);
+        });
         return ledger;
     }
 
-    get since() {
-        return `${this.epoch}.${this.lastChange}`;
+    get isImported() {
+        return this.seller.completeFrom === 0;
     }
 
-    async write(work) {
-        const { lastChange, result } = await this.db.transaction(async trx => {
+    /** Runs `work` on a transaction. Once the seller's last session has ended, nothing runs. */
+    async transact(work) {
+        const { lastChange, seller, result } = await this.db.transaction(async trx => {
             const transaction = new Transaction(trx, this.sellerId);
             const epoch = () => transaction.from("epochs").where({ id: this.epoch });
             const before = await epoch().first();
             if (!before) throw sessionEnded();
+            transaction.epoch = this.epoch;
             transaction.lastChange = before.lastChange;
+            transaction.seller = await trx("sellers").where({ id: this.sellerId }).first();
             const outcome = await work(transaction);
             if (transaction.lastChange > before.lastChange) {
                 await epoch().update({ lastChange: transaction.lastChange });
             }
-            return { lastChange: transaction.lastChange, result: outcome };
+            return { ...transaction, result: outcome };
         });
-        this.lastChange = Math.max(this.lastChange, lastChange);
+        if (lastChange > this.lastChange) {
+            Object.assign(this, { lastChange, seller });
+            this.events.emit("change");
+        }
         return result;
     }
 
-    /** The change number in `since`, if this ledger gave it out. */
+    updateSeller(values) {
+        return this.transact(transaction => transaction.updateSeller(values));
+    }
+
+    /** The change number in `since`, if this ledger gave it out. "0" is the ledger's start. */
     async numberOf(since) {
+        if (since === "0") return 0;
         const [id, digits] = since.split(".");
         const epoch = await this.from("epochs").where({ id }).first();
         if (!(Number(digits) <= epoch?.lastChange)) throw ledgerChanged();
         return Number(digits);
-    }
-
-    /** One page of the rows that changed after `number`, oldest change first. */
-    async changedAfter(table, number) {
-        const upTo = this.lastChange;
-        const rows = await this.from(table)
-            .whereBetween("change", [number + 1, upTo])
-            .orderBy("change")
-            .limit(PAGE_SIZE);
-        const hasMore = rows.length === PAGE_SIZE;
-        return { rows, hasMore, since: `${this.epoch}.${hasMore ? rows.at(-1).change : upTo}` };
     }
 }

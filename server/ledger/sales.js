@@ -1,42 +1,47 @@
 import { isoOf } from "../../common/iso.js";
 import { worthOf } from "../../src/Revenue/worth.js";
+import { DAY_SECONDS, startOf, utcDayOf } from "../days.js";
 import { reprice } from "./amounts.js";
 
-// The device files a sale by its time, so the time first seen stands.
-const FIXED_COLUMNS = ["createdAt"];
+// The device files a sale by its time, and a product's present name is in the list of products.
+const FIXED_COLUMNS = ["createdAt", "orderId", "productName", "variant", "isRecurringCharge"];
 
-/** A sale's money state, as a change carries it. */
-export const changeJson = row => ({
+/** A whole sale but for its buyer. What the ledger has yet to learn of an older row is left out. */
+export const changeJson = (row, productName) => ({
     id: row.id,
     createdAt: isoOf(row.createdAt),
+    productId: row.productId,
+    productName: productName ?? row.productName ?? undefined,
+    subscriptionId: row.subscriptionId,
     kind: row.kind,
     priceCents: row.priceCents,
     refundedCents: row.refundedCents,
+    currency: "USD",
     isRefunded: Boolean(row.isRefunded),
     isChargedBack: Boolean(row.isChargedBack),
     change: row.change ?? null,
+    ...(row.productName !== null && {
+        orderId: row.orderId,
+        variant: row.variant,
+        isRecurringCharge: Boolean(row.isRecurringCharge),
+    }),
 });
 
-export const saleJson = (row, details) => ({
-    ...changeJson(row),
-    productId: row.productId,
-    subscriptionId: row.subscriptionId,
-    currency: "USD",
-    ...details,
-});
+/** These rows as changes, each under its product's present name. */
+export const changesJson = async (tables, rows) => {
+    const products = await tables.byId("products", [...new Set(rows.map(row => row.productId))]);
+    return rows.map(row => changeJson(row, products.get(row.productId)?.name));
+};
 
-const ledgerRowOf = ({ details: _forTheDevice, ...sale }) => ({
-    ...sale,
-    worthCents: worthOf(sale),
-});
+const ledgerRowOf = ({ buyer: _neverStored, ...sale }) => ({ ...sale, worthCents: worthOf(sale) });
 
-/** Writes a page of listed sales. Answers with them as the ledger now has them, and with what changed. */
+/** Writes a page of listed sales, and answers with what changed. */
 export const writeSales = (ledger, { sales, unreadable, readNo }) =>
-    ledger.write(async transaction => {
+    ledger.transact(async transaction => {
         const rows = sales.map(ledgerRowOf);
-        const { stored, changes } = await transaction.record("sales", rows, readNo, FIXED_COLUMNS);
+        const changes = await transaction.record("sales", rows, readNo, FIXED_COLUMNS);
         await reprice(transaction, changes.map(({ row }) => row.subscriptionId).filter(Boolean));
-        await transaction
+        const mendedCount = await transaction
             .from("unreadableSales")
             .whereIn(
                 "id",
@@ -48,38 +53,41 @@ export const writeSales = (ledger, { sales, unreadable, readNo }) =>
             "unreadableSales",
             unreadable.map(row => ({ ...row, readNo })),
         );
-        return { sales: sales.map(sale => saleJson(stored.get(sale.id), sale.details)), changes };
+        if (mendedCount > 0 || unreadable.length > 0) transaction.nextChange();
+        return changes;
     });
 
-export const markHistoryRead = ledger =>
-    ledger.write(async transaction => {
-        await transaction
-            .db("sellers")
-            .where({ id: ledger.sellerId })
-            .update({ isHistoryRead: true });
-        await reprice(transaction, await transaction.from("subscribers").pluck("id"));
-    });
-
-export const newestUnreadableAt = async ledger => {
-    const { newest } = await ledger.from("unreadableSales").max({ newest: "createdAt" }).first();
+export const newestUnreadableAt = async tables => {
+    const { newest } = await tables.from("unreadableSales").max({ newest: "createdAt" }).first();
     return newest === null ? null : isoOf(newest);
 };
 
+export const countOf = async query => (await query.count({ count: "*" }).first()).count;
+
+/** The sales of the UTC days from `after` up to `before`. */
+export const salesIn = (tables, { after, before }, table = "sales") =>
+    tables.from(table).whereBetween("createdAt", [startOf(after), startOf(before) - 1]);
+
+/** How many sales each UTC day of a range holds. */
+export const countsByDay = async (ledger, range) => {
+    const rows = await salesIn(ledger, range)
+        .select(ledger.db.raw(`createdAt - createdAt % ${DAY_SECONDS} AS start`))
+        .count({ count: "*" })
+        .groupBy("start");
+    return new Map(rows.map(({ start, count }) => [utcDayOf(start), count]));
+};
+
+/** The seller's day of the oldest sale, or null. */
+export const oldestDayIn = async ledger =>
+    (await ledger.from("sales").min({ oldest: "day" }).first()).oldest;
+
 /** Each day's figures as Gumroad's summary counts them: trials out, chargebacks still in. */
-export const daySums = (ledger, where = {}) =>
+export const daySums = ledger =>
     ledger
         .from("sales")
-        .where({ kind: "sale", ...where })
+        .where({ kind: "sale" })
         .groupBy("day")
         .select("day")
         .count({ units: "*" })
         .sum({ grossCents: "priceCents" })
         .sum({ refundedCents: "refundedCents" });
-
-export const productSums = (ledger, where = {}) =>
-    ledger
-        .from("sales")
-        .where(where)
-        .groupBy("productId")
-        .select("productId")
-        .sum({ worthCents: "worthCents" });

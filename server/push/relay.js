@@ -18,8 +18,10 @@ export const createRelay = ({ db, sender, log }) => ({
         const devices = await db("sessions").where({ sellerId }).whereNotNull("pushToken");
         const oldestFirst = sales.toSorted((a, b) => a.createdAt - b.createdAt);
         for (const { pushToken, pushSince } of devices) {
+            // A time still to come was stored by a clock that has since been set right.
+            const since = pushSince > Date.now() ? 0 : Math.floor(pushSince / 1000);
             for (const { id, createdAt } of oldestFirst) {
-                if (createdAt < Math.floor(pushSince / 1000)) continue;
+                if (createdAt < since) continue;
                 sender
                     .send(pushToken, { saleId: id })
                     .catch(error => log.warn(`A push failed: ${error.message}`));

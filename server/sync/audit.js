@@ -1,25 +1,15 @@
-import pLimit from "p-limit";
 import { addDays, DAY_SECONDS, daysFromToday, startOf, utcDayOf } from "../days.js";
-import { GumroadError } from "../gumroad/errors.js";
-import { allEnded } from "../jobs.js";
-import { daySums } from "../ledger/sales.js";
-import { acceptedGaps, acceptGap, Gap } from "./gaps.js";
-import { readSummary } from "./summary.js";
+import { getSummary } from "../gumroad/summary.js";
+import { forEachAtOnce } from "../jobs.js";
+import { daySums, oldestDayIn } from "../ledger/sales.js";
+import { acceptedGaps, Gap } from "./gaps.js";
+import { LATEST_ARRIVAL_DAYS } from "./newSales.js";
 
-export const LATEST_ARRIVAL_DAYS = 10;
 const DAYS_AT_ONCE = 4;
-const UNREADABLE_DAYS_PER_AUDIT = 3;
-
-export const drain = async pages => {
-    while (!(await pages.next()).done);
-};
-
-const pagesOfUtcDay = (shop, send, day) =>
-    shop.readSales(send, { after: day, before: addDays(day, 1) });
 
 /** A seller's day overlaps one or two UTC days. Those that the ledger links to it come first. */
-async function* pagesOfSellerDay(shop, send, day) {
-    const { first, last } = await shop.ledger
+async function* pagesOfSellerDay({ ledger, reader }, send, day) {
+    const { first, last } = await ledger
         .from("sales")
         .where({ day })
         .min({ first: "createdAt" })
@@ -33,70 +23,54 @@ async function* pagesOfSellerDay(shop, send, day) {
             first === null ||
             (startOf(other) < first + reach && startOf(other) + DAY_SECONDS > last - reach),
     );
-    for (const utcDay of new Set([...known, day, ...neighbours])) {
-        yield* pagesOfUtcDay(shop, send, utcDay);
+    for (const after of new Set([...known, day, ...neighbours])) {
+        yield* reader.pages(send, { after, before: addDays(after, 1) });
     }
 }
 
-const retryUnreadable = async (shop, send) => {
-    const unreadable = () => shop.ledger.from("unreadableSales");
-    const times = await unreadable().orderBy("createdAt", "desc").limit(100).pluck("createdAt");
-    for (const day of [...new Set(times.map(utcDayOf))].slice(0, UNREADABLE_DAYS_PER_AUDIT)) {
-        const readNo = shop.transport.nextReadNo();
-        await drain(pagesOfUtcDay(shop, send, day));
-        await unreadable()
-            .whereBetween("createdAt", [startOf(day), startOf(day) + DAY_SECONDS - 1])
-            .where("readNo", "<", readNo)
-            .delete();
-    }
-};
-
-const summaryOrNull = async shop => {
-    const { oldest } = await shop.ledger.from("sales").min({ oldest: "day" }).first();
-    // The seller's own date can be a day ahead of UTC.
+/** The seller's days that the ledger should hold whole, and that Gumroad's summary is asked for. */
+export const importedDaysOf = async ledger => {
+    // The seller's own date can be a day ahead of UTC, or behind it.
     const to = daysFromToday(1);
-    try {
-        return await readSummary(shop.sender(), addDays(oldest ?? to, -LATEST_ARRIVAL_DAYS), to);
-    } catch (error) {
-        if (error instanceof GumroadError) return null;
-        throw error;
-    }
+    const from = ledger.isImported
+        ? addDays((await oldestDayIn(ledger)) ?? to, -LATEST_ARRIVAL_DAYS)
+        : addDays(utcDayOf(ledger.seller.completeFrom), 1);
+    return { from, to };
 };
-
-const byDay = rows => new Map(rows.map(row => [row.day, row]));
 
 /**
  * Finds what lost webhooks missed: compares Gumroad's summary with the ledger day by day, and
- * reads again only the days that differ. Resolves with whether the summary could be read.
+ * reads again only the days that differ. Resolves with whether Gumroad has a summary.
  */
-export const auditDays = async shop => {
-    if (!shop.seller.isHistoryRead) return true;
-    const send = shop.taperingSender();
-    const [summary] = await Promise.all([summaryOrNull(shop), retryUnreadable(shop, send)]);
+export const audit = async ({ ledger, reader, recent }, send) => {
+    if (ledger.seller.completeFrom === null) return true;
+    const { from, to } = await importedDaysOf(ledger);
+    const summary = await getSummary(send, { from, to });
     if (!summary) return false;
 
-    const theirs = byDay(summary);
-    const ours = byDay(await daySums(shop.ledger));
-    const accepted = await acceptedGaps(shop.ledger);
+    const theirs = new Map(summary.map(row => [row.id, row]));
+    const sums = await daySums(ledger).whereBetween("day", [from, to]);
+    const ours = new Map(sums.map(row => [row.day, row]));
+    const accepted = await acceptedGaps(ledger);
     const gaps = [...new Set([...theirs.keys(), ...ours.keys()])]
         .sort()
         .reverse()
-        .map(day => ({
-            day,
-            gap: new Gap(shop, {
-                figures: ["units", "grossCents", "refundedCents"],
-                theirs: theirs.get(day),
-                ours: ours.get(day),
-                readOurs: () => daySums(shop.ledger, { day }).first(),
-                accepted: accepted.get(day),
-                isAbout: change => change.day === day,
-            }),
-        }));
-    const reread = async ({ day, gap }) => {
-        if (await gap.explainBy(pagesOfSellerDay(shop, send, day))) return;
-        await acceptGap(shop.ledger, day, gap);
-    };
-    const limit = pLimit(DAYS_AT_ONCE);
-    await allEnded(gaps.filter(({ gap }) => gap.hasMoved).map(moved => limit(reread, moved)));
+        .map(
+            day =>
+                new Gap({
+                    id: day,
+                    names: ["units", "grossCents", "refundedCents"],
+                    theirs: theirs.get(day),
+                    ours: ours.get(day),
+                    readOurs: () => daySums(ledger).where({ day }).first(),
+                    accepted,
+                    isLag: (name, move) => recent.couldExplain(day, name, move),
+                }),
+        );
+    await forEachAtOnce(
+        gaps.filter(gap => !gap.isExplained),
+        DAYS_AT_ONCE,
+        gap => gap.settle(ledger, pagesOfSellerDay({ ledger, reader }, send, gap.id)),
+    );
     return true;
 };

@@ -1,158 +1,117 @@
-import { setTimeout as sleep } from "node:timers/promises";
-import pLimit from "p-limit";
-import { mergeRuns } from "../../common/mergeRuns.js";
 import {
     getProduct,
     getProductsPage,
     getSubscriber,
     getSubscribersPage,
+    SUBSCRIBERS_PER_PAGE,
 } from "../gumroad/catalog.js";
 import { pagesFrom } from "../gumroad/replies.js";
-import {
-    finishCatalogRead,
-    lastCatalogRead,
-    memberships,
-    writeProducts,
-    writeSubscribers,
-} from "../ledger/catalog.js";
+import { Priority } from "../gumroad/share.js";
+import { allEnded } from "../jobs.js";
+import { memberships, writeCatalog } from "../ledger/catalog.js";
+import { CatalogList } from "./catalogList.js";
+import { Inbox } from "./inbox.js";
 
-const MOST_FOREGROUND_PAGES = 10;
-const BACKGROUND_EVERY_MS = 15 * 60_000;
-const MEMBERSHIPS_AT_ONCE = 4;
-const MOST_NAMED = 5000;
-const SUBSCRIBERS_PER_PAGE = 100;
-
-const WRITERS = { products: writeProducts, subscribers: writeSubscribers };
+const MOST_READ_BY_ID = 2;
 
 /** Keeps one seller's products and subscribers current, reading only what was named where it can. */
 export class Catalog {
-    #productIds = new Set();
-    #subscriptionIds = new Set();
-    #underWay = {};
-    #startedAt = {};
-
-    constructor(shop) {
-        this.shop = shop;
+    constructor({ gumroad, ledger, tasks, restMs }) {
+        Object.assign(this, { gumroad, ledger });
+        const parts = { gumroad, ledger, tasks };
+        this.products = new CatalogList(parts, {
+            table: "products",
+            checks: "products",
+            getSources: () => ["all"],
+            getPage: (send, source, key) => getProductsPage(send, key),
+        });
+        this.subscribers = new CatalogList(parts, {
+            table: "subscribers",
+            checks: "members",
+            getSources: async () => {
+                await this.products.readOnce();
+                return memberships(ledger).pluck("id");
+            },
+            getPage: getSubscribersPage,
+        });
+        this.namedProducts = new Inbox(
+            tasks,
+            { name: "Updating products", checks: "products", restMs },
+            named => this.#readProducts(named.map(({ id }) => id)),
+        );
+        this.namedMembers = new Inbox(
+            tasks,
+            { name: "Updating members", checks: "members", restMs },
+            named => this.#readMembers(named.map(({ id }) => id)),
+        );
     }
 
-    /** Resolves when `table` is as fresh as a refresh makes it. A long list is read in the background. */
-    async refresh(table) {
-        const last = await lastCatalogRead(this.shop.ledger, table);
-        if (!last) return this.#underWay[table] ?? this.#readAll(table);
-        if (last.pages <= MOST_FOREGROUND_PAGES) return this.#readAll(table);
-        const restedMs = Date.now() - Math.max(last.readAt, this.#startedAt[table] ?? 0);
-        if (!this.#underWay[table] && restedMs >= BACKGROUND_EVERY_MS) this.#readAll(table);
-    }
-
-    async readEverything() {
-        await this.#readAll("products");
-        await this.#readAll("subscribers");
+    /** Subscribers come second, as the products say which memberships there are. */
+    refresh() {
+        const products = this.products.refresh();
+        return allEnded([
+            products,
+            products.catch(() => {}).then(() => this.subscribers.refresh()),
+        ]);
     }
 
     noteSales(changes) {
-        for (const { before, row } of changes) {
-            this.#productIds.add(row.productId);
-            if (!before && row.subscriptionId) this.#subscriptionIds.add(row.subscriptionId);
-        }
-        if (changes.length > 0) this.shop.jobs.start("A catalog update", this.#readNamed());
+        this.namedProducts.add(changes.map(({ row }) => ({ id: row.productId })));
+        const charges = changes.filter(({ before, row }) => !before && row.subscriptionId);
+        this.namedMembers.add(charges.map(({ row }) => ({ id: row.subscriptionId })));
     }
 
     noteSubscription(id) {
-        if (this.#subscriptionIds.size < MOST_NAMED) this.#subscriptionIds.add(id);
-        this.shop.jobs.start("A catalog update", this.#readNamed());
+        if (id) this.namedMembers.add([{ id }]);
     }
 
-    #fullReads = {
-        products: mergeRuns(() =>
-            this.#readWhole("products", send => [key => getProductsPage(send, key)]),
-        ),
-        subscribers: mergeRuns(async () => {
-            if (!(await lastCatalogRead(this.shop.ledger, "products"))) {
-                await this.refresh("products");
-            }
-            const ids = await memberships(this.shop.ledger).pluck("id");
-            await this.#readWhole("subscribers", send =>
-                ids.map(id => key => getSubscribersPage(send, id, key)),
-            );
-        }),
-    };
-
-    #readAll(table) {
-        this.#startedAt[table] = Date.now();
-        const read = this.#fullReads[table]().finally(() => {
-            if (this.#underWay[table] === read) this.#underWay[table] = null;
-        });
-        this.#underWay[table] = read;
-        return this.shop.jobs.start(`Reading ${table}`, read);
+    async #readProducts(ids) {
+        if (ids.length > (await this.products.lastRead())?.pages) return this.products.task.run();
+        await this.#readEachProduct(this.gumroad.sender(Priority.WATCHED), ids);
     }
 
-    async #write(table, page) {
-        const { ledger } = this.shop;
-        const before = ledger.lastChange;
-        await WRITERS[table](ledger, page);
-        if (ledger.lastChange > before) this.shop.emit("news");
-    }
-
-    async #readWhole(table, pageReaders) {
-        const read = { readNo: this.shop.transport.nextReadNo(), pages: 0, hasUnreadable: false };
-        await pLimit(MEMBERSHIPS_AT_ONCE).map(
-            pageReaders(this.shop.taperingSender()),
-            async readPage => {
-                for await (const page of pagesFrom(null, readPage)) {
-                    read.pages++;
-                    read.hasUnreadable ||= page.hasUnreadable;
-                    await this.#write(table, page);
-                }
-            },
-        );
-        await finishCatalogRead(this.shop.ledger, table, read);
-        this.shop.emit("news");
-    }
-
-    #readNamed = mergeRuns(async () => {
-        const { ledger, jobs, timings } = this.shop;
-        const productIds = this.#productIds;
-        const subscriptionIds = this.#subscriptionIds;
-        this.#productIds = new Set();
-        this.#subscriptionIds = new Set();
-        try {
-            const send = this.shop.taperingSender();
-            // A test subscription has no charge in the ledger, and Gumroad answers for it by id alone.
-            const charges = await ledger.whereIn("sales", "subscriptionId", [...subscriptionIds]);
-            const members = new Map(charges.map(sale => [sale.subscriptionId, sale.productId]));
-            await this.#readProducts(send, new Set([...productIds, ...members.values()]));
-            await this.#readSubscribers(send, members);
-        } catch (error) {
-            if (error.isPassing) {
-                for (const id of productIds) this.#productIds.add(id);
-                for (const id of subscriptionIds) this.#subscriptionIds.add(id);
-            }
-            throw error;
+    async #readEachProduct(send, ids) {
+        for (const id of ids) {
+            await writeCatalog(this.ledger, "products", await getProduct(send, id));
         }
-        await sleep(timings.catalogRestMs, null, { signal: jobs.signal });
-    });
-
-    async #readProducts(send, ids) {
-        const last = await lastCatalogRead(this.shop.ledger, "products");
-        if (ids.size > last?.pages) return this.#readAll("products");
-        for (const id of ids) await this.#write("products", await getProduct(send, id));
     }
 
-    /** `members` maps subscription ids to product ids. Instalment plans are not memberships. */
-    async #readSubscribers(send, members) {
-        for (const productId of await memberships(this.shop.ledger).pluck("id")) {
-            const unread = new Set([...members.keys()].filter(id => members.get(id) === productId));
-            // New members head the list, where one page does the work of a hundred reads by id.
-            let pagesLeft = unread.size > 2 ? Math.ceil(unread.size / SUBSCRIBERS_PER_PAGE) : 0;
-            const pages = pagesFrom(null, key => getSubscribersPage(send, productId, key));
-            for await (const page of pagesLeft > 0 ? pages : []) {
-                await this.#write("subscribers", page);
-                for (const { id } of page.rows) unread.delete(id);
-                if (--pagesLeft === 0) break;
-            }
-            for (const id of unread) {
-                await this.#write("subscribers", await getSubscriber(send, id));
-            }
+    async #readMembers(ids) {
+        const { ledger } = this;
+        const send = this.gumroad.sender(Priority.WATCHED);
+        // A test subscription is in neither table, and Gumroad answers for it by id like any other.
+        const productIdOf = new Map([
+            ...(await ledger.whereIn("sales", "subscriptionId", ids)).map(row => [
+                row.subscriptionId,
+                row.productId,
+            ]),
+            ...(await ledger.whereIn("subscribers", "id", ids)).map(row => [row.id, row.productId]),
+        ]);
+        const productIds = [...new Set(productIdOf.values())];
+        const known = await ledger.byId("products", productIds);
+        await this.#readEachProduct(
+            send,
+            productIds.filter(id => !known.has(id)),
+        );
+        // An instalment plan is a subscription too, but not to a membership.
+        for (const productId of await memberships(ledger).pluck("id")) {
+            const members = ids.filter(id => productIdOf.get(id) === productId);
+            await this.#readMembersOf(send, productId, new Set(members));
+        }
+    }
+
+    async #readMembersOf(send, productId, unread) {
+        // New members head the list, where one page does the work of a hundred reads by id.
+        let pagesLeft =
+            unread.size > MOST_READ_BY_ID ? Math.ceil(unread.size / SUBSCRIBERS_PER_PAGE) : 0;
+        const pages = pagesFrom(null, key => getSubscribersPage(send, productId, key));
+        for await (const page of pagesLeft > 0 ? pages : []) {
+            await writeCatalog(this.ledger, "subscribers", page);
+            for (const { id } of page.rows) unread.delete(id);
+            if (--pagesLeft === 0) break;
+        }
+        for (const id of unread) {
+            await writeCatalog(this.ledger, "subscribers", await getSubscriber(send, id));
         }
     }
 }

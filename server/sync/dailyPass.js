@@ -1,77 +1,54 @@
-import { daysFromToday } from "../days.js";
-import { getSale } from "../gumroad/sales.js";
-import { productSums } from "../ledger/sales.js";
-import { drain, LATEST_ARRIVAL_DAYS } from "./audit.js";
-import { acceptedGaps, acceptGap, Gap } from "./gaps.js";
+import { addDays, DAY_MS, daysFromToday, utcDayOf } from "../days.js";
+import { Priority } from "../gumroad/share.js";
+import { salesIn } from "../ledger/sales.js";
+import { audit } from "./audit.js";
+import { auditChargebacks } from "./chargebacks.js";
+import { LATEST_ARRIVAL_DAYS } from "./newSales.js";
 
-// Card networks give buyers 120 days to dispute a charge.
-const DISPUTE_WINDOW_DAYS = 180;
+const AFTER_IMPORT_MS = 60 * 60_000;
+const MOST_UNREADABLE_DAYS = 30;
 
-/** A dispute won and another lost could cancel out in a product's sum, so each is read by id. */
-const rereadChargebacks = async (shop, send) => {
-    const ids = await shop.ledger
-        .from("sales")
-        .where({ isChargedBack: true, isRefunded: false })
-        .pluck("id");
-    for (const id of ids) await shop.takeIn(await getSale(send, id));
-};
-
-/** A product's revenue, unlike the summary, falls with a chargeback. False while one is in doubt. */
-const auditProducts = async (shop, send, startedAt) => {
-    const { ledger } = shop;
-    const products = await ledger.from("products").where({ isDeleted: false });
-    const theirs = new Map(
-        products.map(({ id, revenueCents }) => [id, { worthCents: revenueCents }]),
-    );
-    const accepted = await acceptedGaps(ledger);
-    let isSettled = true;
-    for (const ours of await productSums(ledger)) {
-        const { productId } = ours;
-        if (!theirs.has(productId)) {
-            await drain(
-                shop.readSales(send, { productId, after: daysFromToday(-DISPUTE_WINDOW_DAYS) }),
+/** A row that is still unreadable is marked again as its day is read, and the other marks go. */
+const retryUnreadable = async ({ gumroad, ledger, reader }, send) => {
+    const times = await ledger.from("unreadableSales").orderBy("readNo").pluck("createdAt");
+    for (const after of [...new Set(times.map(utcDayOf))].slice(0, MOST_UNREADABLE_DAYS)) {
+        const day = { after, before: addDays(after, 1) };
+        const readNo = gumroad.nextReadNo();
+        await reader.read(send, day);
+        await ledger.transact(async transaction => {
+            const mended = salesIn(transaction, day, "unreadableSales").where(
+                "readNo",
+                "<",
+                readNo,
             );
-            continue;
-        }
-        const gap = new Gap(shop, {
-            figures: ["worthCents"],
-            theirs: theirs.get(productId),
-            ours,
-            readOurs: () => productSums(ledger, { productId }).first(),
-            accepted: accepted.get(productId),
-            // What this pass has itself put right is old news to Gumroad, and explains no lag.
-            isAbout: change =>
-                change.productId === productId && (change.isJustSold || change.at < startedAt),
+            if (await mended.delete()) transaction.nextChange();
         });
-        if (!gap.hasMoved) continue;
-        if (await gap.explainBy(shop.readSales(send, { productId }))) {
-            isSettled &&= !gap.hasMoved;
-            continue;
-        }
-        // A lag taken for permanent would hide a later chargeback, so a gap must be seen twice.
-        const firstSighting = `seen ${productId}`;
-        const isConfirmed = accepted.get(firstSighting) === gap.text;
-        await acceptGap(ledger, isConfirmed ? productId : firstSighting, gap);
-        isSettled &&= isConfirmed;
     }
-    return isSettled;
 };
 
-/**
- * Puts right what neither a webhook nor the summary told of. Resolves with false when Gumroad's
- * figures were too fresh to judge, and the pass should run again soon.
- */
-export const runDailyPass = async shop => {
-    await shop.ensureWebhooks();
-    if (!shop.seller.isHistoryRead) return true;
-    const send = shop.sender({ isBulk: true });
-    const startedAt = Date.now();
-    const hasSummary = await shop.audit();
-    await drain(
-        shop.readSales(send, hasSummary ? { after: daysFromToday(-LATEST_ARRIVAL_DAYS) } : {}),
-    );
-    await shop.catalog.readEverything();
-    if (!hasSummary) return true;
-    await rereadChargebacks(shop, send);
-    return auditProducts(shop, send, startedAt);
+/** Puts right, on spare budget, what neither a webhook nor a refresh has told of. */
+export const runDailyPass = async ({
+    gumroad,
+    ledger,
+    reader,
+    recent,
+    newSales,
+    catalog,
+    reread,
+}) => {
+    if (!ledger.isImported) {
+        return ledger.updateSeller({ nextPassAt: Date.now() + AFTER_IMPORT_MS });
+    }
+    const send = gumroad.sender(Priority.SPARE);
+    await reread.startTodaysSlice();
+    await newSales.read();
+    const hasSummary = await audit({ ledger, reader, recent }, send);
+    if (!hasSummary) await reread.startWholeRound();
+    // The summary leaves out trials, so it cannot tell of one that was listed late.
+    else await reader.read(send, { after: daysFromToday(-LATEST_ARRIVAL_DAYS) });
+    await retryUnreadable({ gumroad, ledger, reader }, send);
+    await catalog.subscribers.task.run();
+    await catalog.products.task.run();
+    if (hasSummary) await auditChargebacks({ ledger, reader }, send);
+    await ledger.updateSeller({ nextPassAt: Date.now() + DAY_MS });
 };

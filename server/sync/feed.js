@@ -1,65 +1,86 @@
-import { once } from "node:events";
-import { endsWithin } from "../jobs.js";
+import { isoOf } from "../../common/iso.js";
 import { CATALOG_JSON, catalogVersion, lastCatalogRead } from "../ledger/catalog.js";
-import { changeJson, newestUnreadableAt } from "../ledger/sales.js";
+import { changesJson, newestUnreadableAt } from "../ledger/sales.js";
+import { estimateOf, progressOf } from "./estimate.js";
 
-const MOST_PASSED_ON = 500;
+const timeOf = ms => (ms ? new Date(ms).toISOString() : null);
 
-const waitForNews = async (shop, hasNews, hungUp) => {
-    shop.hints.pollIfDue();
-    if (hasNews()) return;
-    const waiting = new AbortController();
-    const news = once(shop, "news", { signal: waiting.signal }).catch(() => {});
-    await endsWithin(shop.timings.longPollMs, Promise.race([news, hungUp]));
-    waiting.abort();
+/** Subscribers are only as complete as the list of products that they were read by. */
+const listStatusOf = async (transaction, table) => {
+    const products = await lastCatalogRead(transaction, "products");
+    const own = await lastCatalogRead(transaction, table);
+    return {
+        isRead: Boolean(products && own),
+        hasUnreadable: Boolean(products?.hasUnreadable || own?.hasUnreadable),
+        readAt: timeOf(own?.readAt),
+    };
 };
 
-/**
- * What changed in the ledger after `since`. Sales that are read while the request is open pass
- * through to it whole, which spares the app, and Gumroad, a second read of them.
- */
-export const readChanges = async (shop, { since, audit, wait, hasAlerts, hungUp }) => {
-    const { ledger } = shop;
-    const number = since ? await ledger.numberOf(since) : ledger.lastChange;
-    const sales = [];
-    const passOn = (read = []) => sales.length < MOST_PASSED_ON && sales.push(...read);
-    let isAuditing = false;
-    shop.on("news", passOn);
-    try {
-        if (audit) {
-            const auditing = audit === "start" ? shop.audit() : shop.lastAudit;
-            isAuditing = !(await endsWithin(shop.timings.answerWithinMs, auditing));
-        }
-        if (wait) await waitForNews(shop, () => ledger.lastChange > number || hasAlerts(), hungUp);
-    } finally {
-        shop.off("news", passOn);
+/** What devices mirror: the ledger's changes, and how far they can be trusted. It asks nothing of Gumroad. */
+export class Feed {
+    constructor({ gumroad, ledger, buyers, tasks, newSales }) {
+        Object.assign(this, { gumroad, ledger, buyers, tasks, newSales });
     }
-    const { rows, ...position } = await ledger.changedAfter("sales", number);
-    return {
-        changes: rows.map(changeJson),
-        ...position,
-        sales,
-        isAuditing,
-        unreadableAt: await newestUnreadableAt(ledger),
-        catalogVersion: await catalogVersion(ledger),
-        isGumroadReachable: shop.isReachable,
-        readAt: shop.newestReadAt && new Date(shop.newestReadAt).toISOString(),
-    };
-};
 
-/** Products or subscribers: all of them, or with `since` those that changed, gone ones included. */
-export const readCatalog = async (shop, table, { since, kept }) => {
-    const { ledger } = shop;
-    const number = since ? await ledger.numberOf(since) : 0;
-    if (!kept) await endsWithin(shop.timings.answerWithinMs, shop.catalog.refresh(table));
-    // Subscribers are only as complete as the list of products that they were read by.
-    const sources = [...new Set(["products", table])];
-    const reads = await Promise.all(sources.map(source => lastCatalogRead(ledger, source)));
-    const { rows, ...position } = await ledger.changedAfter(table, number);
-    return {
-        [table]: rows.filter(row => since || !row.isDeleted).map(CATALOG_JSON[table]),
-        ...position,
-        isRead: reads.every(Boolean),
-        hasUnreadable: reads.some(read => Boolean(read?.hasUnreadable)),
-    };
-};
+    /** Differs whenever `problem` does, so that a device can say which one it has seen. */
+    get problemKey() {
+        const { problem } = this.tasks;
+        return problem ? [problem.cause, ...problem.unchecked, problem.failures].join("-") : "none";
+    }
+
+    /** One page of the sales that changed after `number`. The status holds once the last page is stored. */
+    readSales(number) {
+        return this.ledger.transact(async transaction => {
+            const { rows, ...position } = await transaction.changedAfter("sales", number);
+            const changes = await changesJson(transaction, rows);
+            return {
+                changes,
+                ...position,
+                sales: changes.flatMap(change => {
+                    const buyer = this.buyers.get(change.id);
+                    return buyer ? { ...change, ...buyer } : [];
+                }),
+                ...(await this.#statusOf(transaction)),
+            };
+        });
+    }
+
+    async #statusOf(transaction) {
+        const { completeFrom, readAt, areMembersPriced } = transaction.seller;
+        const { problem } = this.tasks;
+        const isImporting = completeFrom !== 0;
+        const members = await listStatusOf(transaction, "subscribers");
+        return {
+            readAt: timeOf(readAt),
+            completeFrom: completeFrom === null ? null : isoOf(completeFrom),
+            estimate: isImporting ? await estimateOf(transaction) : null,
+            progress: isImporting ? await progressOf(transaction, this.gumroad) : null,
+            isCatchingUp: await this.newSales.isBehind(transaction),
+            unreadableAt: await newestUnreadableAt(transaction),
+            catalogVersion: await catalogVersion(transaction),
+            membersReadAt: areMembersPriced && members.isRead ? members.readAt : null,
+            problem,
+            problemKey: this.problemKey,
+            isGumroadReachable: problem?.cause !== "gumroad_failing",
+        };
+    }
+
+    /** Products or subscribers: all of them, or those that changed after `number`, gone ones included. */
+    readCatalog(table, number) {
+        return this.ledger.transact(async transaction => {
+            const { rows, ...position } = await transaction.changedAfter(table, number ?? 0);
+            const { isRead, hasUnreadable } = await listStatusOf(transaction, table);
+            const shown = rows
+                .filter(row => number !== undefined || !row.isDeleted)
+                .map(CATALOG_JSON[table]);
+            const reply = { [table]: shown, ...position, isRead, hasUnreadable };
+            if (table === "products" || transaction.seller.areMembersPriced) return reply;
+            // A newer charge may be unread, so no amount is given, and every row will be sent again.
+            return {
+                ...reply,
+                subscribers: shown.map(row => ({ ...row, amountCents: null })),
+                since: position.hasMore ? position.since : `${transaction.epoch}.0`,
+            };
+        });
+    }
+}

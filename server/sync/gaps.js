@@ -4,48 +4,36 @@
  * one last accepted.
  */
 export class Gap {
-    /** `readOurs` gives the ledger's sums now, and `isAbout` picks the changes that bear on them. */
-    constructor(shop, { figures, theirs, ours, readOurs, accepted, isAbout }) {
-        Object.assign(this, { shop, figures, theirs, ours, readOurs, isAbout });
-        this.accepted = accepted ? JSON.parse(accepted) : figures.map(() => 0);
+    /**
+     * `theirs` and `ours` are sums by name, and `readOurs` gives the ledger's anew.
+     * `isLag(name, move)` says whether Gumroad's sum may be that far off only because it lags.
+     */
+    constructor({ id, names, theirs, ours, readOurs, accepted, isLag = () => false }) {
+        Object.assign(this, { id, names, theirs, ours, readOurs, isLag });
+        this.accepted = accepted.get(id) ?? names.map(() => 0);
     }
 
     get #sizes() {
-        return this.figures.map(
-            figure => (this.theirs?.[figure] ?? 0) - (this.ours?.[figure] ?? 0),
-        );
-    }
-
-    get text() {
-        return JSON.stringify(this.#sizes);
-    }
-
-    get hasMoved() {
-        return this.#sizes.some((size, place) => size !== this.accepted[place]);
+        return this.names.map(name => (this.theirs?.[name] ?? 0) - (this.ours?.[name] ?? 0));
     }
 
     get isExplained() {
-        return this.#sizes.every((size, place) =>
-            this.shop.recent.couldExplain(
-                this.isAbout,
-                this.figures[place],
-                size - this.accepted[place],
-            ),
-        );
+        return this.#sizes.every((size, place) => {
+            const move = size - this.accepted[place];
+            return move === 0 || this.isLag(this.names[place], move);
+        });
     }
 
-    /** Reads from `pages` only until the gap is explained. False if they run out first. */
-    async explainBy(pages) {
-        for (;;) {
+    /** Reads from `pages` only until the gap is explained. If they run out first, it is accepted. */
+    async settle(ledger, pages) {
+        do {
             this.ours = await this.readOurs();
-            if (this.isExplained) return true;
-            if ((await pages.next()).done) return false;
-        }
+            if (this.isExplained) return;
+        } while (!(await pages.next()).done);
+        const row = { id: this.id, gap: JSON.stringify(this.#sizes) };
+        await ledger.transact(transaction => transaction.put("acceptedGaps", [row]));
     }
 }
 
 export const acceptedGaps = async ledger =>
-    new Map((await ledger.from("acceptedGaps")).map(({ id, gap }) => [id, gap]));
-
-export const acceptGap = (ledger, id, gap) =>
-    ledger.write(transaction => transaction.put("acceptedGaps", [{ id, gap: gap.text }]));
+    new Map((await ledger.from("acceptedGaps")).map(({ id, gap }) => [id, JSON.parse(gap)]));

@@ -1,50 +1,49 @@
-const SEARCH_LAG_MS = 5 * 60_000;
+import { hasPassed } from "../days.js";
 
-const figuresOf = row => {
+const SUMMARY_LAG_MS = 5 * 60_000;
+
+const sumsOf = row => {
     const isCharged = row?.kind === "sale";
     return {
         units: Number(isCharged),
         grossCents: isCharged ? row.priceCents : 0,
         refundedCents: isCharged ? row.refundedCents : 0,
-        worthCents: row?.worthCents ?? 0,
     };
 };
 
-/** The last few minutes' changes, which Gumroad's summary and product figures may not show yet. */
+/** The last few minutes' changes, which Gumroad's summary may not show yet. */
 export class RecentChanges {
     #changes = [];
 
-    /** Of an import's `changes`, only `news` and sales that were just made can be that fresh. */
-    note(changes, news) {
-        const now = Date.now();
-        while (this.#changes[0]?.at < now - SEARCH_LAG_MS) this.#changes.shift();
-        for (const change of changes) {
-            const { before, row } = change;
-            const isJustSold = row.createdAt * 1000 >= now - SEARCH_LAG_MS;
-            if (!isJustSold && !news.includes(change)) continue;
-            const { day, productId } = row;
+    note(changes) {
+        this.#forgetTheOld();
+        for (const { before, row, isBackfill } of changes) {
+            if (isBackfill && row.createdAt * 1000 < Date.now() - SUMMARY_LAG_MS) continue;
             this.#changes.push({
-                at: now,
-                isJustSold,
-                day,
-                productId,
-                from: figuresOf(before),
-                to: figuresOf(row),
+                at: Date.now(),
+                day: row.day,
+                from: sumsOf(before),
+                to: sumsOf(row),
             });
         }
     }
 
-    /** Whether a lag behind the changes that `isAbout` picks could put Gumroad's `figure` off by `gap`. */
-    couldExplain(isAbout, figure, gap) {
-        const since = Date.now() - SEARCH_LAG_MS;
+    /** Whether a lag behind the changes to `day` could put the summary's sum `name` off by `gap`. */
+    couldExplain(day, name, gap) {
+        this.#forgetTheOld();
         let lowest = 0;
         let highest = 0;
         for (const change of this.#changes) {
-            if (change.at < since || !isAbout(change)) continue;
-            const unseen = change.from[figure] - change.to[figure];
+            if (change.day !== day) continue;
+            const unseen = change.from[name] - change.to[name];
             if (unseen < 0) lowest += unseen;
             else highest += unseen;
         }
         return gap >= lowest && gap <= highest;
+    }
+
+    #forgetTheOld() {
+        const firstRecent = this.#changes.findIndex(({ at }) => !hasPassed(at, SUMMARY_LAG_MS));
+        this.#changes.splice(0, firstRecent === -1 ? Infinity : firstRecent);
     }
 }

@@ -1,8 +1,9 @@
-import pRetry from "p-retry";
 import { addWebhook, listWebhooks, removeWebhook, WEBHOOK_EVENTS } from "../gumroad/webhooks.js";
 import { allEnded } from "../jobs.js";
 
 export const WEBHOOK_PATH = "/hooks/gumroad/";
+
+export const webhookUrlOf = ({ publicUrl }, secret) => publicUrl + WEBHOOK_PATH + secret;
 
 const secretIn = url => url.slice(url.lastIndexOf(WEBHOOK_PATH));
 
@@ -20,23 +21,15 @@ const ensureOne = async (send, event, url) => {
     return true;
 };
 
-/** Leaves exactly one webhook for each event, at our present address, if Gumroad takes it. */
-export const ensureWebhooks = async shop => {
-    const send = shop.sender({ isBulk: true });
-    // An add whose answer was lost may have landed, so each try starts from the list.
-    const ensure = event =>
-        pRetry(() => ensureOne(send, event, shop.webhookUrl), {
-            retries: 2,
-            minTimeout: shop.timings.firstRetryMs,
-            shouldRetry: ({ error }) => error.isPassing,
-            signal: shop.jobs.signal,
-        });
+/**
+ * Leaves exactly one webhook for each event, at `url`. False if Gumroad refuses that address.
+ * An add whose answer was lost may have landed, so each try starts from the list.
+ */
+export const ensureWebhooks = async (send, url) => {
     const [first, ...others] = WEBHOOK_EVENTS;
-    if (!(await ensure(first))) {
-        shop.log.warn("Gumroad takes no webhook at PUBLIC_URL, so open apps poll for sales.");
-        return;
-    }
-    await allEnded(others.map(ensure));
+    if (!(await ensureOne(send, first, url))) return false;
+    await allEnded(others.map(event => ensureOne(send, event, url)));
+    return true;
 };
 
 /** Goes by the secret alone, as the seller may already have signed in again and been given another. */

@@ -1,3 +1,3 @@
-/** `list` is "products" or "subscribers". `kept` takes what the backend has, with no read of Gumroad. */
-export const fetchCatalog = (request, list, { since, kept }) =>
-    request(`/${list}`, { query: { since, kept } });
+/** What the backend holds of `list`, "products" or "subscribers", that changed after `since`. */
+export const fetchCatalog = (request, list, since) =>
+    request(`/${list}`, { query: { since, kept: true } });

@@ -1,30 +1,34 @@
 // Longer than the backend's long poll, and than its own retries of Gumroad.
 const TIMEOUT_MS = 30_000;
 
-const KINDS_BY_STATUS = {
-    401: "sessionEnded",
-    404: "notFound",
-    410: "ledgerChanged",
-    429: "busy",
+const KINDS_BY_CODE = {
+    not_found: "notFound",
+    ledger_changed: "ledgerChanged",
+    gumroad_busy: "gumroadBusy",
+    gumroad_failing: "gumroadFailing",
+    gumroad_unreachable: "gumroadFailing",
+    gumroad_unexpected: "gumroadFailing",
+    server_storage: "serverStorage",
+    server_error: "server",
+    too_many_requests: "server",
 };
 
-/**
- * `kind` is "offline" (no answer from the backend), "unreachable" (no answer in time, or none from
- * Gumroad), "busy", "server", "sessionEnded", "notFound", "ledgerChanged" or "refused".
- */
+/** The kind of error that one of the backend's codes stands for. */
+export const kindOfCode = code => KINDS_BY_CODE[code] ?? "refused";
+
+/** `kind` is "offline", when the backend cannot be reached, "sessionEnded", or one that `kindOfCode` gives. */
 export class ApiError extends Error {
     constructor(kind, message) {
         super(message);
         this.kind = kind;
-        this.isRetryable = ["unreachable", "busy", "server"].includes(kind);
-        this.isOutage = kind === "offline" || kind === "unreachable";
     }
 }
 
 const kindOf = (status, body) => {
-    if (status < 500) return KINDS_BY_STATUS[status] ?? "refused";
-    // A 5xx that is not in the backend's own words comes from a proxy that could not reach it.
-    return !body?.error || body.error === "gumroad_unreachable" ? "unreachable" : "server";
+    if (status === 401) return "sessionEnded";
+    if (body?.error) return kindOfCode(body.error);
+    // An error that is not in the backend's own words comes from a proxy that could not reach it.
+    return status >= 500 ? "offline" : "refused";
 };
 
 // Built by hand, as React Native's URL drops the "==" that ends Gumroad's ids.
@@ -54,17 +58,13 @@ export const createRequest =
                 signal: controller.signal,
             });
             if (response.ok) return response.status === 204 ? null : await response.json();
-            if (response.status === 401) onSessionEnded?.();
             const refusal = await response.json().catch(() => null);
-            throw new ApiError(
-                kindOf(response.status, refusal),
-                refusal?.message ?? `The server answered ${response.status}.`,
-            );
+            const kind = kindOf(response.status, refusal);
+            if (kind === "sessionEnded") onSessionEnded?.();
+            throw new ApiError(kind, refusal?.message ?? `The server answered ${response.status}.`);
         } catch (error) {
             if (error instanceof ApiError) throw error;
-            throw controller.signal.aborted && !signal?.aborted
-                ? new ApiError("unreachable", "The server did not answer in time.")
-                : new ApiError("offline", "The server cannot be reached.");
+            throw new ApiError("offline", "The server cannot be reached.");
         } finally {
             clearTimeout(timer);
             signal?.removeEventListener("abort", abort);

@@ -1,8 +1,7 @@
-export const fetchSales = (request, { cursor, until }) =>
-    request("/sales", { query: cursor ? { cursor } : { until } });
+/** The sales from the one with the id `from` back to `until`, with their buyers. */
+export const fetchSales = (request, query) => request("/sales", { query });
 
-export const fetchChanges = (request, { signal, ...query }) =>
-    request("/sales/changes", { query, signal });
+export const fetchChanges = (request, query) => request("/sales/changes", { query });
 
 /** Null when Gumroad has no such sale. */
 export const fetchSale = (request, id) =>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../Config/sizes.js";
 import { useAccess } from "../stores/access.js";
-import { useShop } from "../stores/shop.js";
+import { useSync } from "../stores/sync.js";
 import Blurred from "./Blurred.jsx";
 import Card from "./Card.jsx";
 import EmptyState from "./EmptyState.jsx";
@@ -12,7 +12,7 @@ const BLURRED_WIDTHS = [150, 110, 170, 130, 160];
 /** Mounts its children only while the seller's plan allows figures to be shown. */
 const Gated = ({ children }) => {
     const access = useAccess();
-    const isOffline = useShop(shop => shop.isOffline);
+    const isOffline = useSync(({ problem }) => problem?.cause === "offline");
     if (access === "open") return children;
     if (access === "unknown") {
         return isOffline ? (

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, SPACE } from "../Config/sizes.js";
-import { refreshShop, useShop } from "../stores/shop.js";
+import { refresh, useSync } from "../stores/sync.js";
 import IconButton from "./IconButton.jsx";
 import Label from "./Label.jsx";
 import { useColors } from "./useColors.js";
@@ -9,7 +9,7 @@ import { useColors } from "./useColors.js";
 const Header = ({ title, onBack, canRefresh }) => {
     const colors = useColors();
     const { top, left, right } = useSafeAreaInsets();
-    const isRefreshing = useShop(shop => shop.isRefreshing);
+    const isRefreshing = useSync(state => state.isRefreshing);
     return (
         <View
             style={{
@@ -37,7 +37,7 @@ const Header = ({ title, onBack, canRefresh }) => {
                         icon="refresh"
                         label="Refresh"
                         isBusy={isRefreshing}
-                        onPress={refreshShop}
+                        onPress={refresh}
                     />
                 )}
             </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "../Config/money.js";
+import { describeProblem } from "../Config/notices.js";
 import { activePlanOf, PLANS } from "../Revenue/plans.js";
 import { useEntitlement } from "../stores/entitlement.js";
 import { useAccess } from "../stores/access.js";
-import { refreshShop, useShop } from "../stores/shop.js";
+import { refresh, useSync } from "../stores/sync.js";
 import Banner from "./Banner.jsx";
 import Button from "./Button.jsx";
 import { useMtr } from "./useMtr.js";
@@ -25,10 +26,10 @@ const OverLimitBanner = () => {
     );
 };
 
-/** What stands between the seller and current figures: no connection, a stopped sync, or their plan. */
+/** What stands between the seller and current figures: no connection, a failing sync, or their plan. */
 const SyncBanners = () => {
-    const isOffline = useShop(shop => shop.isOffline);
-    const failure = useShop(shop => shop.failure);
+    const problem = useSync(state => state.problem);
+    const isOffline = problem?.cause === "offline";
     const access = useAccess();
     return (
         <>
@@ -41,15 +42,15 @@ const SyncBanners = () => {
                     message="Showing what was last saved on this device."
                 />
             )}
-            {failure && !isOffline && (
+            {problem && !isOffline && (
                 <Banner
                     testID="banner-sync-stopped"
                     tone="red"
                     icon="sync-alert"
                     title="Not up to date"
-                    message={failure}
+                    message={describeProblem(problem)}
                 >
-                    <Button label="Retry" onPress={refreshShop} />
+                    <Button label="Retry" onPress={refresh} />
                 </Banner>
             )}
             {access === "overLimit" && <OverLimitBanner />}

@@ -1,9 +1,10 @@
-import { formatMoney } from "../Config/money.js";
-import { useShop } from "../stores/shop.js";
+import { formatFigure, formatMoney } from "../Config/money.js";
+import { useFigures } from "../stores/records.js";
 
-/** Monthly tracked revenue so far, which every plan may see, and how to say it. */
+/** Monthly tracked revenue, which every plan may see, and how to say it. */
 export const useMtr = () => {
-    const month = useShop(shop => shop.figures?.month);
-    const mtrCents = month?.totalCents ?? 0;
-    return { mtrCents, mtrText: `${month?.isComplete ? "" : "at least "}${formatMoney(mtrCents)}` };
+    const month = useFigures(figures => figures.month);
+    const mtrCents = Math.floor(month?.leastCents ?? 0);
+    const unknownText = mtrCents > 0 ? `at least ${formatMoney(mtrCents)}` : "not known yet";
+    return { mtrCents, mtrText: (month && formatFigure(month)) ?? unknownText };
 };

@@ -7,3 +7,18 @@ export const formatMoney = (minorUnits, currency = "USD") => {
     formatters[currency] ??= new Intl.NumberFormat("en-US", { style: "currency", currency });
     return formatters[currency].format(minorUnits / minorUnitsPerMajor(currency));
 };
+
+const wholeDollars = new Intl.NumberFormat("en-US", {
+    style: "currency",
+    currency: "USD",
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+});
+
+/** An estimate has no cents, so that it is never taken for exact. Null for a figure that is not known. */
+export const formatFigure = ({ totalCents, certainty }) => {
+    if (certainty === "unknown") return null;
+    return certainty === "exact"
+        ? formatMoney(totalCents)
+        : `≈ ${wholeDollars.format(totalCents / 100)}`;
+};

@@ -2,4 +2,4 @@
 
 export const tellOtherTabs = () => {};
 
-export const onWordFromOtherTabs = () => {};
+export const onWordFromOtherTabs = () => () => {};

@@ -3,5 +3,9 @@ const channel = new BroadcastChannel("sales-dashboard");
 /** Says that what is stored under `subject` has changed. */
 export const tellOtherTabs = subject => channel.postMessage(subject);
 
-export const onWordFromOtherTabs = (subject, listener) =>
-    channel.addEventListener("message", ({ data }) => data === subject && listener());
+/** Returns the function that stops listening. */
+export const onWordFromOtherTabs = (subject, listener) => {
+    const onMessage = ({ data }) => data === subject && listener();
+    channel.addEventListener("message", onMessage);
+    return () => channel.removeEventListener("message", onMessage);
+};

@@ -17,11 +17,12 @@ export const planLabelOf = entitlement =>
 export const isOverLimit = (plan, mtrCents) => mtrCents >= PLANS[plan].limitCents;
 
 /**
- * Whether figures may be shown: "open", "overLimit", or "unknown" while the last 30 days are still
- * being read. Holding them back until then keeps them from flashing up and vanishing.
+ * Whether figures may be shown: "open", "overLimit", or "unknown" while the last 30 days could still
+ * turn out either way. Holding them back until then keeps them from flashing up and vanishing.
  */
-export const accessOf = (plan, month) => {
-    if (PLANS[plan].limitCents === Infinity) return "open";
-    if (month && isOverLimit(plan, month.totalCents)) return "overLimit";
-    return month?.isRead ? "open" : "unknown";
+export const accessOf = (plan, { leastCents, mostCents }) => {
+    if (isOverLimit(plan, leastCents)) return "overLimit";
+    return PLANS[plan].limitCents === Infinity || !isOverLimit(plan, mostCents)
+        ? "open"
+        : "unknown";
 };

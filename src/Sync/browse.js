@@ -1,4 +1,5 @@
-const locate = (index, position) => {
+/** The index entry of the chunk that holds the sale at `position`, newest first, and its place in it. */
+export const locate = (index, position) => {
     let offset = position;
     for (const entry of index) {
         if (offset < entry.size) return { entry, offset };
@@ -7,33 +8,27 @@ const locate = (index, position) => {
     return null;
 };
 
-/** The sale at `position`, newest first, if its chunk is in memory. */
-export const peekSaleAt = (cache, position) => {
-    const place = locate(cache.indexes.sales, position);
-    return (place && cache.peek(place.entry)?.[place.offset]) ?? null;
-};
-
-export const readSaleAt = (cache, position) =>
-    cache.read(async () => {
-        const place = locate(cache.indexes.sales, position);
-        return place && (await cache.rowsOf(place.entry))[place.offset];
+/** A chunk's sales, or null if it has been written again since `entry` described it. */
+export const readChunk = (cache, entry) =>
+    cache.read(() => {
+        const isCurrent = ({ key, revision }) => key === entry.key && revision === entry.revision;
+        return cache.indexes.sales.some(isCurrent) ? cache.rowsOf(entry) : null;
     });
 
-/** Without its time, as from an alert, a sale is looked for among the newest only. */
+/** Null if it is not cached. Without its time, as from an alert, it is looked for among the newest only. */
 export const findSale = async (cache, { id, createdAt }) => {
-    if (createdAt) return (await cache.lookUp("sales", [{ id, createdAt }])).get(id);
+    if (createdAt) return (await cache.lookUp("sales", [{ id, createdAt }])).get(id) ?? null;
     return cache.read(async () => {
         const [newest] = cache.indexes.sales;
-        return newest && (await cache.rowsOf(newest)).find(sale => sale.id === id);
+        return (newest && (await cache.rowsOf(newest)).find(sale => sale.id === id)) ?? null;
     });
 };
 
-/** Best sellers first. */
+/** Best sellers first, deleted ones too. */
 export const readProducts = cache =>
     cache.read(async () => {
         const chunks = await Promise.all(cache.indexes.products.map(entry => cache.rowsOf(entry)));
         return chunks
             .flat()
-            .filter(product => !product.isDeleted)
             .sort((a, b) => b.revenueCents - a.revenueCents || (a.name < b.name ? -1 : 1));
     });

@@ -2,11 +2,10 @@ import QuickLRU from "quick-lru";
 import { parseJson } from "../../common/json.js";
 import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
 import { LISTS } from "./lists.js";
+import { emptyState, readState } from "./state.js";
 
-const FORMAT_VERSION = 1;
 const CHUNKS_IN_MEMORY = 24;
 const LIST_NAMES = Object.keys(LISTS);
-const UNREAD_LIST = { since: null, isRead: false, hasUnreadable: false };
 
 /** The cache began afresh, so whatever was under way must too. */
 export class CacheWasReset extends Error {}
@@ -14,31 +13,12 @@ export class CacheWasReset extends Error {}
 /** Its owner has signed out. */
 export class CacheIsClosed extends Error {}
 
-const emptyState = owner => ({
-    version: FORMAT_VERSION,
-    owner,
-    generation: `${Date.now()}${Math.random()}`,
-    revision: 0,
-    nextChunk: 0,
-    // The ledger position that has been applied, and an earlier one to return to after the import.
-    since: null,
-    replayFrom: null,
-    // The newest sale with nothing unread between it and the history.
-    knownId: null,
-    // The unfinished walks: the first sync, and a later one down to `knownId`.
-    history: { cursor: null, completeFrom: null, progress: null },
-    catchUp: null,
-    lastSyncAt: null,
-    unreadableAt: null,
-    products: UNREAD_LIST,
-    subscribers: UNREAD_LIST,
-});
-
 export const wipeCache = ({ storage, exclusive }) => exclusive("cache", () => storage.clear());
 
 /**
  * The device's copy of one seller's sales, products and subscribers. Rows, indexes and cursors are
  * written together or not at all, under a lock that browser tabs share.
+ * `onChange` hears of each write, with the lists that it changed.
  */
 export class Cache {
     state = null;
@@ -58,17 +38,17 @@ export class Cache {
     }
 
     async #load() {
-        const state = parseJson(await this.storage.getItem("state"));
-        if (state?.version !== FORMAT_VERSION || state.owner !== this.owner) {
-            return this.#beginAfresh();
-        }
+        const state = readState(await this.storage.getItem("state"));
+        if (state?.owner !== this.owner) return this.#beginAfresh();
         if (state.generation === this.state?.generation && state.revision === this.state.revision) {
             return;
         }
         const stored = await this.storage.getMany(LIST_NAMES);
         const indexes = Object.fromEntries(LIST_NAMES.map(list => [list, parseJson(stored[list])]));
         if (!Object.values(indexes).every(Array.isArray)) return this.#beginAfresh();
+        const wasReset = this.state !== null && state.generation !== this.state.generation;
         Object.assign(this, { state, indexes });
+        if (wasReset) this.onReset();
     }
 
     async #beginAfresh() {
@@ -80,7 +60,7 @@ export class Cache {
             Object.fromEntries(LIST_NAMES.map(list => [list, []])),
             [],
         );
-        if (wasOpen) this.onReset?.();
+        if (wasOpen) this.onReset();
     }
 
     async #store(state, indexes, chunks) {
@@ -93,7 +73,7 @@ export class Cache {
         );
         Object.assign(this, { state, indexes: { ...this.indexes, ...indexes } });
         for (const { entry, rows } of chunks) this.#chunks.set(this.#memoryKeyOf(entry), rows);
-        this.onChange();
+        this.onChange(Object.keys(indexes));
     }
 
     #memoryKeyOf({ key, revision }) {
@@ -134,12 +114,15 @@ export class Cache {
         });
     }
 
-    /** Merges `rows` into `list` and `patch` into the state, unless the cache was reset since `basis`. */
-    commit(basis, list, rows, patch = {}) {
+    /**
+     * Merges `rows` into `list`, and what `patchOf` makes of the present state into that state,
+     * unless the cache was reset since `basis`.
+     */
+    commit(basis, list, rows, patchOf = () => null) {
         return this.read(async () => {
             if (basis.generation !== this.state.generation) throw new CacheWasReset();
             const { orderOf, mostRows, sumsOf } = LISTS[list];
-            const state = { ...this.state, ...patch };
+            const state = { ...this.state, ...patchOf(this.state) };
             const revision = state.revision + 1;
             const index = [...this.indexes[list]];
             const chunks = [];

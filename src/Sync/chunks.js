@@ -24,10 +24,11 @@ export const groupByChunk = (index, rows, orderOf) => {
     return groups;
 };
 
-// At the same change number, a fresh read can still bring a new product name or buyer address.
-const replaces = (row, stored) =>
-    row.change > stored.change ||
-    (row.change === stored.change && JSON.stringify(row) !== JSON.stringify(stored));
+/** The higher change number wins. Either copy can have fields that the other lacks, such as the buyer. */
+const combine = (stored, row) => {
+    if (row.change > stored.change) return { ...stored, ...row };
+    return Object.keys(row).every(field => field in stored) ? stored : { ...row, ...stored };
+};
 
 /** `stored` with `rows` merged in by id, or `stored` itself if none of them is news. */
 export const mergeRows = (stored, rows, orderOf) => {
@@ -36,8 +37,9 @@ export const mergeRows = (stored, rows, orderOf) => {
     let hasNews = false;
     for (const row of rows) {
         const place = places.get(row.id) ?? merged.length;
-        if (place < merged.length && !replaces(row, merged[place])) continue;
-        merged[place] = row;
+        const combined = place < merged.length ? combine(merged[place], row) : row;
+        if (combined === merged[place]) continue;
+        merged[place] = combined;
         places.set(row.id, place);
         hasNews = true;
     }

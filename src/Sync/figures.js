@@ -1,14 +1,20 @@
 import { isoOf } from "../../common/iso.js";
+import { estimateBetween } from "../Revenue/estimate.js";
 import { addMrr } from "../Revenue/mrr.js";
 import { addTotals, totalOf } from "../Revenue/worth.js";
 import { chunkFor } from "./chunks.js";
+import { BEGINNING_OF_TIME } from "./state.js";
 
-const ALL_TIME = "0";
+// A figure's `certainty` is "exact", "unknown", or "estimate", and then `doubt` says why.
+
+const sureBut = doubt => ({ certainty: doubt ? "estimate" : "exact", doubt });
+
+const UNKNOWN = { certainty: "unknown", doubt: null };
 
 const sizeOf = entries => entries.reduce((size, entry) => size + entry.size, 0);
 
 /** Whole chunks come from the index, so only the one that the period starts in is read. */
-const totalFrom = async (cache, start) => {
+const heldFrom = async (cache, start) => {
     const index = cache.indexes.sales;
     const edge = chunkFor(index, start);
     const isEdgeSplit = index[edge]?.last < start;
@@ -16,36 +22,70 @@ const totalFrom = async (cache, start) => {
     const edgeRows = isEdgeSplit
         ? (await cache.rowsOf(index[edge])).filter(sale => sale.createdAt >= start)
         : [];
-    const { history, catchUp, unreadableAt } = cache.state;
-    const isRead = !history || (history.completeFrom !== null && history.completeFrom <= start);
     return {
         ...addTotals([...whole.map(({ sums }) => sums), totalOf(edgeRows)]),
         rowCount: sizeOf(whole) + edgeRows.length,
-        isRead,
-        isComplete: isRead && !catchUp && !(unreadableAt >= start && unreadableAt !== null),
     };
 };
 
-const mrrIn = ({ indexes, state: { subscribers } }) => {
+const doubtAbout = ({ isBehind, unreadableAt }, start) => {
+    if (isBehind) return "catchingUp";
+    return unreadableAt !== null && unreadableAt >= start ? "unreadableSale" : null;
+};
+
+/** `rowCount` leaves out the rows that the import has read ahead, so that the list has no holes. */
+const periodFrom = async (cache, start) => {
+    const { completeFrom, estimate } = cache.state;
+    const held = await heldFrom(cache, start);
+    if (completeFrom !== null && completeFrom <= start) {
+        const bounds = { leastCents: held.totalCents, mostCents: held.totalCents };
+        return { ...held, ...bounds, ...sureBut(doubtAbout(cache.state, start)), isRead: true };
+    }
+    const read =
+        completeFrom === null
+            ? { ...addTotals([]), rowCount: held.rowCount }
+            : await heldFrom(cache, completeFrom);
+    if (!estimate || estimate.from > start) {
+        return {
+            ...read,
+            leastCents: held.totalCents,
+            mostCents: Infinity,
+            ...UNKNOWN,
+            isRead: false,
+        };
+    }
+    const unread = estimateBetween(estimate.spans, start, completeFrom);
+    const withRead = cents => Math.max(held.totalCents, read.totalCents + cents);
+    return {
+        totalCents: withRead(unread.totalCents),
+        count: Math.max(held.count, read.count + unread.count),
+        rowCount: read.rowCount,
+        leastCents: withRead(unread.leastCents),
+        mostCents: withRead(unread.mostCents),
+        ...sureBut("importing"),
+        isRead: false,
+    };
+};
+
+const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     const mrr = addMrr(indexes.subscribers.map(({ sums }) => sums));
-    const isComplete = subscribers.isRead && !subscribers.hasUnreadable && mrr.unpricedCount === 0;
-    return { ...mrr, isRead: subscribers.isRead, isComplete };
+    if (!subscribers.isRead) return { ...mrr, ...UNKNOWN, readAt: null };
+    const isShort = subscribers.hasUnreadable || mrr.unpricedCount > 0;
+    return { ...mrr, ...sureBut(isShort ? "unpricedMembers" : null), readAt: membersReadAt };
 };
 
 /** All that the Dashboard shows, for periods that begin at `starts`. */
 export const readFigures = (cache, starts) =>
     cache.read(async () => {
-        const { history, lastSyncAt, unreadableAt, products } = cache.state;
+        const { progress, lastSyncAt, products } = cache.state;
         return {
-            today: await totalFrom(cache, isoOf(starts.today / 1000)),
-            month: await totalFrom(cache, isoOf(starts.month / 1000)),
-            all: await totalFrom(cache, ALL_TIME),
+            today: await periodFrom(cache, isoOf(starts.today / 1000)),
+            month: await periodFrom(cache, isoOf(starts.month / 1000)),
+            all: await periodFrom(cache, BEGINNING_OF_TIME),
             mrr: mrrIn(cache),
-            indexes: cache.indexes,
+            salesIndex: cache.indexes.sales,
             products,
-            importing:
-                history && (history.progress ?? { readCount: 0, total: null, minutesLeft: null }),
-            hasUnreadableSales: unreadableAt !== null,
+            progress,
             lastSyncAt,
         };
     });

@@ -1,127 +1,165 @@
-import { mergeRuns } from "../../common/mergeRuns.js";
-import { fetchChanges } from "../Api/sales.js";
-import { CacheWasReset } from "./cache.js";
-import { catalogStep } from "./catalog.js";
-import { applyChanges } from "./changes.js";
-import { catchUpStep, importStep, takePosition } from "./walks.js";
+import { ApiError, kindOfCode } from "../Api/request.js";
+import { nextWithoutBuyers, pullBuyers, stillWithoutBuyers } from "./buyers.js";
+import { Cache, CacheWasReset } from "./cache.js";
+import { pullCatalog, pullChanges } from "./feed.js";
+import { Loop } from "./loop.js";
 
-const MOST_RESETS = 2;
+// Rows that only fly past in a scroll cost no request.
+const SCROLL_REST_MS = 120;
 
-/**
- * Keeps a cache equal to the seller's account. The work is cut into steps that each end in a
- * commit. Steps run one at a time within a lane, so products and subscribers never hold up sales.
- */
-export class Sync {
-    // Resolves when the latest refresh has done with sales, whatever is left of the catalog.
-    salesAtRest = Promise.resolve();
-    #catalogVersion = null;
-    #syncedCatalogVersion = null;
-
-    /** `retrying` runs a step again after a passing fault. `onReply` hears each reply about changes. */
-    constructor({ cache, request, exclusive, retrying, onReply }) {
-        Object.assign(this, { cache, request, exclusive, retrying, onReply });
-    }
-
-    #step(lane, work) {
-        return this.exclusive(lane, async () => {
-            const state = await this.cache.read();
-            try {
-                return await work(state);
-            } catch (error) {
-                if (error.kind !== "ledgerChanged") throw error;
-                await this.cache.reset(state);
-                throw new CacheWasReset();
-            }
-        });
-    }
-
-    async #repeat(lane, step, run = {}) {
-        while (await this.retrying(() => this.#step(lane, state => step(this, state, run))));
-    }
-
-    async #take(state, reply) {
-        try {
-            if (state) await applyChanges(this, state, reply);
-        } finally {
-            this.#catalogVersion = reply.catalogVersion;
-            this.onReply(reply);
-        }
-    }
-
-    #changesStep = async (parts, state, run) => {
-        if (!state.since) throw new CacheWasReset();
-        const audit = state.history ? null : run.audit;
-        const reply = await fetchChanges(this.request, { since: state.since, audit });
-        await this.#take(state, reply);
-        run.audit = reply.isAuditing && "finish";
-        return reply.hasMore || reply.isAuditing;
+const problemOf = ({ error, failures }, unchecked) =>
+    error && {
+        cause: error instanceof ApiError ? error.kind : "deviceStorage",
+        unchecked,
+        failures,
     };
 
-    #catchUp = mergeRuns(async () => {
-        await this.#repeat("sales", takePosition);
-        await this.#repeat("sales", catchUpStep);
-        await this.#repeat("sales", this.#changesStep, { audit: "start" });
-    });
+/**
+ * Mirrors the backend's ledger into the device's cache, from `start` until `stop`. One loop follows
+ * the money. A second fetches buyers, so that no figure waits for them.
+ *
+ * `onChange` hears which lists were written, `onAlert` each alert, and `onProblem` the `problem`.
+ */
+export class Sync {
+    #stop = new AbortController();
+    // "start" while a refresh is due, and "finish" while the backend works on it.
+    #refreshStage = null;
+    #refreshWaiters = [];
+    #onScreen = new Set();
 
-    #importHistory = mergeRuns(async () => {
-        if (!(await this.cache.read()).history) return false;
-        await this.#repeat("sales", async (parts, state) => {
-            if (!state.since) throw new CacheWasReset();
-            if (!(await importStep(this, state))) return false;
-            // New sales and refunds show during a long import too.
-            while (await this.#changesStep(this, await this.cache.read(), {}));
-            return true;
+    constructor({ request, retry, onChange, onAlert, onProblem, ...cacheParts }) {
+        const { signal } = this.#stop;
+        this.request = (path, options) => request(path, { ...options, signal });
+        this.cache = new Cache({
+            ...cacheParts,
+            onChange: lists => {
+                this.#noteChange();
+                onChange(lists);
+            },
+            onReset: () => this.refresh(),
         });
-        return true;
-    });
-
-    /** Subscribers have waited for the import, and the shop has gone on selling meanwhile. */
-    #followImport = hasImported =>
-        hasImported &&
-        Promise.all([
-            this.#repeat("catalog", catalogStep, { list: "subscribers" }),
-            this.#catchUp(),
-        ]);
-
-    async #syncCatalog(kept) {
-        const version = this.#catalogVersion;
-        await this.#repeat("catalog", catalogStep, { list: "products", kept });
-        await this.#repeat("catalog", catalogStep, { list: "subscribers", kept });
-        this.#syncedCatalogVersion = version;
+        Object.assign(this, { exclusive: cacheParts.exclusive, onAlert, onProblem });
+        const loopOf = step =>
+            new Loop(() => this.#surviveReset(step), { retry, afterStep: () => this.#afterStep() });
+        this.moneyLoop = loopOf(() => this.#followMoney());
+        this.buyersLoop = loopOf(() => this.#followBuyers());
     }
 
-    #refreshCatalog = mergeRuns(() => this.#syncCatalog(false));
+    /** Begins with a refresh, and resolves as that does. */
+    start() {
+        const refreshed = this.refresh();
+        this.running = Promise.all([this.moneyLoop.run(), this.buyersLoop.run()]);
+        return refreshed;
+    }
 
-    /** Takes the products and subscribers that the backend has said are changed. */
-    followCatalog = mergeRuns(async () => {
-        if (this.#syncedCatalogVersion !== this.#catalogVersion) await this.#syncCatalog(true);
-    });
+    /** Resolves when nothing of it runs any more. */
+    stop() {
+        this.#stop.abort();
+        this.moneyLoop.stop();
+        this.buyersLoop.stop();
+        return this.running;
+    }
 
-    /** Resolves when all is read. `onCaughtUp` comes sooner: once the newest sales are in. */
-    async refresh(onCaughtUp) {
-        for (let resets = 0; ; resets++) {
-            const sales = this.#catchUp().then(onCaughtUp).then(this.#importHistory);
-            this.salesAtRest = Promise.allSettled([sales]);
-            const outcomes = await Promise.allSettled([
-                sales.then(this.#followImport),
-                this.#refreshCatalog(),
-            ]);
-            const failures = outcomes.flatMap(({ reason }) => reason ?? []);
-            if (failures.length === 0) return;
-            const isReset = failures.some(failure => failure instanceof CacheWasReset);
-            if (!isReset || resets === MOST_RESETS) throw failures[0];
+    /** Has the backend check Gumroad now. Resolves when that has ended, with `problem`. */
+    refresh() {
+        this.#refreshStage = "start";
+        this.moneyLoop.wake();
+        return new Promise(resolve => this.#refreshWaiters.push(resolve));
+    }
+
+    /** Puts a sale's buyer ahead of the others. Returns the function that says it has left the screen. */
+    wantBuyerOf(sale) {
+        this.#onScreen.add(sale);
+        if (!this.buyersLoop.error) this.buyersLoop.wake();
+        return () => void this.#onScreen.delete(sale);
+    }
+
+    /** Takes up what another tab has stored. */
+    noteOtherTab() {
+        // If the cache cannot be read, the loops meet that too, and tell of it.
+        this.cache.read().then(
+            () => this.#noteChange(),
+            () => {},
+        );
+    }
+
+    /**
+     * Null, or why the cache may be out of date: a `cause`, what it leaves `unchecked`, and a count of
+     * `failures`. It stands from the first failure, here or on the backend, until that work succeeds.
+     */
+    get problem() {
+        const reported = this.cache.state?.problem;
+        return (
+            problemOf(this.moneyLoop, []) ??
+            (reported && { ...reported, cause: kindOfCode(reported.cause) }) ??
+            problemOf(this.buyersLoop, ["buyers"])
+        );
+    }
+
+    #noteChange() {
+        this.buyersLoop.wake();
+        if (!this.#stop.signal.aborted) this.onProblem(this.problem);
+    }
+
+    #afterStep() {
+        if (!this.#stop.signal.aborted) this.onProblem(this.problem);
+        if (this.#refreshStage && !this.moneyLoop.error && !this.#stop.signal.aborted) return;
+        for (const resolve of this.#refreshWaiters.splice(0)) resolve(this.problem);
+    }
+
+    /** A cache that has begun afresh is no failure: the next step fills it. */
+    async #surviveReset(step) {
+        const basis = this.cache.state;
+        try {
+            await step();
+        } catch (error) {
+            if (error.kind === "ledgerChanged") await this.cache.reset(basis ?? this.cache.state);
+            else if (!(error instanceof CacheWasReset)) throw error;
         }
     }
 
-    /** Asks what has changed, if `wait` then until something has, and applies it. */
-    async listenOnce({ wait, signal }) {
-        const asked = await this.cache.read();
-        const reply = await fetchChanges(this.request, { since: asked.since, wait, signal });
-        await this.#step("sales", async state => {
-            // A refresh, or another tab, may have moved on while this request waited.
-            const isCurrent = asked.since && state.since === asked.since;
-            await this.#take(isCurrent && state, reply);
+    async #followMoney() {
+        const { error } = this.moneyLoop;
+        if (error?.kind === "offline") this.#refreshStage = "start";
+        if (this.#refreshStage) return this.#stepRefresh();
+        if (error) return this.#pull({});
+        // One tab listens at a time, as a browser allows few connections to one host.
+        await this.moneyLoop.unlessWoken(() => this.exclusive("listen", () => this.#listen()));
+    }
+
+    async #stepRefresh() {
+        const audit = this.#refreshStage;
+        this.#refreshStage = "finish";
+        const { isAuditing, hasMore } = await this.#pull({ audit, wait: true }).catch(error => {
+            if (audit === "start") this.#refreshStage = audit;
+            throw error;
         });
+        if (this.#refreshStage === "finish" && !isAuditing && !hasMore) this.#refreshStage = null;
+    }
+
+    #listen() {
+        // A phone drops its connections while it sleeps, so a wait that breaks proves nothing.
+        return this.#pull({ wait: true }).catch(error =>
+            error.kind === "offline" ? this.#pull({}) : Promise.reject(error),
+        );
+    }
+
+    async #pull(query) {
+        const reply = await pullChanges(this, query);
+        if (!reply.hasMore) await pullCatalog(this, reply);
         return reply;
+    }
+
+    async #followBuyers() {
+        if (this.#onScreen.size > 0) {
+            await new Promise(resolve => setTimeout(resolve, SCROLL_REST_MS));
+            const watched = await stillWithoutBuyers(this.cache, [...this.#onScreen]);
+            if (watched.length > 0) return pullBuyers(this, watched);
+        }
+        const others = await nextWithoutBuyers(this.cache);
+        if (others.length === 0 || this.cache.state.isBehind) {
+            return this.buyersLoop.error ? undefined : this.buyersLoop.sleep();
+        }
+        await this.buyersLoop.unlessWoken(() => pullBuyers(this, others, { spare: true }));
     }
 }

@@ -8,10 +8,12 @@ import { formatCount } from "../Config/wording.js";
 import { mayNotify, notify } from "../Device/notifications";
 import { Push } from "../Device/push.js";
 import { findSale } from "../Sync/browse.js";
+import { accessTo } from "./access.js";
+import { useEntitlement } from "./entitlement.js";
 import { isLockedNow } from "./lock.js";
+import { currentFigures } from "./records.js";
 import { saveSettings, useSettings } from "./settings.js";
-import { currentAccess } from "./access.js";
-import { recount, refreshQuietly, useShop } from "./shop.js";
+import { useSync } from "./sync.js";
 import { reportingFailure, showToast } from "./toasts.js";
 
 const BURST_GAP_MS = 3000;
@@ -21,46 +23,46 @@ const NO_DETAILS = { title: TITLES.sale, body: "Open the app to see it." };
 /** `tapped` is the alert that waits to be opened, `{ saleId }`, with a null id for a burst. */
 export const useAlerts = create(() => ({ isDenied: false, tapped: null }));
 
-let burst = null;
-
-const describe = async saleId => {
-    const { cache, request } = useShop.getState();
-    const cached = await findSale(cache, { id: saleId });
-    // The local Push comes with the changes themselves, so only an unknown sale calls for a sync.
-    if (!cached) refreshQuietly();
-    const sale = cached ?? (await fetchSale(request, saleId));
-    await recount();
-    if (isLockedNow() || currentAccess() !== "open") return NO_DETAILS;
+const describe = async (sync, saleId) => {
+    const cached = await findSale(sync.cache, { id: saleId });
+    // The local Push comes with the changes themselves, so only an unknown sale calls for a refresh.
+    if (!cached) sync.refresh();
+    const sale = cached ?? (await fetchSale(sync.request, saleId));
+    const access = accessTo(await currentFigures(sync.cache), useEntitlement.getState());
+    if (isLockedNow() || access !== "open") return NO_DETAILS;
     return {
         title: TITLES[sale.kind],
         body: `${sale.productName} · ${formatMoney(sale.priceCents)}`,
     };
 };
 
-const showBurst = mergeRuns(async () => {
-    const { id, saleIds } = burst;
-    const [saleId] = saleIds;
-    const alert =
-        saleIds.size === 1
-            ? { ...(await describe(saleId).catch(() => NO_DETAILS)), saleId }
-            : {
-                  title: formatCount(saleIds.size, "new sale"),
-                  body: "Open the app to see them.",
-                  saleId: null,
-              };
-    if (useSettings.getState().saleAlerts) {
-        await notify({ id, ...alert }).catch(() => showToast(alert.title));
-    }
-});
-
-const onReceive = ({ saleId }) => {
-    const now = performance.now();
-    if (!burst || now - burst.lastAt > BURST_GAP_MS) {
-        burst = { id: `sales ${saleId}`, saleIds: new Set() };
-    }
-    burst.lastAt = now;
-    burst.saleIds.add(saleId);
-    showBurst();
+/** Makes the listener that shows each payload, and merges those that come close together. */
+const createReceiver = sync => {
+    let burst = null;
+    const showBurst = mergeRuns(async () => {
+        const { id, saleIds } = burst;
+        const [saleId] = saleIds;
+        const alert =
+            saleIds.size === 1
+                ? { ...(await describe(sync, saleId).catch(() => NO_DETAILS)), saleId }
+                : {
+                      title: formatCount(saleIds.size, "new sale"),
+                      body: "Open the app to see them.",
+                      saleId: null,
+                  };
+        if (useSettings.getState().saleAlerts) {
+            await notify({ id, ...alert }).catch(() => showToast(alert.title));
+        }
+    });
+    return ({ saleId }) => {
+        const now = performance.now();
+        if (!burst || now - burst.lastAt > BURST_GAP_MS) {
+            burst = { id: `sales ${saleId}`, saleIds: new Set() };
+        }
+        burst.lastAt = now;
+        burst.saleIds.add(saleId);
+        showBurst();
+    };
 };
 
 /** Brings the relay and the toggle in line with the settings and the system's permission. */
@@ -72,7 +74,7 @@ const reconcile = async () => {
         await saveSettings({ saleAlerts: false });
     }
     const { saleAlerts, pushToken } = useSettings.getState();
-    const { request } = useShop.getState();
+    const { request } = useSync.getState().sync;
     if (!pushToken) return;
     if (saleAlerts) return registerPush(request, pushToken);
     await unregisterPush(request, pushToken);
@@ -84,9 +86,8 @@ const reconcileQuietly = () => reconcile().catch(() => {});
 
 /** Starts alerts for a session. Returns the function that stops them. */
 export const watchAlerts = () => {
-    burst = null;
     const stops = [
-        Push.onReceive(onReceive),
+        Push.onReceive(createReceiver(useSync.getState().sync)),
         Push.onOpen(tapped => useAlerts.setState({ tapped })),
     ];
     const appState = AppState.addEventListener(
@@ -111,10 +112,10 @@ export const setSaleAlerts = reportingFailure(
         const isAllowed = await Push.requestPermission();
         useAlerts.setState({ isDenied: !isAllowed });
         if (!isAllowed) return;
-        const { request } = useShop.getState();
+        const { sync } = useSync.getState();
         const pushToken = await Push.getToken();
-        await registerPush(request, pushToken);
-        if (useShop.getState().request === request) {
+        await registerPush(sync.request, pushToken);
+        if (useSync.getState().sync === sync) {
             await saveSettings({ saleAlerts: true, pushToken });
         }
     },

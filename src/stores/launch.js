@@ -2,8 +2,8 @@ import { KeychainIsLocked } from "../Device/keychain";
 import { onConnectionChange } from "../Device/network";
 import { takeReturnedGrant } from "../Device/signInBrowser";
 import { watchEntitlement } from "./entitlement.js";
-import { restoreSession, signInWith, stopSession } from "./session.js";
-import { loadSettings } from "./settings.js";
+import { restoreSession, signInWith, watchSession } from "./session.js";
+import { loadSettings, watchSettings } from "./settings.js";
 import { sendSignOuts } from "./signOuts.js";
 import { showError } from "./toasts.js";
 
@@ -33,7 +33,12 @@ export const launch = () => {
     };
     start();
     const resending = setInterval(sendSignOuts, RESEND_SIGN_OUTS_MS);
-    const stops = [watchEntitlement(), onConnectionChange(sendSignOuts), stopSession];
+    const stops = [
+        watchSettings(),
+        watchEntitlement(),
+        onConnectionChange(sendSignOuts),
+        watchSession(),
+    ];
     return () => {
         clearTimeout(retry);
         clearInterval(resending);

@@ -1,58 +1,80 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useReducer, useState } from "react";
+import { useEffect } from "react";
+import { retryDelayMs } from "../../common/retry.js";
 import { fetchSale } from "../Api/sales.js";
-import { findSale, peekSaleAt, readProducts, readSaleAt } from "../Sync/browse.js";
-import { useShop } from "./shop.js";
+import { periodStarts } from "../Revenue/periods.js";
+import { findSale, locate, readChunk, readProducts } from "../Sync/browse.js";
+import { storeBuyers } from "../Sync/buyers.js";
+import { readFigures } from "../Sync/figures.js";
+import { hasBuyer } from "../Sync/lists.js";
+import { RETRY } from "../Sync/loop.js";
+import { useSync } from "./sync.js";
 
-// A read fails only when the cache is reset or closed, and either one redraws the screen.
-const ignore = () => {};
+const MOST_RETRIES = 3;
 
-/** What `read` finds in the cache, read again when `list` changes. Undefined until the first answer. */
-const useCached = (list, read, key) => {
-    const cache = useShop(shop => shop.cache);
-    const index = useShop(shop => shop.figures?.indexes[list]);
-    const [answer, setAnswer] = useState(null);
-    useEffect(() => {
-        let isCurrent = true;
-        if (index) {
-            read(cache, key).then(
-                value => isCurrent && setAnswer({ key, value: value ?? null }),
-                ignore,
-            );
-        }
-        return () => {
-            isCurrent = false;
-        };
-    }, [cache, index, read, key]);
-    return answer?.key === key ? answer?.value : undefined;
+/** A query of the cache. A key that begins with a list's name is read again when that list changes. */
+const useCached = (queryKey, read, options) => {
+    const sync = useSync(state => state.sync);
+    return useQuery({
+        queryKey,
+        queryFn: () => read(sync.cache),
+        enabled: sync !== null,
+        ...options,
+    }).data;
 };
 
-export const useProducts = () => useCached("products", readProducts);
+export const currentFigures = cache => readFigures(cache, periodStarts(Date.now()));
 
-/** The sale at `position` in the list, or null while its chunk is being read. */
-export const useSaleAt = position => {
-    const cache = useShop(shop => shop.cache);
-    const index = useShop(shop => shop.figures?.indexes.sales);
-    const [, redraw] = useReducer(count => count + 1, 0);
-    const sale = index ? peekSaleAt(cache, position) : null;
-    useEffect(() => {
-        if (index && !sale) readSaleAt(cache, position).then(redraw, ignore);
-    }, [cache, index, position, sale]);
+/** Undefined until the cache has been read, as are the answers of the hooks below. */
+export const useFigures = select =>
+    useCached(["figures"], currentFigures, { select, gcTime: Infinity });
+
+const useAllProducts = select =>
+    useCached(["products"], readProducts, { select, gcTime: Infinity });
+
+const listed = products => products.filter(product => !product.isDeleted);
+
+const namesById = products => new Map(products.map(({ id, name }) => [id, name]));
+
+export const useProducts = () => useAllProducts(listed);
+
+export const useProductNames = () => useAllProducts(namesById);
+
+/** The sale at `position` in the list that `index` describes. While it is shown, its buyer comes first. */
+export const useSaleAt = (index, position) => {
+    const sync = useSync(state => state.sync);
+    const { entry, offset } = locate(index, position);
+    const chunk = useCached(
+        ["chunk", entry.key, entry.revision],
+        cache => readChunk(cache, entry),
+        {
+            initialData: () => sync?.cache.peek(entry),
+        },
+    );
+    const sale = chunk?.[offset];
+    useEffect(() => (sale && !hasBuyer(sale) ? sync?.wantBuyerOf(sale) : undefined), [sync, sale]);
     return sale;
 };
 
-/** A sale from the cache, or else from the backend. It is null when there is no such sale. */
-export const useSale = reference => {
-    const request = useShop(shop => shop.request);
-    const cached = useCached("sales", findSale, reference);
+/** A sale from the cache, or from the backend if it or its buyer is not there. Null if there is none. */
+export const useSale = ({ id, createdAt }) => {
+    const sync = useSync(state => state.sync);
+    const cached = useCached(["sales", id], cache => findSale(cache, { id, createdAt }));
     const fetched = useQuery({
-        queryKey: ["sale", reference.id],
-        queryFn: () => fetchSale(request, reference.id),
-        enabled: cached === null,
+        queryKey: ["fetchedSale", id],
+        queryFn: async () => {
+            const basis = await sync.cache.read();
+            const sale = await fetchSale(sync.request, id);
+            if (sale) await storeBuyers(sync.cache, basis, [sale]);
+            return sale;
+        },
+        enabled: cached === null || (cached !== undefined && !hasBuyer(cached)),
+        retry: (failures, error) => error.kind !== "offline" && failures < MOST_RETRIES,
+        retryDelay: failures => retryDelayMs(failures + 1, RETRY),
     });
     return {
         sale: cached ?? fetched.data,
-        hasFailed: !cached && fetched.isError,
+        hasFailed: fetched.isError,
         retry: () => fetched.refetch(),
     };
 };

@@ -13,8 +13,8 @@ import { wipeCache } from "../Sync/cache.js";
 import { watchAlerts } from "./alerts.js";
 import { watchLock } from "./lock.js";
 import { haptic, saveSettings, useSettings } from "./settings.js";
-import { closeShop, openShop } from "./shop.js";
 import { queueSignOut, sendSignOuts } from "./signOuts.js";
+import { startSync } from "./sync.js";
 import { reportingFailure } from "./toasts.js";
 
 // The token is in the keychain and the rest in the app's storage. A session needs both, as the
@@ -27,39 +27,44 @@ const SIGN_IN_PROBLEMS = {
     unsafe: "This build has no https address for its server. Set backendUrl in app.json.",
 };
 
-/** `status` is "starting", "signedOut" or "signedIn". `notice` is for the sign-in screen. */
+/**
+ * `status` is "starting", "signedOut" or "signedIn". `notice` is for the sign-in screen.
+ * `running` has the session's token, and stops all that runs for it.
+ */
 export const useSession = create(() => ({
     status: "starting",
     session: null,
+    running: null,
     isSigningIn: false,
     notice: null,
 }));
 
 const publicRequest = () => createRequest({ baseUrl: BACKEND_URL });
-let running = null;
+
+const runningToken = () => useSession.getState().running?.token;
 
 const readRecord = async () => parseJson(await appStorage.getItem(KEY));
 
 const ownerOf = record => record && `${record.sellerId} ${record.signedInAt}`;
 
 const stopRunning = notice => {
-    for (const stop of running?.stops ?? []) stop();
-    running = null;
-    useSession.setState({ status: "signedOut", session: null, notice });
-    closeShop();
+    const { running } = useSession.getState();
+    useSession.setState({ status: "signedOut", session: null, running: null, notice });
+    running?.stop();
 };
 
 const run = (record, token) => {
     const owner = ownerOf(record);
     // A late 401 for an earlier token must not end the session that followed it.
-    const onSessionEnded = () => running?.token === token && end({ notice: SESSION_ENDED });
-    openShop({
+    const onSessionEnded = () => runningToken() === token && end({ notice: SESSION_ENDED });
+    const stopSync = startSync({
         owner,
         request: createRequest({ baseUrl: BACKEND_URL, token, onSessionEnded }),
         isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
     });
-    running = { token, stops: [watchLock(), watchAlerts()] };
-    useSession.setState({ status: "signedIn", session: record, notice: null });
+    const stops = [stopSync, watchLock(), watchAlerts()];
+    const running = { token, stop: () => stops.forEach(stop => stop()) };
+    useSession.setState({ status: "signedIn", session: record, running, notice: null });
 };
 
 /** The record goes first: without it nothing can write to the cache, and a restart finishes the job. */
@@ -77,7 +82,7 @@ const erase = async tokenToRevoke => {
 const end = reportingFailure(
     "Some data couldn't be removed. Restart the app to finish.",
     async ({ notice = null }) => {
-        const { token } = running;
+        const token = runningToken();
         stopRunning(notice);
         await exclusive(KEY, async () => {
             // Another tab may have signed in anew.
@@ -94,8 +99,8 @@ export const signOut = () => end({});
 export const restoreSession = () =>
     exclusive(KEY, async () => {
         const [record, token] = await Promise.all([readRecord(), readSecret(KEY)]);
-        if (record && token && token === running?.token) return;
-        if (running) stopRunning(null);
+        if (record && token && token === runningToken()) return;
+        if (runningToken()) stopRunning(null);
         if (record && token) return run(record, token);
         await erase(token);
         useSession.setState({ status: "signedOut" });
@@ -111,7 +116,7 @@ export const signInWith = async getGrant => {
         const record = { sellerId, sellerName, signedInAt: new Date().toISOString() };
         await exclusive(KEY, async () => {
             const replaced = await readSecret(KEY);
-            if (running) stopRunning(null);
+            if (runningToken()) stopRunning(null);
             if (replaced) await erase(replaced);
             await writeSecret(KEY, accessToken);
             await appStorage.setItem(KEY, JSON.stringify(record));
@@ -133,9 +138,12 @@ export const signIn = () =>
         ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest())))
         : useSession.setState({ notice: SIGN_IN_PROBLEMS.unsafe });
 
-export const stopSession = () => {
-    stopRunning(null);
-    useSession.setState({ status: "starting" });
+/** Follows sign-ins and sign-outs in other tabs. Returns the function that stops that, and the session. */
+export const watchSession = () => {
+    const stopListening = onWordFromOtherTabs(KEY, restoreSession);
+    return () => {
+        stopListening();
+        stopRunning(null);
+        useSession.setState({ status: "starting" });
+    };
 };
-
-onWordFromOtherTabs(KEY, restoreSession);

@@ -27,4 +27,4 @@ export const saveSettings = async changes => {
 /** `kind` is "light", "success" or "warning". */
 export const haptic = kind => useSettings.getState().haptics && playHaptic(kind);
 
-onWordFromOtherTabs(KEY, loadSettings);
+export const watchSettings = () => onWordFromOtherTabs(KEY, loadSettings);

@@ -4,36 +4,28 @@ import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
 import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
 import { SIZE } from "../../Config/sizes.js";
+import { useFigures } from "../../stores/records.js";
 import { useSession } from "../../stores/session.js";
-import { useShop } from "../../stores/shop.js";
 import FigureNotes from "./FigureNotes.jsx";
 import FigureTiles from "./FigureTiles.jsx";
 import ImportProgress from "./ImportProgress.jsx";
 
 const DashboardScreen = () => {
     const sellerName = useSession(({ session }) => session?.sellerName);
-    const { figures, isOffline, failure } = useShop();
+    const figures = useFigures();
     return (
         <Screen title={`Welcome, ${sellerName}`} isSynced>
             <Page testID="dashboard" maxWidth={SIZE.page} refreshControl={usePullToRefresh()}>
                 <FigureTiles />
-                {figures && !figures.mrr.isRead && (
-                    <ImportProgress
-                        importing={figures.importing}
-                        isPaused={isOffline || failure !== null}
-                    />
+                {figures && (!figures.all.isRead || figures.mrr.certainty === "unknown") && (
+                    <ImportProgress figures={figures} />
                 )}
                 {figures?.all.isRead && figures.all.rowCount === 0 && (
                     <Card>
                         <NoSales />
                     </Card>
                 )}
-                {figures && (
-                    <FigureNotes
-                        lastSyncAt={figures.lastSyncAt}
-                        hasUnreadableSales={figures.hasUnreadableSales}
-                    />
-                )}
+                {figures && <FigureNotes figures={figures} />}
             </Page>
         </Screen>
     );

@@ -2,21 +2,23 @@ import Card from "../../Components/Card.jsx";
 import IconRow from "../../Components/IconRow.jsx";
 import { formatMoment, timeZoneName } from "../../Config/dates.js";
 
+// Members are read every few minutes, so a shorter gap than this is nothing to tell of.
+const MEMBERS_BEHIND_MS = 5 * 60_000;
+
+const updatedText = ({ lastSyncAt, mrr }) => {
+    if (!lastSyncAt) return "Not updated yet";
+    const isMrrBehind =
+        mrr.readAt && Date.parse(lastSyncAt) - Date.parse(mrr.readAt) > MEMBERS_BEHIND_MS;
+    return `Last updated ${formatMoment(lastSyncAt)}${isMrrBehind ? `, and MRR ${formatMoment(mrr.readAt)}` : ""}`;
+};
+
 /** What a seller needs to know to hold these figures against Gumroad's own. */
-const FigureNotes = ({ lastSyncAt, hasUnreadableSales }) => (
+const FigureNotes = ({ figures }) => (
     <Card isGroup>
-        {hasUnreadableSales && (
-            <IconRow
-                icon="alert-outline"
-                tone="amber"
-                title="Gumroad sent a sale that can't be read"
-                caption="Figures marked Incomplete may be off by it. Each refresh tries it again."
-            />
-        )}
         <IconRow
             testID="last-updated"
             icon="update"
-            title={lastSyncAt ? `Last updated ${formatMoment(lastSyncAt)}` : "Not updated yet"}
+            title={updatedText(figures)}
             caption={`Today starts at midnight, ${timeZoneName()} time.`}
         />
         <IconRow

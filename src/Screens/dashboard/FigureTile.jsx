@@ -5,16 +5,18 @@ import IconTile from "../../Components/IconTile.jsx";
 import Label from "../../Components/Label.jsx";
 import Tag from "../../Components/Tag.jsx";
 import { useColors } from "../../Components/useColors.js";
+import { DOUBTS } from "../../Config/notices.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 
-/** `figure` is `{ amount, count, isComplete }`, or null while it is unknown or `isHidden`. */
+/** `figure` is `{ amount, count, doubt }`, or null while it is unknown or `isHidden`. */
 const FigureTile = ({ id, icon, name, figure, isHidden, onPress }) => {
     const colors = useColors();
-    const absence = isHidden ? "Upgrade to see" : "Not read yet";
-    const spoken = figure
-        ? [figure.amount, figure.count, ...(figure.isComplete ? [] : ["incomplete"])].join(", ")
-        : absence;
+    const absence = isHidden ? "Upgrade to see" : "Not known yet";
+    const caption = figure ? (DOUBTS[figure.doubt] ?? figure.count) : absence;
+    const spoken = [figure?.amount, caption, figure?.doubt && "estimate"]
+        .filter(Boolean)
+        .join(", ");
     return (
         <Card
             testID={`card-${id}`}
@@ -39,10 +41,10 @@ const FigureTile = ({ id, icon, name, figure, isHidden, onPress }) => {
             <Label variant="label" tone="muted">
                 {name}
             </Label>
-            <Label variant="caption" tone="muted">
-                {figure?.count ?? absence}
+            <Label variant="caption" tone="muted" style={styles.caption}>
+                {caption}
             </Label>
-            {figure?.isComplete === false && <Tag label="Incomplete" tone="amber" />}
+            {figure?.doubt && <Tag label="Estimate" tone="amber" />}
         </Card>
     );
 };
@@ -51,6 +53,7 @@ export default FigureTile;
 
 const styles = StyleSheet.create({
     tile: { flex: 1, alignItems: "center", gap: 0, paddingHorizontal: SPACE.sm },
+    caption: { textAlign: "center" },
     amount: {
         minHeight: TEXT_STYLES.title.lineHeight,
         maxWidth: "100%",

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { formatMoney } from "../../Config/money.js";
+import { formatFigure } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 import { formatCount } from "../../Config/wording.js";
 import { useAccess } from "../../stores/access.js";
-import { useShop } from "../../stores/shop.js";
+import { useFigures } from "../../stores/records.js";
 import FigureTile from "./FigureTile.jsx";
 
 const TILES = [
@@ -19,15 +19,16 @@ const CHARACTER_WIDTH = 0.58 * TEXT_STYLES.title.fontSize;
 const FEWEST_CHARACTERS = 10;
 
 const figureOf = (figures, id) => {
-    const { totalCents, count, isComplete, isRead, activeByProduct } = figures[id];
-    const amount = formatMoney(totalCents);
-    if (id !== "mrr") {
-        return isRead || count > 0
-            ? { amount, isComplete, count: formatCount(count, "sale") }
-            : null;
-    }
+    const { count, doubt, activeByProduct = {} } = figures[id];
+    const amount = formatFigure(figures[id]);
     const members = Object.values(activeByProduct).reduce((sum, active) => sum + active, 0);
-    return isRead ? { amount, isComplete, count: formatCount(members, "subscriber") } : null;
+    return (
+        amount && {
+            amount,
+            doubt,
+            count: id === "mrr" ? formatCount(members, "subscriber") : formatCount(count, "sale"),
+        }
+    );
 };
 
 /** As many tiles to a row, of four, two or one, as leave the longest amount on one line. */
@@ -48,10 +49,10 @@ const FigureTiles = () => {
     const { width: windowWidth, fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(windowWidth - 2 * SPACE.md);
     const access = useAccess();
-    const figures = useShop(shop => shop.figures);
+    const figures = useFigures();
     const tiles = TILES.map(tile => ({
         ...tile,
-        figure: access === "open" ? figureOf(figures, tile.id) : null,
+        figure: figures && access === "open" ? figureOf(figures, tile.id) : null,
     }));
 
     const open = id =>

@@ -3,27 +3,29 @@ import Card from "../../Components/Card.jsx";
 import Label from "../../Components/Label.jsx";
 import { useColors } from "../../Components/useColors.js";
 import { RADIUS, SPACE } from "../../Config/sizes.js";
+import { useSync } from "../../stores/sync.js";
 
 const timeLeft = minutes => (minutes > 0 ? `About ${minutes} min left` : "Less than a minute left");
 
-const describe = (importing, isPaused) => {
-    if (!importing) return { percent: 99, words: "Reading your subscribers" };
-    const { readCount, total, minutesLeft } = importing;
+const describe = ({ all, progress }, hasProblem) => {
+    if (all.isRead) return { percent: 99, words: "Reading your members" };
+    const { readCount, total, minutesLeft, isWaiting } = progress ?? {};
     const percent = total ? Math.min(99, Math.floor((100 * readCount) / total)) : null;
-    if (isPaused) return { percent, words: "Paused. It will go on from where it stopped." };
-    if (percent === null) {
-        return { percent, words: "Newest first, so recent figures are ready soonest" };
-    }
-    return {
-        percent,
-        words: minutesLeft === null ? `${percent}%` : `${percent}% · ${timeLeft(minutesLeft)}`,
-    };
+    if (hasProblem) return { percent, words: "It will go on from where it stopped" };
+    const parts = [
+        percent === null ? "Newest first, so recent figures are ready soonest" : `${percent}%`,
+        isWaiting && "Waiting for Gumroad's request limit",
+        percent !== null && timeLeft(minutesLeft),
+    ];
+    return { percent, words: parts.filter(Boolean).join(" · ") };
 };
 
-/** `importing` is null once the sales are in and only the subscribers are left. */
-const ImportProgress = ({ importing, isPaused }) => {
+const ImportProgress = ({ figures }) => {
     const colors = useColors();
-    const { percent, words } = describe(importing, isPaused);
+    const { percent, words } = describe(
+        figures,
+        useSync(({ problem }) => problem !== null),
+    );
     return (
         <Card testID="import-progress">
             <Label variant="label">Importing your sales</Label>
@@ -44,6 +46,9 @@ const ImportProgress = ({ importing, isPaused }) => {
             </View>
             <Label variant="caption" tone="muted">
                 {words}
+            </Label>
+            <Label variant="caption" tone="muted">
+                You can close the app. The import goes on without it.
             </Label>
         </Card>
     );

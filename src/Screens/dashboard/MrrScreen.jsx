@@ -7,24 +7,24 @@ import Label from "../../Components/Label.jsx";
 import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
 import Tag from "../../Components/Tag.jsx";
-import { formatMoney } from "../../Config/money.js";
+import { formatFigure, formatMoney } from "../../Config/money.js";
 import { formatCount, recurrenceName } from "../../Config/wording.js";
 import { mrrGroupsOf } from "../../Revenue/mrr.js";
-import { useShop } from "../../stores/shop.js";
+import { useFigures } from "../../stores/records.js";
 
 const Breakdown = () => {
-    const mrr = useShop(shop => shop.figures?.mrr);
-    if (!mrr?.isRead) return <EmptyState title="MRR comes once your sales are imported." />;
+    const mrr = useFigures(figures => figures.mrr);
+    if (!mrr || mrr.certainty === "unknown") return <EmptyState title="Reading your members…" />;
     return (
         <Page>
             <Headline
                 testID="mrr-total"
-                title={formatMoney(mrr.totalCents)}
+                title={formatFigure(mrr)}
                 caption="Monthly recurring revenue"
             >
-                {!mrr.isComplete && (
+                {mrr.doubt && (
                     <Tag
-                        label="Incomplete: Gumroad gave no amount for some subscribers"
+                        label="Estimate: Gumroad gave no amount for some subscribers"
                         tone="amber"
                     />
                 )}

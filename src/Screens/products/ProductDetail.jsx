@@ -6,13 +6,12 @@ import Page from "../../Components/Page.jsx";
 import Tag from "../../Components/Tag.jsx";
 import { formatMoney } from "../../Config/money.js";
 import { formatNumber, recurrenceName } from "../../Config/wording.js";
-import { useProducts } from "../../stores/records.js";
-import { useShop } from "../../stores/shop.js";
+import { useFigures, useProducts } from "../../stores/records.js";
 import { priceOf } from "./price.js";
 
 const ProductDetail = ({ params }) => {
     const products = useProducts();
-    const mrr = useShop(shop => shop.figures?.mrr);
+    const mrr = useFigures(figures => figures.mrr);
     if (!products || !mrr) return <EmptyState title="Loading the product…" />;
     const product = products.find(({ id }) => id === params.id);
     if (!product) {
@@ -52,9 +51,9 @@ const ProductDetail = ({ params }) => {
                     <Field
                         name="Active subscribers"
                         value={
-                            mrr.isRead
+                            mrr.certainty !== "unknown"
                                 ? formatNumber(mrr.activeByProduct[product.id] ?? 0)
-                                : "Not read yet"
+                                : "Not known yet"
                         }
                     />
                 )}

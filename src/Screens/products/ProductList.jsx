@@ -9,8 +9,7 @@ import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
 import { formatMoney } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { formatCount } from "../../Config/wording.js";
-import { useProducts } from "../../stores/records.js";
-import { useShop } from "../../stores/shop.js";
+import { useFigures, useProducts } from "../../stores/records.js";
 import { priceOf } from "./price.js";
 
 const GROUPS = { published: "Published", draft: "Draft" };
@@ -18,7 +17,7 @@ const GROUPS = { published: "Published", draft: "Draft" };
 const ProductList = ({ selectedId, onSelect }) => {
     const [group, setGroup] = useState("published");
     const products = useProducts();
-    const { isRead, hasUnreadable } = useShop(shop => shop.figures?.products) ?? {};
+    const { isRead, hasUnreadable } = useFigures(figures => figures.products) ?? {};
 
     const renderItem = ({ item: product }) => (
         <ListRow

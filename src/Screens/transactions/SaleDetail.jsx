@@ -6,10 +6,10 @@ import Headline from "../../Components/Headline.jsx";
 import Page from "../../Components/Page.jsx";
 import { formatDateTime } from "../../Config/dates.js";
 import { formatMoney } from "../../Config/money.js";
-import { countryName } from "../../Config/wording.js";
 import { worthOf } from "../../Revenue/worth.js";
-import { useSale } from "../../stores/records.js";
-import BuyerEmail from "./BuyerEmail.jsx";
+import { useProductNames, useSale } from "../../stores/records.js";
+import Buyer from "./Buyer.jsx";
+import { productNameOf } from "./productName.js";
 import SaleTag from "./SaleTag.jsx";
 
 const refundOf = ({ isRefunded, refundedCents }) => {
@@ -19,7 +19,8 @@ const refundOf = ({ isRefunded, refundedCents }) => {
 
 const SaleDetail = ({ params }) => {
     const { sale, hasFailed, retry } = useSale(params);
-    if (hasFailed) {
+    const names = useProductNames();
+    if (hasFailed && !sale) {
         return (
             <EmptyState
                 icon="cloud-off-outline"
@@ -42,24 +43,13 @@ const SaleDetail = ({ params }) => {
     }
     return (
         <Page testID="sale-detail">
-            <Headline title={formatMoney(sale.priceCents)} caption={sale.productName}>
+            <Headline title={formatMoney(sale.priceCents)} caption={productNameOf(sale, names)}>
                 <SaleTag sale={sale} />
             </Headline>
-            <Card isGroup>
-                {sale.buyerEmail ? (
-                    <BuyerEmail email={sale.buyerEmail} />
-                ) : (
-                    <Field name="E-mail" value="Not given" />
-                )}
-                {sale.buyerName && <Field name="Name" value={sale.buyerName} />}
-                <Field
-                    name="Country"
-                    value={sale.country ? countryName(sale.country) : "Not given"}
-                />
-            </Card>
+            <Buyer sale={sale} hasFailed={hasFailed} onRetry={retry} />
             <Card isGroup>
                 {sale.variant && <Field name="Variant" value={sale.variant} />}
-                {sale.subscriptionId && (
+                {sale.subscriptionId && sale.isRecurringCharge !== undefined && (
                     <Field
                         name="Subscription"
                         value={sale.isRecurringCharge ? "Renewal" : "First charge"}
@@ -70,7 +60,9 @@ const SaleDetail = ({ params }) => {
                     <Field name="Counts as" value={formatMoney(worthOf(sale))} />
                 )}
                 <Field name="Date" value={formatDateTime(sale.createdAt)} />
-                <Field name="Order ID" value={sale.orderId ?? "Not given"} />
+                {sale.orderId !== undefined && (
+                    <Field name="Order ID" value={sale.orderId ?? "Not given"} />
+                )}
             </Card>
         </Page>
     );

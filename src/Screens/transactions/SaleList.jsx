@@ -6,13 +6,13 @@ import Label from "../../Components/Label.jsx";
 import NoSales from "../../Components/NoSales.jsx";
 import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
 import { SPACE } from "../../Config/sizes.js";
-import { useShop } from "../../stores/shop.js";
+import { useFigures, useProductNames } from "../../stores/records.js";
 import SaleRow from "./SaleRow.jsx";
 import { itemAt, itemCountOf, itemOfPeriod, sectionsOf } from "./sections.js";
 
 const ITEMS_PER_STEP = 500;
 
-const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
+const ScrolledList = ({ figures, names, period, selectedId, onSelect }) => {
     const sections = sectionsOf(figures);
     const [firstItem] = useState(() => itemOfPeriod(sections, period));
     // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
@@ -36,7 +36,15 @@ const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
     const renderItem = ({ index }) => {
         const { title, position } = itemAt(sections, index);
         if (!title) {
-            return <SaleRow position={position} selectedId={selectedId} onSelect={onSelect} />;
+            return (
+                <SaleRow
+                    index={figures.salesIndex}
+                    position={position}
+                    names={names}
+                    selectedId={selectedId}
+                    onSelect={onSelect}
+                />
+            );
         }
         return (
             <Label
@@ -80,12 +88,15 @@ const ScrolledList = ({ figures, period, selectedId, onSelect }) => {
 
 /** `params.jump` changes with each tap on a revenue card, and starts the list again at `params.period`. */
 const SaleList = ({ params, ...selection }) => {
-    const figures = useShop(shop => shop.figures);
+    const figures = useFigures();
+    const names = useProductNames();
     return (
-        figures && (
+        figures &&
+        names && (
             <ScrolledList
                 key={params?.jump}
                 figures={figures}
+                names={names}
                 period={params?.period}
                 {...selection}
             />

@@ -1,0 +1,68 @@
+import { fetchCatalog } from "../Api/catalog.js";
+import { fetchChanges } from "../Api/sales.js";
+
+/** What a reply says of the ledger holds for the cache only once its last page is stored. */
+const statusIn = (reply, before) =>
+    reply.hasMore
+        ? { isBehind: true }
+        : {
+              isBehind: reply.isCatchingUp,
+              completeFrom: reply.completeFrom ?? before.completeFrom,
+              estimate: reply.estimate,
+              progress: reply.progress,
+              unreadableAt: reply.unreadableAt,
+              lastSyncAt: reply.readAt ?? before.lastSyncAt,
+          };
+
+/** Stores one page of the ledger's changes with its position, and resolves with the reply. */
+export const pullChanges = async ({ cache, request, onAlert }, query) => {
+    const asked = await cache.read();
+    const { since, problemKey } = asked;
+    const reply = await fetchChanges(request, { ...query, since, problemKey });
+    let isOvertaken = false;
+    const patchOf = state => {
+        // A refresh, or another tab, may have moved on while this request waited.
+        isOvertaken = state.since !== since;
+        if (isOvertaken) return null;
+        return {
+            since: reply.since,
+            problem: reply.problem,
+            problemKey: reply.problemKey,
+            ...statusIn(reply, state),
+        };
+    };
+    try {
+        await cache.commit(asked, "sales", [...reply.sales, ...reply.changes], patchOf);
+    } finally {
+        reply.alerts.forEach(alert => onAlert(alert));
+    }
+    return { ...reply, hasMore: reply.hasMore || isOvertaken };
+};
+
+const pullList = async ({ cache, request }, list) => {
+    for (let hasMore = true; hasMore;) {
+        const asked = await cache.read();
+        const reply = await fetchCatalog(request, list, asked[list].since);
+        const { since, hasUnreadable } = reply;
+        const isRead = reply.isRead && (asked[list].isRead || !reply.hasMore);
+        await cache.commit(asked, list, reply[list], () => ({
+            [list]: { since, isRead, hasUnreadable },
+        }));
+        hasMore = reply.hasMore;
+    }
+};
+
+/** Brings products and subscribers level with what a reply of `pullChanges` says of them. */
+export const pullCatalog = async (parts, { catalogVersion, membersReadAt }) => {
+    const state = await parts.cache.read();
+    const isNewlyPriced = membersReadAt !== null && state.membersReadAt === null;
+    if (catalogVersion !== state.catalogVersion || isNewlyPriced) {
+        await pullList(parts, "products");
+        // Subscribers have no amounts until the backend has read the charges that price them.
+        if (membersReadAt) await pullList(parts, "subscribers");
+    }
+    await parts.cache.commit(state, "subscribers", [], before => ({
+        catalogVersion,
+        membersReadAt: membersReadAt ?? before.membersReadAt,
+    }));
+};
