@@ -67,7 +67,7 @@ export class Device {
     }
 
     open() {
-        if (!this.isOpen) this.sync.start();
+        if (!this.isOpen) this.refreshed = this.sync.start();
         this.isOpen = true;
         return this;
     }
@@ -82,8 +82,7 @@ export class Device {
     /** Refreshes, opening the app for just that long if it is closed. Resolves with its problem. */
     async refresh() {
         if (this.isOpen) return this.sync.refresh();
-        this.isOpen = true;
-        const problem = await this.sync.start();
+        const problem = await this.open().refreshed;
         await this.close();
         return problem;
     }

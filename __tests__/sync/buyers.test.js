@@ -50,8 +50,11 @@ test("rows on screen get their buyers while the rest wait for the budget", async
     const { stack, device } = await secondDevice(t, shop, { GUMROAD_REQUESTS_PER_MINUTE: "300" });
     await device.open().refresh();
     await eventually(() => assert.ok(stack.requests.length >= 162), 30_000);
-    const screenful = async () => (await device.rows("sales")).slice(3500, 3515);
-    for (const sale of await screenful()) device.sync.wantBuyerOf(sale);
+    // A list that has jumped still has a few rows drawn where it was.
+    const positions = [2500, 2501, ...Array.from({ length: 15 }, (_, row) => 3500 + row)];
+    const screenful = async () =>
+        (await device.rows("sales")).filter((_, at) => positions.includes(at));
+    (await screenful()).forEach((sale, row) => device.sync.wantBuyerOf(sale, positions[row]));
 
     await eventually(async () => assert.ok((await screenful()).every(hasBuyer)));
     assert.ok(!hasBuyer((await device.rows("sales"))[3000]));

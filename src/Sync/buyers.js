@@ -4,27 +4,37 @@ import { hasBuyer } from "./lists.js";
 // Gumroad lists ten sales to a page, so passing over fewer than that saves no request.
 const LONGEST_GAP = 10;
 
-/** The first run of sales that lack their buyers. */
-const firstRunIn = sales => {
-    const lacking = sales.flatMap((sale, place) => (hasBuyer(sale) ? [] : { sale, place }));
-    const gap = lacking.findIndex(
-        ({ place }, step) => step > 0 && place - lacking[step - 1].place > LONGEST_GAP,
-    );
-    return lacking.slice(0, gap === -1 ? undefined : gap).map(({ sale }) => sale);
+/** Cuts `{ sale, position }` rows, which are in the list's order, into runs that stand close together. */
+const runsOf = rows => {
+    const runs = [];
+    rows.forEach((row, step) => {
+        if (step === 0 || row.position - rows[step - 1].position > LONGEST_GAP) runs.push([]);
+        runs[runs.length - 1].push(row.sale);
+    });
+    return runs;
 };
 
 /** The next sales whose buyers to fetch when nobody is waiting for any: the newest that lack them. */
 export const nextWithoutBuyers = cache =>
     cache.read(async () => {
         const entry = cache.indexes.sales.find(({ sums }) => sums.lacksBuyers);
-        return entry ? firstRunIn(await cache.rowsOf(entry)) : [];
+        if (!entry) return [];
+        const rows = (await cache.rowsOf(entry)).map((sale, position) => ({ sale, position }));
+        return runsOf(rows.filter(({ sale }) => !hasBuyer(sale)))[0];
     });
 
-/** Those of `sales` that are cached and still lack their buyers, newest first. */
-export const stillWithoutBuyers = async (cache, sales) =>
-    [...(await cache.lookUp("sales", sales)).values()]
-        .filter(sale => !hasBuyer(sale))
-        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+/**
+ * The sales that still lack their buyers among the `{ sale, position }` rows that are drawn. They come
+ * in runs, as a list keeps some rows drawn far from where it has jumped to.
+ */
+export const runsOnScreen = async (cache, rows) => {
+    const held = await cache.lookUp(
+        "sales",
+        rows.map(({ sale }) => sale),
+    );
+    const lacking = rows.filter(({ sale }) => held.has(sale.id) && !hasBuyer(held.get(sale.id)));
+    return runsOf(lacking.sort((a, b) => a.position - b.position));
+};
 
 /** Gives cached sales the buyers that these whole sales have. Money comes by the feed alone. */
 export const storeBuyers = async (cache, basis, sales) => {

@@ -1,5 +1,5 @@
 import { ApiError, kindOfCode } from "../Api/request.js";
-import { nextWithoutBuyers, pullBuyers, stillWithoutBuyers } from "./buyers.js";
+import { nextWithoutBuyers, pullBuyers, runsOnScreen } from "./buyers.js";
 import { Cache, CacheWasReset } from "./cache.js";
 import { pullCatalog, pullChanges } from "./feed.js";
 import { Loop } from "./loop.js";
@@ -68,10 +68,11 @@ export class Sync {
     }
 
     /** Puts a sale's buyer ahead of the others. Returns the function that says it has left the screen. */
-    wantBuyerOf(sale) {
-        this.#onScreen.add(sale);
+    wantBuyerOf(sale, position) {
+        const row = { sale, position };
+        this.#onScreen.add(row);
         if (!this.buyersLoop.error) this.buyersLoop.wake();
-        return () => void this.#onScreen.delete(sale);
+        return () => void this.#onScreen.delete(row);
     }
 
     /** Takes up what another tab has stored. */
@@ -153,8 +154,8 @@ export class Sync {
     async #followBuyers() {
         if (this.#onScreen.size > 0) {
             await new Promise(resolve => setTimeout(resolve, SCROLL_REST_MS));
-            const watched = await stillWithoutBuyers(this.cache, [...this.#onScreen]);
-            if (watched.length > 0) return pullBuyers(this, watched);
+            const runs = await runsOnScreen(this.cache, [...this.#onScreen]);
+            if (runs.length > 0) return Promise.all(runs.map(run => pullBuyers(this, run)));
         }
         const others = await nextWithoutBuyers(this.cache);
         if (others.length === 0 || this.cache.state.isBehind) {

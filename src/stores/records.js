@@ -52,7 +52,10 @@ export const useSaleAt = (index, position) => {
         },
     );
     const sale = chunk?.[offset];
-    useEffect(() => (sale && !hasBuyer(sale) ? sync?.wantBuyerOf(sale) : undefined), [sync, sale]);
+    useEffect(
+        () => (sale && !hasBuyer(sale) ? sync?.wantBuyerOf(sale, position) : undefined),
+        [sync, sale, position],
+    );
     return sale;
 };
 
