@@ -59,7 +59,7 @@ test("check 4, MRR: yearly $120 and quarterly $30 are $20.00, and a cancelled me
     const shop = emptyShop();
     shop.subscribe(shop.club, { recurrence: "yearly", ...ago(40 * DAY_MS) });
     shop.subscribe(shop.club, { recurrence: "quarterly" });
-    shop.setStatus(shop.subscribe(shop.club), "cancelled");
+    shop.subscribe(shop.club).setStatus("cancelled");
     const { app } = await signedIn(t, shop);
     await app.holds("total-mrr", "$20.00");
     await app.tap("card-mrr");
@@ -165,7 +165,7 @@ test("check 8, over the limit: a banner, and no figure or buyer on any screen", 
         );
     }
     await app.byRole("button", "See plans").click();
-    await app.sees("$200.00");
+    await app.holds("mtr", "$200 of $150");
 });
 
 test("check 9, trial: Launch shows as a trial, and the figures come back", async t => {

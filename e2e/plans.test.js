@@ -21,7 +21,7 @@ test("a cancelled or failed purchase changes nothing, and small plans are marked
     await app.sees("The purchase failed. Nothing was charged.");
     await app.byRole("button", "Back").click();
     await app.tap("tab-settings");
-    await app.holds("current-plan", /Free\n.*\$1,000\.00/);
+    await app.holds("current-plan", /Free\n.*\$1,000 of \$150/);
 });
 
 test("a trial turns active, and once cancelled falls back to Free", async t => {

@@ -1,8 +1,6 @@
+import { DAY_SECONDS, nowInSeconds } from "./clock.js";
 import { addSums, noSums } from "./searchIndex.js";
-import { nowInSeconds } from "./shop.js";
 import { isActive, pageKeyOf, productJson, saleJson, subscriberJson, userJson } from "./wire.js";
-
-const DAY_SECONDS = 86_400;
 
 const notFound = name => ({ success: false, message: `The ${name} was not found.` });
 

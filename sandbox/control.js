@@ -13,6 +13,24 @@ const describe = sale => `${sale.product.name} for $${(sale.price / 100).toFixed
 const buy = (shop, product, type) =>
     product.tiers ? shop.subscribe(product, { type }).firstCharge : shop.sell(product, { type });
 
+/** The tier that costs the next most at this member's recurrence, if there is one. */
+const nextTierOf = ({ product, plan: { tier, recurrence } }) =>
+    Object.keys(product.tiers)
+        .filter(name => product.tiers[name][recurrence] > product.tiers[tier][recurrence])
+        .sort((a, b) => product.tiers[a][recurrence] - product.tiers[b][recurrence])[0];
+
+/** An action on the shop's newest paying member of whom `isFit` holds. */
+const onAMember =
+    (act, isFit = () => true) =>
+    shop => {
+        const member = [...shop.subscriptionsById.values()].findLast(
+            one => one.product.tiers && one.lastPaid && one.isRenewing && isFit(one),
+        );
+        return member
+            ? `A member of ${member.product.name} ${act(member)}.`
+            : "No member is left for that.";
+    };
+
 /** The page on which a person makes things happen in a sample shop. */
 export const controlRoutes = async (app, { shops, behaviour, revokeApp }) => {
     const actions = {
@@ -26,6 +44,18 @@ export const controlRoutes = async (app, { shops, behaviour, revokeApp }) => {
             shop.refund(sale);
             return `Refunded ${describe(sale)}.`;
         },
+        cancel: onAMember(member => {
+            member.setStatus("pending_cancellation");
+            return "cancelled";
+        }),
+        fail: onAMember(member => {
+            member.failPayment();
+            return "failed to pay";
+        }),
+        upgrade: onAMember(member => {
+            member.changePlan({ tier: nextTierOf(member) });
+            return `moved up to ${member.plan.tier}`;
+        }, nextTierOf),
         revoke: shop => {
             revokeApp(shop);
             return "Revoked the app's tokens and webhooks.";

@@ -6,6 +6,8 @@ import { settingsFrom } from "../server/settings.js";
 import { largeShop, newShop, smallShop } from "./sampleShops.js";
 import { startSandbox } from "./server.js";
 
+const RENEW_EVERY_MS = 10_000;
+
 /** The settings that aim a backend at `sandbox`. */
 export const variablesFor = ({ url, grants: { application } }) => ({
     GUMROAD_CLIENT_ID: application.clientId,
@@ -16,10 +18,13 @@ export const variablesFor = ({ url, grants: { application } }) => ({
 
 /** The real backend against the sandbox. Its data lasts as long as the sample shops do: one run. */
 export const startDemo = async port => {
-    const sandbox = await startSandbox([smallShop(), largeShop(), newShop()]);
+    const shops = [smallShop(), largeShop(), newShop()];
+    const sandbox = await startSandbox(shops);
+    const renewing = setInterval(() => shops.forEach(shop => shop.renewDue()), RENEW_EVERY_MS);
     const dataDir = mkdtempSync(join(tmpdir(), "sales-dashboard-demo-"));
     let backend;
     const close = async () => {
+        clearInterval(renewing);
         await backend?.close();
         await sandbox.close();
         rmSync(dataDir, { recursive: true, force: true });

@@ -49,6 +49,9 @@ const shopControls = shop => {
         <button name="action" value="sale">Make a sale</button>
         <button name="action" value="test">Make a test purchase</button>
         <button name="action" value="refund">Refund the newest sale</button>
+        <button name="action" value="cancel">Cancel a member</button>
+        <button name="action" value="fail">Fail a member's payment</button>
+        <button name="action" value="upgrade">Upgrade a member</button>
         <button name="action" value="revoke">Revoke the app</button></fieldset></form>`;
 };
 

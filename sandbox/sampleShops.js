@@ -1,8 +1,8 @@
+import { DAY_SECONDS as DAY, nowInSeconds } from "./clock.js";
 import { generateShop } from "./generatedShop.js";
-import { nowInSeconds, Shop } from "./shop.js";
+import { Shop } from "./shop.js";
 
 const MINUTE = 60;
-const DAY = 86_400;
 
 /** Its last 30 days hold under $75, so ten more sales of any product stay under the Free limit. */
 export const smallShop = () => {
@@ -18,7 +18,10 @@ export const smallShop = () => {
     const guide = shop.addProduct({ name: "Colour Guide", price: 0 });
     const club = shop.addProduct({
         name: "Studio Club",
-        tiers: { Member: { monthly: 500, quarterly: 1400, biannually: 2600, yearly: 4800 } },
+        tiers: {
+            Member: { monthly: 500, quarterly: 1400, biannually: 2600, yearly: 4800 },
+            Patron: { monthly: 700, quarterly: 2000, biannually: 3800, yearly: 7000 },
+        },
     });
     shop.addProduct({ name: "Lettering Course", price: 4900, published: false });
 
@@ -28,8 +31,9 @@ export const smallShop = () => {
     shop.subscribe(club, { recurrence: "yearly", ...ago(200 * DAY) });
     shop.subscribe(club, { recurrence: "biannually", ...ago(110 * DAY) });
     shop.subscribe(club, { recurrence: "quarterly", ...ago(47 * DAY) });
-    shop.setStatus(shop.subscribe(club, ago(75 * DAY)), "cancelled");
-    shop.charge(shop.subscribe(club, ago(42 * DAY)), ago(12 * DAY));
+    shop.subscribe(club, ago(75 * DAY)).setStatus("cancelled");
+    const renewed = shop.subscribe(club, ago(42 * DAY));
+    renewed.renew({ at: renewed.dueAt });
     shop.subscribe(club, ago(6 * DAY));
     shop.sell(brushes, ago(23 * DAY));
     shop.sell(icons, ago(17 * DAY));

@@ -11,6 +11,14 @@ import { comparable, listedSales, truthOf } from "./truth.js";
 
 const QUICK_RETRY = { firstMs: 20, longestMs: 150 };
 
+/** Unlike a browser's, Node's fetch can leave a compressed reply pending for good once it is aborted. */
+const untilAborted = (reply, { signal }) =>
+    new Promise((resolve, reject) => {
+        const giveUp = () => reject(new ApiError("offline", "The app was closed."));
+        signal.addEventListener("abort", giveUp);
+        reply.then(resolve, reject).finally(() => signal.removeEventListener("abort", giveUp));
+    });
+
 /** The app's real cache and sync, with no screens, on storage that outlives a relaunch. */
 export class Device {
     storage = new MemoryStorage();
@@ -50,8 +58,10 @@ export class Device {
             owner: this.owner,
             isOwnerSignedIn: async () => true,
             retry: QUICK_RETRY,
-            request: async (...call) => {
-                const reply = this.isOffline ? null : await send(...call);
+            request: async (path, options) => {
+                const reply = this.isOffline
+                    ? null
+                    : await untilAborted(send(path, options), options);
                 const isKilled = this.requestsBeforeKill-- === 0;
                 if (isKilled) sync.stop();
                 if (isKilled || this.isOffline) throw new ApiError("offline", "No connection.");

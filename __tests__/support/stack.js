@@ -79,6 +79,7 @@ export class Stack {
     static async start(shops, { variables, timings } = {}) {
         const stack = new Stack();
         stack.timings = { ...QUICK_TIMINGS, ...timings };
+        stack.shops = shops;
         stack.sandbox = await startSandbox(shops);
         stack.behaviour = stack.sandbox.behaviour;
         stack.behaviour.onRequest = request => {
@@ -146,6 +147,7 @@ export class Stack {
 
     async letADayPass() {
         passTime(DAY_MS);
+        for (const shop of this.shops) shop.renewDue();
         await this.keepUp();
     }
 

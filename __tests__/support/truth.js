@@ -18,20 +18,20 @@ const total = sales => ({
     count: sales.length,
 });
 
-const mrrCentsOf = shop => {
-    let cents = 0;
-    for (const { product, status, charges, tier, recurrence } of shop.subscriptionsById.values()) {
-        if (status !== "alive" || !product.tiers || product.isDeleted || charges.length === 0) {
-            continue;
-        }
-        const newest = charges.reduce((a, b) => (b.rowId > a.rowId ? b : a));
-        const amount = newest.isProrated
-            ? product.tiers[tier][recurrence] * product.usdRate
-            : newest.price;
-        cents += Math.round(amount / MONTHS[recurrence]);
-    }
-    return cents;
+/** What a member who is alive pays each month. Like any cheaper plan, a free one counts once the paid time is over. */
+export const monthlyCentsOf = (member, now = Date.now()) => {
+    const { plan } = member.lastPaid ?? member.charges.at(-1) ?? {};
+    if (!plan || (member.plan.price === 0 && member.dueAt * 1000 < now)) return 0;
+    return Math.round(plan.cents / MONTHS[plan.recurrence]);
 };
+
+export const aliveMembersOf = shop =>
+    [...shop.subscriptionsById.values()].filter(
+        ({ status, product }) => status === "alive" && product.tiers && !product.isDeleted,
+    );
+
+const mrrCentsOf = (shop, now) =>
+    aliveMembersOf(shop).reduce((cents, member) => cents + monthlyCentsOf(member, now), 0);
 
 export const truthOf = (shop, { now = Date.now(), timeZone } = {}) => {
     const calendar = new Intl.DateTimeFormat("en-CA", { timeZone });
@@ -44,7 +44,7 @@ export const truthOf = (shop, { now = Date.now(), timeZone } = {}) => {
         today: total(within(1)),
         month: total(within(30)),
         all: total(kept),
-        mrrCents: mrrCentsOf(shop),
+        mrrCents: mrrCentsOf(shop, now),
     };
 };
 

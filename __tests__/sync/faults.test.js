@@ -59,7 +59,7 @@ test("members who join or cancel while Gumroad fails are put right with no refre
     await device.open().refresh();
     const { readAt } = (await device.figures()).mrr;
     stack.behaviour.fault = ({ url }) => url.includes("subscribers") && "500";
-    shop.setStatus(member, "pending_cancellation");
+    member.setStatus("pending_cancellation");
     shop.subscribe(shop.club);
     await eventually(() => assert.deepEqual(device.sync.problem?.unchecked, ["members"]));
     assert.equal((await device.figures()).mrr.readAt, readAt);
@@ -76,7 +76,7 @@ for (const [route, unchecked] of Object.entries({ summary: "refunds", subscriber
         const { stack, device } = await withoutWebhooks(t, shop, { timings: NO_RETRIES });
         stack.behaviour.fault = ({ url }) => url.includes(route) && "502";
         shop.refund(sale);
-        shop.setStatus(member, "cancelled");
+        member.setStatus("cancelled");
         assert.deepEqual((await device.refresh()).unchecked, [unchecked]);
 
         stack.behaviour.fault = "";

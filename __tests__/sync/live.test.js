@@ -20,7 +20,7 @@ test("an open app follows sales, refunds, products and MRR with no refresh", asy
     const member = shop.subscribe(shop.club, { recurrence: "quarterly" });
     await device.comesToEqual(shop);
     shop.refund(sale, 400);
-    shop.setStatus(member, "pending_cancellation");
+    member.setStatus("pending_cancellation");
     await device.comesToEqual(shop);
     await eventually(async () => {
         const book = (await device.rows("products")).find(({ id }) => id === shop.book.id);
@@ -86,7 +86,7 @@ test("where Gumroad refuses webhooks, as for a laptop, polling shows sales and c
     await device.open().refresh();
     for (let sold = 0; sold < 25; sold++) shop.sell(shop.book);
     await device.comesToEqual(shop);
-    shop.setStatus(member, "pending_cancellation");
+    member.setStatus("pending_cancellation");
     await device.comesToEqual(shop);
 });
 
@@ -98,7 +98,7 @@ test("with its real timings, an open app polls for sales within a minute and mem
     shop.sell(shop.book);
     passTime(MINUTE_MS - TIMINGS.longPollMs);
     await device.comesToEqual(shop);
-    shop.setStatus(member, "pending_cancellation");
+    member.setStatus("pending_cancellation");
     passTime(4 * MINUTE_MS);
     await device.comesToEqual(shop);
 });

@@ -5,6 +5,7 @@ import { formatMoney } from "../../src/Config/money.js";
 import { tagOf } from "../../src/Revenue/worth.js";
 import { ago, DAY_MS, HOUR_MS } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
+import { isSalesPage } from "../support/stack.js";
 
 const allTime = async device => {
     const { totalCents, count } = (await device.figures()).all;
@@ -58,6 +59,81 @@ test("a partial refund is read from thousands, cents signs and other currencies"
         (await device.rows("sales")).map(sale => sale.refundedCents),
         [1090, 49, 30_025],
     );
+});
+
+const CURRENCIES = { usd: 1, gbp: 1.25, eur: 1.1, jpy: 0.625 };
+
+test("case 26: a partial refund is right whatever currency the product has moved to", async t => {
+    const shop = emptyShop();
+    for (const [currency, usdRate] of Object.entries(CURRENCIES)) {
+        for (const later of Object.keys(CURRENCIES)) {
+            const product = shop.addProduct({
+                name: later,
+                price: 10_000 / usdRate,
+                currency,
+                usdRate,
+            });
+            const sale = shop.sell(product, { price: 10_000 });
+            Object.assign(product, { currency: later, usdRate: CURRENCIES[later] });
+            // Through yen Gumroad rounds to whole units of the sale's currency, which $50 is not in euros.
+            shop.refund(sale, currency === "eur" ? 4500 : 5000);
+        }
+    }
+    const { device } = await synced(t, shop);
+    await device.assertEquals(shop);
+});
+
+test("a sale in another currency says what the buyer was charged", async t => {
+    const shop = emptyShop();
+    const tiers = { Basic: { monthly: 1200 } };
+    shop.subscribe(shop.addProduct({ name: "Club", tiers, currency: "eur", usdRate: 1.09 }));
+    shop.sell(shop.book, { price: 99, ...ago(HOUR_MS) });
+    const { device } = await synced(t, shop);
+    assert.deepEqual(
+        (await device.rows("sales")).map(sale => [sale.priceCents, sale.foreignPrice]),
+        [
+            [1308, "€12"],
+            [99, undefined],
+        ],
+    );
+});
+
+const withOldSales = async (t, count) => {
+    const shop = emptyShop();
+    const details = { hasOldProcessor: true, ...ago(400 * DAY_MS) };
+    const old = Array.from({ length: count }, () => shop.sell(shop.book, details));
+    for (let days = 1; days < 15; days++) shop.sell(shop.book, ago(days * DAY_MS));
+    const { stack, device } = await synced(t, shop);
+    const pagesOfARefresh = async () => {
+        const urls = await stack.requestsDuring(() => device.refresh());
+        return urls.filter(url => isSalesPage({ url })).length;
+    };
+    return { shop, old, stack, device, pagesOfARefresh };
+};
+
+test("case 27: a refund that its row does not state is settled by that day's summary", async t => {
+    const { shop, old, stack, device, pagesOfARefresh } = await withOldSales(t, 2);
+    shop.refund(old[0], 300);
+    await stack.settled();
+    await device.pull();
+    await device.assertEquals(shop);
+    assert.equal(await pagesOfARefresh(), 1);
+
+    stack.behaviour.webhookCopies = 0;
+    shop.refund(old[0], 150);
+    await device.refresh();
+    await device.assertEquals(shop);
+    await stack.letADayPass();
+    assert.equal(await pagesOfARefresh(), 1);
+    await device.assertEquals(shop);
+});
+
+test("two such refunds on one day make an estimate, and later refreshes cost no more", async t => {
+    const { shop, old, stack, device, pagesOfARefresh } = await withOldSales(t, 2);
+    for (const sale of old) shop.refund(sale, 300);
+    await stack.settled();
+    assert.equal(await pagesOfARefresh(), 1);
+    assert.deepEqual(await device.certainties(), ["exact", "exact", "estimate", "exact"]);
 });
 
 test("case 4: chargebacks are worth nothing, and a won dispute counts again", async t => {
@@ -119,46 +195,13 @@ test("a trial is listed, worth nothing and in MRR; a free download counts; a tes
     shop.subscribe(shop.club, { type: "trial", ...ago(2000) });
     shop.sell(shop.book, { price: 0, ...ago(1000) });
     const { stack, device } = await synced(t, shop);
-    shop.setStatus(shop.subscribe(shop.club, { type: "test" }), "alive");
+    const tested = shop.subscribe(shop.club, { type: "test" });
+    shop.emit("ping", "subscription_updated", tested);
     await stack.settled();
     await device.refresh();
     assert.deepEqual(await allTime(device), ["$0.00", 1]);
     assert.deepEqual(await tags(device), [null, "Free trial"]);
     assert.equal(await mrr(device), "$10.00");
-});
-
-test("a subscriber's amount is the newest charge, or after a prorated upgrade the tier's price", async t => {
-    const shop = emptyShop();
-    const euros = shop.addProduct({
-        name: "Euro Club",
-        currency: "eur",
-        usdRate: 1.1,
-        tiers: { Basic: { monthly: 1000 }, Pro: { monthly: 2000 } },
-    });
-    const discounted = shop.subscribe(shop.club, ago(40 * DAY_MS));
-    shop.charge(discounted, { price: 800, ...ago(9 * DAY_MS) });
-    const upgraded = shop.subscribe(shop.club, ago(10 * DAY_MS));
-    shop.changeTier(upgraded, "Pro", { price: 1833 });
-    const abroad = shop.subscribe(euros, ago(10 * DAY_MS));
-    shop.changeTier(abroad, "Pro", { price: 1430 });
-    const repriced = shop.subscribe(shop.club, ago(32 * DAY_MS));
-    shop.changeTier(repriced, "Basic", { price: 900, ...ago(DAY_MS) });
-    const { device } = await synced(t, shop);
-
-    const rows = await device.rows("subscribers");
-    const amounts = [discounted, upgraded, abroad, repriced].map(
-        ({ id }) => rows.find(row => row.id === id).amountCents,
-    );
-    assert.deepEqual(amounts, [800, 2500, 2200, 900]);
-});
-
-test("an amount that cannot be known is no guess, and MRR is an estimate", async t => {
-    const shop = emptyShop();
-    shop.changeTier(shop.subscribe(shop.club, ago(DAY_MS)), "Pro", { price: 1600 });
-    delete shop.club.tiers.Pro;
-    const { device } = await synced(t, shop);
-    assert.equal((await device.rows("subscribers"))[0].amountCents, null);
-    assert.equal((await device.figures()).mrr.certainty, "estimate");
 });
 
 test("only alive subscribers count, whatever status Gumroad invents", async t => {
@@ -169,7 +212,7 @@ test("only alive subscribers count, whatever status Gumroad invents", async t =>
         "pending_failure",
         "payment_method_update_required",
     ];
-    for (const status of statuses) shop.setStatus(shop.subscribe(shop.club), status);
+    for (const status of statuses) shop.subscribe(shop.club).setStatus(status);
     const { device } = await synced(t, shop);
     const held = (await device.rows("subscribers")).map(({ status }) => status);
     assert.deepEqual(held.sort(), ["alive", "cancelled", "failed_payment", "other"]);

@@ -75,6 +75,7 @@ test("a device that was away for weeks catches up at the cost of what it missed"
     await other.refresh();
     for (let day = 0; day < 40; day++) {
         passTime(DAY_MS);
+        shop.renewDue();
         for (let sold = 0; sold < 5; sold++) shop.sell(shop.products[0]);
         shop.refund(shop.listed.sales[day * 7]);
         await stack.settled();
@@ -147,6 +148,7 @@ test("a catch-up after weeks with no webhooks reads what was missed, and little 
     const { stack, device } = await withoutWebhooks(t, shop);
     for (let sold = 0; sold < 400; sold++) {
         passTime(2 * HOUR_MS);
+        shop.renewDue();
         shop.sell(shop.products[0]);
     }
     const urls = await stack.requestsDuring(() => device.refresh());

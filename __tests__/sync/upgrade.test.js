@@ -4,9 +4,10 @@ import { join } from "node:path";
 import { afterEach, test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { STORED_AT, storedShops } from "../fixtures/0.1.0/shops.js";
-import { MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
+import { MINUTE_MS, restoreClock, setClock } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { eventually, isSalesPage, stackFor } from "../support/stack.js";
+import { comparable, truthOf } from "../support/truth.js";
 
 afterEach(restoreClock);
 
@@ -15,7 +16,7 @@ const stored = name =>
 
 /** Today's backend on the DATA_DIR that 0.1.0 wrote, with Gumroad down, and a device on 0.1.0's cache. */
 const upgraded = async (t, name) => {
-    passTime(STORED_AT + 10 * MINUTE_MS - Date.now());
+    setClock(STORED_AT + 10 * MINUTE_MS);
     const shops = storedShops();
     const { tokenKey, devices } = JSON.parse(stored("devices.json.gz"));
     const stack = await stackFor(t, Object.values(shops));
@@ -38,7 +39,12 @@ test("what 0.1.0 stored opens whole with Gumroad down, and is not imported again
         await device.assertEquals(shop);
         await device.assertHasBuyers(shop);
     };
-    await isWhole();
+    const { mrrCents, ...periods } = comparable(await device.figures());
+    assert.deepEqual({ ...periods, mrrCents: mrrCents + 4000 }, truthOf(shop));
+    await device.assertHasBuyers(shop);
+
+    // The member whom 0.1.0 took to pay $10 is worked out again, from the ledger alone.
+    await stack.settled();
     assert.equal((await device.refresh()).cause, "gumroadFailing");
     await isWhole();
     const newDevice = new Device(stack, device.token);

@@ -60,7 +60,7 @@ export const openDatabase = async dataDir => {
     return db;
 };
 
-export const isStorageError = error => /^SQLITE_/.test(error.code);
+export const isStorageError = error => /^SQLITE_(?!CONSTRAINT|ERROR)/.test(error.code);
 
 /** Rejects if the database cannot be written to, as on a full disk. */
 export const checkWritable = db => db.raw("PRAGMA user_version = 0");

@@ -1,17 +1,19 @@
 import { z } from "zod";
-import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
-import { id, optionalText, pageOf, readableRows } from "./replies.js";
+import { id, optionalText, pageOf, readableRows, recurrence, seconds } from "./replies.js";
 
 export const SUBSCRIBERS_PER_PAGE = 100;
 
+// For each of Gumroad's statuses, the API's `status`, and the finer `state` that MRR is explained by.
 const STATUSES = new Map([
-    ["alive", "alive"],
-    ["pending_cancellation", "cancelled"],
-    ["cancelled", "cancelled"],
-    ["pending_failure", "failed_payment"],
-    ["failed_payment", "failed_payment"],
-    ["fixed_subscription_period_ended", "ended"],
+    ["alive", { status: "alive", state: "alive" }],
+    ["pending_cancellation", { status: "cancelled", state: "cancelling" }],
+    ["cancelled", { status: "cancelled", state: "left" }],
+    ["pending_failure", { status: "failed_payment", state: "failing" }],
+    ["payment_method_update_required", { status: "other", state: "failing" }],
+    ["failed_payment", { status: "failed_payment", state: "left" }],
+    ["fixed_subscription_period_ended", { status: "ended", state: "left" }],
 ]);
+const UNKNOWN_STATUS = { status: "other", state: "unknown" };
 
 const tierRow = z.object({
     name: z.string(),
@@ -80,7 +82,8 @@ const subscriberRow = z
     .object({
         id,
         product_id: id,
-        recurrence: z.enum(Object.keys(MONTHS_BY_RECURRENCE)),
+        recurrence,
+        free_trial_ends_at: seconds.nullable().catch(null),
         status: optionalText,
         purchase_ids: z.array(id),
     })
@@ -88,7 +91,8 @@ const subscriberRow = z
         id: row.id,
         productId: row.product_id,
         recurrence: row.recurrence,
-        status: STATUSES.get(row.status) ?? "other",
+        ...(STATUSES.get(row.status) ?? UNKNOWN_STATUS),
+        trialEndsAt: row.free_trial_ends_at,
         chargeIds: JSON.stringify(row.purchase_ids.toSorted()),
     }));
 

@@ -1,7 +1,14 @@
 import { z } from "zod";
+import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
 import { GumroadError } from "./errors.js";
 
 export const id = z.string().min(1).max(200);
+
+export const recurrence = z.enum(Object.keys(MONTHS_BY_RECURRENCE));
+
+export const seconds = z.iso
+    .datetime({ offset: true })
+    .transform(iso => Math.floor(Date.parse(iso) / 1000));
 
 /** Text that Gumroad may omit, null or leave empty. */
 export const optionalText = z.string().trim().min(1).nullable().catch(null);

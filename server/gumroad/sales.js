@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { nowInSeconds, utcDayOf } from "../days.js";
-import { id, optionalText, pageOf } from "./replies.js";
+import { amountIn, foreignPriceIn } from "./currencies.js";
+import { productCurrenciesFor, refundedCentsOf } from "./refunds.js";
+import { id, optionalText, pageOf, recurrence, seconds } from "./replies.js";
 
 export const SALES_PER_PAGE = 10;
 // Gumroad opened in 2011.
@@ -11,9 +13,6 @@ const DEFAULT_TIER = "Untitled";
 const DAYSTAMP = /^(\d\d?) (\w{3}) (\d{4}) +(\d\d?):(\d\d) ([AP])M/;
 
 const flag = z.boolean().nullish().transform(Boolean);
-const seconds = z.iso
-    .datetime({ offset: true })
-    .transform(iso => Math.floor(Date.parse(iso) / 1000));
 
 // Strict about what bears on money, and forgiving about the rest.
 const saleRow = z.object({
@@ -30,6 +29,7 @@ const saleRow = z.object({
     is_gift_receiver_purchase: flag,
     free_trial_ends_on: optionalText,
     subscription_id: optionalText,
+    subscription_duration: recurrence.nullable().catch(null),
     order_id: z.union([z.int(), z.string()]).transform(String).nullable().catch(null),
     quantity: z.int().positive().catch(1),
     variants: z.record(z.string(), z.string()).catch({}),
@@ -45,22 +45,6 @@ const saleRow = z.object({
     country_iso2: optionalText,
 });
 
-/** The amount in "€1,200.50 a month" or "99¢", in major units; null when there is none above 0. */
-const amountIn = text => {
-    const [, digits, cents] = text?.match(/(\d[\d,]*(?:\.\d+)?)(¢)?/) ?? [];
-    return Number(digits?.replaceAll(",", "")) / (cents ? 100 : 1) || null;
-};
-
-/** Null when Gumroad says that part was refunded but not how much. */
-const refundedCentsOf = row => {
-    if (row.refunded) return row.price;
-    if (!row.partially_refunded) return 0;
-    // Both amounts are in the listing currency, so their ratio holds for the USD price too.
-    const left = amountIn(row.amount_refundable_in_currency);
-    const total = amountIn(row.formatted_total_price);
-    return left && left <= total ? row.price - Math.round((row.price * left) / total) : null;
-};
-
 /** Seconds by which the seller's time zone, in which the summary cuts its days, is ahead of UTC. */
 const utcOffsetOf = row => {
     const [, date, month, year, hour, minute, half] = row.daystamp?.match(DAYSTAMP) ?? [];
@@ -70,7 +54,8 @@ const utcOffsetOf = row => {
     return local - (row.created_at - (row.created_at % 60));
 };
 
-const saleOf = row => {
+const saleOf = (row, productCurrency) => {
+    const refundedCents = refundedCentsOf(row, productCurrency);
     const options = Object.values(row.variants);
     return {
         id: row.id,
@@ -78,7 +63,8 @@ const saleOf = row => {
         day: utcDayOf(row.created_at + utcOffsetOf(row)),
         kind: row.free_trial_ends_on && !row.recurring_charge ? "trial" : "sale",
         priceCents: row.price,
-        refundedCents: refundedCentsOf(row) ?? 0,
+        refundedCents: refundedCents ?? 0,
+        isRefundUnstated: refundedCents === null,
         isRefunded: row.refunded,
         isChargedBack: row.chargedback,
         productId: row.product_id,
@@ -87,6 +73,10 @@ const saleOf = row => {
         quantity: row.quantity,
         isUpgrade: row.is_upgrade_purchase,
         listingAmount: amountIn(row.formatted_total_price),
+        foreignPrice: row.price > 0 ? foreignPriceIn(row.formatted_total_price) : null,
+        // The member's recurrence as this is read, which need not be the one that the row was for.
+        seenRecurrence: row.subscription_duration,
+        seenAt: row.subscription_id && nowInSeconds(),
         orderId: row.order_id,
         productName: row.product_name ?? "Unnamed product",
         variant: options.filter(name => name !== DEFAULT_TIER).join(", ") || null,
@@ -102,19 +92,22 @@ const saleOf = row => {
 
 const isShadow = row => row.is_bundle_product_purchase || row.is_gift_receiver_purchase;
 
-const salesOf = (rows, newerThanAll) => {
+const salesOf = async (send, rows, newerThanAll) => {
     const page = { sales: [], unreadable: [], seenIds: [], oldestAt: newerThanAll };
-    for (const raw of rows) {
-        const row = saleRow.safeParse(raw).data;
+    const parsed = rows.map(raw => saleRow.safeParse(raw).data);
+    const currencies = await productCurrenciesFor(send, parsed.filter(Boolean));
+    for (const [place, raw] of rows.entries()) {
+        const row = parsed[place];
         const rowId = id.safeParse(raw?.id).data;
         // A row with no time of its own is no newer than the one before it.
         page.oldestAt = seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
         page.seenIds.push(rowId);
-        if (!row || refundedCentsOf(row) === null) {
+        if (!row) {
             page.unreadable.push({ id: rowId ?? `at ${page.oldestAt}`, createdAt: page.oldestAt });
+            continue;
         }
-        if (row) page.utcOffset ??= utcOffsetOf(row);
-        if (row && !isShadow(row)) page.sales.push(saleOf(row));
+        page.utcOffset ??= utcOffsetOf(row);
+        if (!isShadow(row)) page.sales.push(saleOf(row, currencies.get(row.product_id)));
     }
     return page;
 };
@@ -127,14 +120,14 @@ export const getSalesPage = async (send, { after, before, productId, orderId, ke
     });
     const { rows, nextKey } = pageOf(json, "sales");
     const now = nowInSeconds();
-    return { ...salesOf(rows, Math.min(reachedAt ?? now, now)), nextKey, readNo };
+    return { ...(await salesOf(send, rows, Math.min(reachedAt ?? now, now))), nextKey, readNo };
 };
 
 /** Gumroad answers by id for rows that it does not list, so this alone never proves a sale. */
 export const getSale = async (send, saleId, sellerBuyerId) => {
     const { json, readNo } = await send({ path: `/v2/sales/${encodeURIComponent(saleId)}` });
     return {
-        ...salesOf(json.sale ? [json.sale] : [], nowInSeconds()),
+        ...(await salesOf(send, json.sale ? [json.sale] : [], nowInSeconds())),
         isOwnPurchase: Boolean(sellerBuyerId) && json.sale?.purchaser_id === sellerBuyerId,
         readNo,
     };

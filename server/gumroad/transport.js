@@ -1,4 +1,5 @@
 import { setMaxListeners } from "node:events";
+import { Readable } from "node:stream";
 import getStream, { MaxBufferError } from "get-stream";
 import pRetry from "p-retry";
 import { parseJson } from "../../common/json.js";
@@ -93,7 +94,9 @@ export class Transport {
                     signal: flight.signal,
                 },
             );
-            const text = await getStream(response.body, { maxBuffer: LARGEST_REPLY_CHARACTERS });
+            // Node's fetch never ends a compressed body that is aborted as its last bytes are unpacked.
+            const body = Readable.fromWeb(response.body, { signal: flight.signal });
+            const text = await getStream(body, { maxBuffer: LARGEST_REPLY_CHARACTERS });
             return { response, text };
         } catch (error) {
             if (error instanceof MaxBufferError) {

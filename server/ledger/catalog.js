@@ -1,7 +1,11 @@
+import { nowInSeconds } from "../days.js";
 import { highestIn } from "../db/database.js";
-import { reprice } from "./amounts.js";
+import { reviewSubscriptions } from "./members.js";
 
-const GONE = { products: { isDeleted: true }, subscribers: { status: "other" } };
+const GONE = {
+    products: { isDeleted: true },
+    subscribers: { status: "other", state: "left", standing: "left" },
+};
 
 export const CATALOG_JSON = {
     products: row => ({
@@ -18,31 +22,51 @@ export const CATALOG_JSON = {
         isDeleted: Boolean(row.isDeleted),
         change: row.change,
     }),
-    subscribers: ({ id, productId, recurrence, status, amountCents, change }) => ({
-        id,
-        productId,
-        recurrence,
-        status,
-        amountCents,
-        change,
+    subscribers: row => ({
+        id: row.id,
+        productId: row.productId,
+        recurrence: row.paidRecurrence ?? row.recurrence,
+        status: row.status,
+        standing: row.standing,
+        amountCents: row.standing === "notCharged" ? 0 : row.amountCents,
+        lastAmountCents: row.amountCents,
+        isEstimate: Boolean(row.isEstimate),
+        change: row.change,
     }),
 };
 
-/** The subscribers whose amounts may have changed with these rows. */
-const AFFECTED_MEMBERS = {
-    products: (transaction, changes) => {
-        const repriced = changes.filter(({ before, row }) => before && before.tiers !== row.tiers);
-        const productIds = repriced.map(({ row }) => row.id);
-        return transaction.from("subscribers").whereIn("productId", productIds).pluck("id");
+/** Prices again the members for whom a page of each table may have changed the answer. */
+const REVIEWS = {
+    // A member's own price does not move with the list, which can only settle an estimate.
+    products: async (transaction, rows, changes) => {
+        const productIds = changes
+            .filter(({ before, row }) => before && before.tiers !== row.tiers)
+            .map(({ row }) => row.id);
+        const members = transaction.from("subscribers").whereIn("productId", productIds);
+        await reviewSubscriptions(
+            transaction,
+            await members.where({ isEstimate: true }).pluck("id"),
+        );
     },
-    subscribers: (transaction, changes) => changes.map(({ row }) => row.id),
+    subscribers: async (transaction, rows, changes) => {
+        const now = nowInSeconds();
+        const stored = await transaction.whereIn(
+            "subscribers",
+            "id",
+            rows.map(({ id }) => id),
+        );
+        const outdated = stored.filter(
+            ({ holdsUntil }) => holdsUntil !== null && holdsUntil <= now,
+        );
+        const ids = [...changes.map(({ row }) => row), ...outdated].map(({ id }) => id);
+        await reviewSubscriptions(transaction, ids, now);
+    },
 };
 
 /** Writes a page of "products" or "subscribers". */
 export const writeCatalog = (ledger, table, { rows, readNo }) =>
     ledger.transact(async transaction => {
-        const changes = await transaction.record(table, rows, readNo);
-        await reprice(transaction, await AFFECTED_MEMBERS[table](transaction, changes));
+        await REVIEWS[table](transaction, rows, await transaction.record(table, rows, readNo));
     });
 
 /** Ends a full read that began at `readNo`. Gumroad drops what has ended from its lists unannounced. */
@@ -51,7 +75,7 @@ export const finishCatalogRead = (ledger, table, { readNo, readAt, pages, hasUnr
         const unseen = await transaction
             .from(table)
             .where("readNo", "<", readNo)
-            .whereNot(GONE[table])
+            .whereNot(row => row.where(GONE[table]))
             .pluck("id");
         await transaction.record(
             table,

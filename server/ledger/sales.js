@@ -1,10 +1,18 @@
 import { isoOf } from "../../common/iso.js";
-import { worthOf } from "../../src/Revenue/worth.js";
 import { DAY_SECONDS, startOf, utcDayOf } from "../days.js";
-import { reprice } from "./amounts.js";
+import { highestIn } from "../db/database.js";
+import { reviewSubscriptions } from "./members.js";
 
 // The device files a sale by its time, and a product's present name is in the list of products.
-const FIXED_COLUMNS = ["createdAt", "orderId", "productName", "variant", "isRecurringCharge"];
+const FIXED_COLUMNS = [
+    "createdAt",
+    "orderId",
+    "productName",
+    "variant",
+    "isRecurringCharge",
+    "seenRecurrence",
+    "seenAt",
+];
 
 /** A whole sale but for its buyer. What the ledger has yet to learn of an older row is left out. */
 export const changeJson = (row, productName) => ({
@@ -13,7 +21,7 @@ export const changeJson = (row, productName) => ({
     productId: row.productId,
     productName: productName ?? row.productName ?? undefined,
     subscriptionId: row.subscriptionId,
-    kind: row.kind,
+    kind: row.isPlanChange ? "planChange" : row.kind,
     priceCents: row.priceCents,
     refundedCents: row.refundedCents,
     currency: "USD",
@@ -25,6 +33,8 @@ export const changeJson = (row, productName) => ({
         variant: row.variant,
         isRecurringCharge: Boolean(row.isRecurringCharge),
     }),
+    ...(row.foreignPrice && { foreignPrice: row.foreignPrice }),
+    ...(row.quantity > 1 && { quantity: row.quantity }),
 });
 
 /** These rows as changes, each under its product's present name. */
@@ -33,14 +43,24 @@ export const changesJson = async (tables, rows) => {
     return rows.map(row => changeJson(row, products.get(row.productId)?.name));
 };
 
-const ledgerRowOf = ({ buyer: _neverStored, ...sale }) => ({ ...sale, worthCents: worthOf(sale) });
+/** A refund that Gumroad's row does not state keeps the amount that the ledger has for it. */
+const ledgerRowsOf = async (transaction, sales) => {
+    const unstatedIds = sales.filter(sale => sale.isRefundUnstated).map(({ id }) => id);
+    const stored = await transaction.byId("sales", unstatedIds);
+    return sales.map(({ buyer: _neverStored, ...sale }) => ({
+        ...sale,
+        refundedCents: stored.get(sale.id)?.refundedCents ?? sale.refundedCents,
+    }));
+};
 
 /** Writes a page of listed sales, and answers with what changed. */
 export const writeSales = (ledger, { sales, unreadable, readNo }) =>
     ledger.transact(async transaction => {
-        const rows = sales.map(ledgerRowOf);
+        const rows = await ledgerRowsOf(transaction, sales);
         const changes = await transaction.record("sales", rows, readNo, FIXED_COLUMNS);
-        await reprice(transaction, changes.map(({ row }) => row.subscriptionId).filter(Boolean));
+        const subscriptionIds = changes.map(({ row }) => row.subscriptionId).filter(Boolean);
+        const planChangeIds = await reviewSubscriptions(transaction, subscriptionIds);
+        for (const { row } of changes) row.isPlanChange ||= planChangeIds.includes(row.id);
         const mendedCount = await transaction
             .from("unreadableSales")
             .whereIn(
@@ -57,9 +77,13 @@ export const writeSales = (ledger, { sales, unreadable, readNo }) =>
         return changes;
     });
 
+export const unstatedRefundsIn = tables => tables.from("sales").whereRaw("isRefundUnstated");
+
+/** The time of the newest sale whose worth is not known, or null. */
 export const newestUnreadableAt = async tables => {
-    const { newest } = await tables.from("unreadableSales").max({ newest: "createdAt" }).first();
-    return newest === null ? null : isoOf(newest);
+    const unsettled = unstatedRefundsIn(tables).where({ refundedCents: 0 });
+    const newest = await highestIn([tables.from("unreadableSales"), unsettled], "createdAt");
+    return newest ? isoOf(newest) : null;
 };
 
 export const countOf = async query => (await query.count({ count: "*" }).first()).count;

@@ -4,6 +4,7 @@ import { forEachAtOnce } from "../jobs.js";
 import { daySums, oldestDayIn } from "../ledger/sales.js";
 import { acceptedGaps, Gap } from "./gaps.js";
 import { LATEST_ARRIVAL_DAYS } from "./newSales.js";
+import { settleUnstatedRefunds } from "./unstatedRefunds.js";
 
 const DAYS_AT_ONCE = 4;
 
@@ -72,5 +73,6 @@ export const audit = async ({ ledger, reader, recent }, send) => {
         DAYS_AT_ONCE,
         gap => gap.settle(ledger, pagesOfSellerDay({ ledger, reader }, send, gap.id)),
     );
+    await settleUnstatedRefunds({ ledger, recent }, theirs);
     return true;
 };

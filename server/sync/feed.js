@@ -78,7 +78,11 @@ export class Feed {
             // A newer charge may be unread, so no amount is given, and every row will be sent again.
             return {
                 ...reply,
-                subscribers: shown.map(row => ({ ...row, amountCents: null })),
+                subscribers: shown.map(row => ({
+                    ...row,
+                    amountCents: null,
+                    lastAmountCents: null,
+                })),
                 since: position.hasMore ? position.since : `${transaction.epoch}.0`,
             };
         });

@@ -24,7 +24,8 @@ const unpricedAmong = async (ledger, members, readFrom) => {
     // An upgrade is charged less than the plan's price, so it does not price a member by itself.
     const priced = new Set(
         charges
-            .filter(charge => !charge.isUpgrade && charge.createdAt >= startOf(readFrom))
+            .filter(charge => charge.kind === "sale" && !charge.isUpgrade)
+            .filter(charge => charge.createdAt >= startOf(readFrom))
             .map(charge => charge.subscriptionId),
     );
     return members

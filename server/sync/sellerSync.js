@@ -3,6 +3,7 @@ import { sessionEnded } from "../errors.js";
 import { GumroadClient } from "../gumroad/client.js";
 import { Priority } from "../gumroad/share.js";
 import { allEnded, Jobs } from "../jobs.js";
+import { reviewOldAmounts } from "../ledger/members.js";
 import { audit } from "./audit.js";
 import { Catalog } from "./catalog.js";
 import { runDailyPass } from "./dailyPass.js";
@@ -60,6 +61,9 @@ export class SellerSync {
         this.dailyPass = tasks.add({ name: "A daily pass", checks: "history" }, () =>
             runDailyPass({ gumroad, ledger, reader, recent, newSales, catalog, reread }),
         );
+        this.oldAmounts = tasks.add({ name: "Working out stored amounts", checks: "members" }, () =>
+            reviewOldAmounts(ledger),
+        );
         this.feed = new Feed({ gumroad, ledger, buyers, tasks, newSales });
         this.walks = new Walks({
             ...parts,
@@ -72,9 +76,13 @@ export class SellerSync {
 
         reader.on("page", ({ changes }) => {
             const live = changes.filter(change => !change.isBackfill);
-            const arrivals = live.filter(change => !change.before).map(change => change.row);
+            const arrivals = live
+                .filter(({ before, row }) => !before && !row.isPlanChange)
+                .map(({ row }) => row);
             recent.note(changes);
             catalog.noteSales(live);
+            // Only the summary can say how much was refunded.
+            if (live.some(({ row }) => row.isRefundUnstated)) this.audit.run();
             if (arrivals.length > 0) jobs.start("An alert", relay.announce(sellerId, arrivals));
         });
     }
@@ -82,7 +90,14 @@ export class SellerSync {
     /** Starts, or after a restart takes up, whatever has not been read yet. */
     start() {
         if (!this.ledger.isImported) this.newSales.firstPage.run();
-        for (const task of [this.import.task, this.newSales.catchUp, this.reread.task]) task.run();
+        for (const task of [
+            this.oldAmounts,
+            this.import.task,
+            this.newSales.catchUp,
+            this.reread.task,
+        ]) {
+            task.run();
+        }
         this.jobs.track(this.catalog.products.readOnce());
         if (this.ledger.isImported) this.import.members.run();
     }

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "../Config/money.js";
 import { describeProblem } from "../Config/notices.js";
-import { activePlanOf, PLANS } from "../Revenue/plans.js";
-import { useEntitlement } from "../stores/entitlement.js";
+import { PLANS } from "../Revenue/plans.js";
 import { useAccess } from "../stores/access.js";
 import { refresh, useSync } from "../stores/sync.js";
 import Banner from "./Banner.jsx";
@@ -11,15 +10,15 @@ import { useMtr } from "./useMtr.js";
 
 const OverLimitBanner = () => {
     const navigation = useNavigation();
-    const plan = PLANS[useEntitlement(({ entitlement }) => activePlanOf(entitlement))];
-    const { mtrText } = useMtr();
+    const { plan, mtrText } = useMtr();
+    const { name, limitCents } = PLANS[plan];
     return (
         <Banner
             testID="banner-over-limit"
             tone="amber"
             icon="lock-outline"
-            title={`Over the ${plan.name} limit`}
-            message={`Your monthly tracked revenue is ${mtrText}, and the limit is ${formatMoney(plan.limitCents)}.`}
+            title={`Over the ${name} limit`}
+            message={`Your monthly tracked revenue is ${mtrText}, and the limit is ${formatMoney(limitCents)}.`}
         >
             <Button label="See plans" onPress={() => navigation.navigate("Plans")} />
         </Banner>

@@ -1,6 +1,8 @@
 const shared = {
     onBrand: "#FFFFFF",
+    onBrandFill: "rgba(255, 255, 255, 0.2)",
     button: "#1976D2",
+    summaryGradient: ["#1976D2", "#0D47A1"],
     brandGradient: ["#1976D2", "#2196F3", "#42A5F5"],
     tileGradients: {
         today: ["#42A5F5", "#1565C0"],

@@ -15,10 +15,10 @@ const wholeDollars = new Intl.NumberFormat("en-US", {
     maximumFractionDigits: 0,
 });
 
+export const formatDollars = cents => wholeDollars.format(cents / 100);
+
 /** An estimate has no cents, so that it is never taken for exact. Null for a figure that is not known. */
 export const formatFigure = ({ totalCents, certainty }) => {
     if (certainty === "unknown") return null;
-    return certainty === "exact"
-        ? formatMoney(totalCents)
-        : `≈ ${wholeDollars.format(totalCents / 100)}`;
+    return certainty === "exact" ? formatMoney(totalCents) : `≈ ${formatDollars(totalCents)}`;
 };

@@ -4,6 +4,7 @@ export const DOUBTS = {
     catchingUp: "Reading new sales",
     unreadableSale: "A sale can't be read",
     unpricedMembers: "Some amounts unknown",
+    estimatedMembers: "Some amounts estimated",
 };
 
 const CAUSES = {

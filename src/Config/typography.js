@@ -16,6 +16,7 @@ const style = (fontFamily, fontSize) => ({
 });
 
 export const TEXT_STYLES = {
+    figure: style(FONTS.semiBold, 32),
     display: style(FONTS.semiBold, 24),
     title: style(FONTS.semiBold, 20),
     heading: style(FONTS.semiBold, 18),

@@ -10,6 +10,17 @@ const RECURRENCES = {
     every_two_years: { name: "Every two years", period: "every 2 years" },
 };
 
+const STANDINGS = {
+    paying: "Active",
+    trial: "On trial",
+    cancelling: "Cancelling",
+    failing: "Payment failing",
+    notCharged: "Not being charged",
+    left: "Ended",
+};
+
+export const standingName = standing => STANDINGS[standing] ?? "Not known";
+
 export const formatNumber = count => numbers.format(count);
 
 export const formatCount = (count, noun) =>

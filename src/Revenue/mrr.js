@@ -6,26 +6,54 @@ export const MONTHS_BY_RECURRENCE = {
     every_two_years: 24,
 };
 
-const mrrOfOne = ({ amountCents, recurrence, productId }) => {
-    const mrrCents = Math.round((amountCents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]);
+/** The members whom the MRR screen lists under its groups, to explain the total. */
+const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged"];
+
+const oneMember = (cents, recurrence) => ({
+    count: 1,
+    mrrCents: Math.round((cents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]),
+});
+
+const mrrOfOne = member => {
+    const { status, standing, amountCents, lastAmountCents, recurrence, productId } = member;
+    const isAlive = status === "alive";
+    const isCounted = isAlive && standing !== "notCharged";
+    const share = oneMember(amountCents, recurrence);
     return {
-        totalCents: mrrCents,
-        unpricedCount: Number(amountCents === null),
-        byRecurrence: { [recurrence]: { count: 1, mrrCents } },
-        activeByProduct: { [productId]: 1 },
+        totalCents: isCounted ? share.mrrCents : 0,
+        unpricedCount: Number(isAlive && amountCents === null),
+        byRecurrence: isCounted ? { [recurrence]: share } : {},
+        activeByProduct: isAlive ? { [productId]: 1 } : {},
+        asides: {
+            ...(ASIDES.includes(standing) && {
+                [standing]: oneMember(lastAmountCents, recurrence),
+            }),
+            ...(isAlive && member.isEstimate && { estimated: share }),
+        },
     };
 };
 
+const addGroups = (sum, groups = {}) => {
+    for (const [name, { count, mrrCents }] of Object.entries(groups)) {
+        sum[name] ??= { count: 0, mrrCents: 0 };
+        sum[name].count += count;
+        sum[name].mrrCents += mrrCents;
+    }
+};
+
 export const addMrr = summaries => {
-    const sum = { totalCents: 0, unpricedCount: 0, byRecurrence: {}, activeByProduct: {} };
+    const sum = {
+        totalCents: 0,
+        unpricedCount: 0,
+        byRecurrence: {},
+        activeByProduct: {},
+        asides: {},
+    };
     for (const summary of summaries) {
         sum.totalCents += summary.totalCents;
         sum.unpricedCount += summary.unpricedCount;
-        for (const [recurrence, group] of Object.entries(summary.byRecurrence)) {
-            sum.byRecurrence[recurrence] ??= { count: 0, mrrCents: 0 };
-            sum.byRecurrence[recurrence].count += group.count;
-            sum.byRecurrence[recurrence].mrrCents += group.mrrCents;
-        }
+        addGroups(sum.byRecurrence, summary.byRecurrence);
+        addGroups(sum.asides, summary.asides);
         for (const [productId, count] of Object.entries(summary.activeByProduct)) {
             sum.activeByProduct[productId] = (sum.activeByProduct[productId] ?? 0) + count;
         }
@@ -34,8 +62,14 @@ export const addMrr = summaries => {
 };
 
 /** Each alive subscriber's monthly share is rounded to a cent before the shares are summed. */
-export const mrrOf = subscribers =>
-    addMrr(subscribers.filter(({ status }) => status === "alive").map(mrrOfOne));
+export const mrrOf = subscribers => addMrr(subscribers.map(mrrOfOne));
+
+export const countedMembersOf = ({ byRecurrence }) =>
+    Object.values(byRecurrence).reduce((sum, { count }) => sum + count, 0);
+
+/** The asides that have members. */
+export const mrrAsidesOf = ({ asides }) =>
+    ASIDES.filter(name => asides[name]).map(name => ({ name, ...asides[name] }));
 
 /** The groups to show: the usual four always, and two-year plans only when they have members. */
 export const mrrGroupsOf = ({ byRecurrence }) =>

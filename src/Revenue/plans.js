@@ -16,6 +16,11 @@ export const planLabelOf = entitlement =>
 
 export const isOverLimit = (plan, mtrCents) => mtrCents >= PLANS[plan].limitCents;
 
+const NEAR_LIMIT_SHARE = 0.9;
+
+export const isNearLimit = (plan, mtrCents) =>
+    mtrCents >= NEAR_LIMIT_SHARE * PLANS[plan].limitCents;
+
 /**
  * Whether figures may be shown: "open", "overLimit", or "unknown" while the last 30 days could still
  * turn out either way. Holding them back until then keeps them from flashing up and vanishing.

@@ -24,6 +24,7 @@ export const addTotals = totals => {
 export const tagOf = sale => {
     if (sale.kind === "test") return "Test";
     if (sale.kind === "trial") return "Free trial";
+    if (sale.kind === "planChange") return "Plan change";
     if (sale.isRefunded) return "Refunded";
     if (sale.isChargedBack) return "Chargeback";
     return sale.refundedCents > 0 ? "Partly refunded" : null;

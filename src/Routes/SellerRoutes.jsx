@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import BrandScreen from "../Components/BrandScreen.jsx";
 import { useColors } from "../Components/useColors.js";
 import { FONTS } from "../Config/typography.js";
+import DifferencesScreen from "../Screens/dashboard/DifferencesScreen.jsx";
 import MrrScreen from "../Screens/dashboard/MrrScreen.jsx";
 import LockScreen from "../Screens/lock/LockScreen.jsx";
 import PlansScreen from "../Screens/plans/PlansScreen.jsx";
@@ -64,6 +65,7 @@ const Navigator = props => {
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Mrr" component={MrrScreen} />
+                <Stack.Screen name="Differences" component={DifferencesScreen} />
                 <Stack.Screen name="Plans" component={PlansScreen} />
             </Stack.Navigator>
         </NavigationContainer>

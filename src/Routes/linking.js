@@ -22,6 +22,7 @@ export const LINKING = {
                 },
             },
             Mrr: "app/mrr",
+            Differences: "app/figures",
             Plans: "app/plans",
         },
     },

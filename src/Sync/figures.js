@@ -71,7 +71,8 @@ const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     const mrr = addMrr(indexes.subscribers.map(({ sums }) => sums));
     if (!subscribers.isRead) return { ...mrr, ...UNKNOWN, readAt: null };
     const isShort = subscribers.hasUnreadable || mrr.unpricedCount > 0;
-    return { ...mrr, ...sureBut(isShort ? "unpricedMembers" : null), readAt: membersReadAt };
+    const doubt = isShort ? "unpricedMembers" : mrr.asides.estimated ? "estimatedMembers" : null;
+    return { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
 };
 
 /** All that the Dashboard shows, for periods that begin at `starts`. */

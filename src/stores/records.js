@@ -40,6 +40,12 @@ export const useProducts = () => useAllProducts(listed);
 
 export const useProductNames = () => useAllProducts(namesById);
 
+/** The member whom a sale was to, or null if Gumroad no longer lists them. */
+export const useMemberOf = ({ productId, subscriptionId: id }) =>
+    useCached(["subscribers", id], async cache => {
+        return (await cache.lookUp("subscribers", [{ productId, id }])).get(id) ?? null;
+    });
+
 /** The sale at `position` in the list that `index` describes. While it is shown, its buyer comes first. */
 export const useSaleAt = (index, position) => {
     const sync = useSync(state => state.sync);

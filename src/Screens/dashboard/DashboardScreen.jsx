@@ -9,12 +9,14 @@ import { useSession } from "../../stores/session.js";
 import FigureNotes from "./FigureNotes.jsx";
 import FigureTiles from "./FigureTiles.jsx";
 import ImportProgress from "./ImportProgress.jsx";
+import NearLimitBanner from "./NearLimitBanner.jsx";
 
 const DashboardScreen = () => {
     const sellerName = useSession(({ session }) => session?.sellerName);
     const figures = useFigures();
     return (
         <Screen title={`Welcome, ${sellerName}`} isSynced>
+            <NearLimitBanner />
             <Page testID="dashboard" maxWidth={SIZE.page} refreshControl={usePullToRefresh()}>
                 <FigureTiles />
                 {figures && (!figures.all.isRead || figures.mrr.certainty === "unknown") && (

@@ -5,6 +5,7 @@ import { formatFigure } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 import { formatCount } from "../../Config/wording.js";
+import { countedMembersOf } from "../../Revenue/mrr.js";
 import { useAccess } from "../../stores/access.js";
 import { useFigures } from "../../stores/records.js";
 import FigureTile from "./FigureTile.jsx";
@@ -19,14 +20,16 @@ const CHARACTER_WIDTH = 0.58 * TEXT_STYLES.title.fontSize;
 const FEWEST_CHARACTERS = 10;
 
 const figureOf = (figures, id) => {
-    const { count, doubt, activeByProduct = {} } = figures[id];
+    const { count, doubt } = figures[id];
     const amount = formatFigure(figures[id]);
-    const members = Object.values(activeByProduct).reduce((sum, active) => sum + active, 0);
     return (
         amount && {
             amount,
             doubt,
-            count: id === "mrr" ? formatCount(members, "subscriber") : formatCount(count, "sale"),
+            count:
+                id === "mrr"
+                    ? formatCount(countedMembersOf(figures.mrr), "subscriber")
+                    : formatCount(count, "sale"),
         }
     );
 };

@@ -4,7 +4,6 @@ import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
 import { useMtr } from "../../Components/useMtr.js";
 import { Billing } from "../../Device/billing.js";
-import { activePlanOf } from "../../Revenue/plans.js";
 import { buyPlan, useEntitlement } from "../../stores/entitlement.js";
 import PlanCard from "./PlanCard.jsx";
 import StoreDialog from "./StoreDialog.jsx";
@@ -16,15 +15,15 @@ const PlansScreen = ({ navigation }) => {
         queryFn: Billing.getProducts,
     });
     const entitlement = useEntitlement(state => state.entitlement);
-    const { mtrCents, mtrText } = useMtr();
-    const plan = activePlanOf(entitlement);
+    const { plan, mtrCents, mtrText, usageText } = useMtr();
     const buy = async planId => (await buyPlan(planId)) && navigation.goBack();
     return (
         <Screen title="Plans" onBack={() => navigation.goBack()}>
             <Page>
                 <Headline
-                    title={mtrText}
-                    caption="Monthly tracked revenue (MTR): your sales in the past 30 days"
+                    testID="mtr"
+                    title={usageText}
+                    caption={`Monthly tracked revenue (MTR) is your sales in the past 30 days: ${mtrText}`}
                 />
                 {plan !== "free" && entitlement.expiresAt && (
                     <Subscription entitlement={entitlement} />

@@ -31,7 +31,7 @@ const SettingsScreen = ({ navigation }) => {
     const isDenied = useAlerts(alerts => alerts.isDenied);
     // Biometrics also read as missing during a lockout, so a lock that is on stays in hand.
     const canLock = useLock(lock => lock.isAvailable !== false) || biometricLock;
-    const { mtrText } = useMtr();
+    const { usageText } = useMtr();
     const [isConfirming, setIsConfirming] = useState(false);
 
     return (
@@ -92,7 +92,7 @@ const SettingsScreen = ({ navigation }) => {
                         icon="star-outline"
                         tone="amber"
                         title={planLabelOf(entitlement)}
-                        caption={`Your plan. Monthly tracked revenue: ${mtrText}`}
+                        caption={`Your plan. Monthly tracked revenue: ${usageText}`}
                     />
                     <IconRow
                         testID="upgrade"

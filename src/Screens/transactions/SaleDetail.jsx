@@ -6,9 +6,11 @@ import Headline from "../../Components/Headline.jsx";
 import Page from "../../Components/Page.jsx";
 import { formatDateTime } from "../../Config/dates.js";
 import { formatMoney } from "../../Config/money.js";
+import { formatNumber } from "../../Config/wording.js";
 import { worthOf } from "../../Revenue/worth.js";
 import { useProductNames, useSale } from "../../stores/records.js";
 import Buyer from "./Buyer.jsx";
+import Membership from "./Membership.jsx";
 import { productNameOf } from "./productName.js";
 import SaleTag from "./SaleTag.jsx";
 
@@ -47,14 +49,24 @@ const SaleDetail = ({ params }) => {
                 <SaleTag sale={sale} />
             </Headline>
             <Buyer sale={sale} hasFailed={hasFailed} onRetry={retry} />
+            {sale.subscriptionId && <Membership sale={sale} />}
             <Card isGroup>
-                {sale.variant && <Field name="Variant" value={sale.variant} />}
-                {sale.subscriptionId && sale.isRecurringCharge !== undefined && (
+                {sale.foreignPrice && (
                     <Field
-                        name="Subscription"
-                        value={sale.isRecurringCharge ? "Renewal" : "First charge"}
+                        name="Buyer was charged"
+                        value={`${sale.foreignPrice} (${formatMoney(sale.priceCents)})`}
                     />
                 )}
+                {sale.quantity && <Field name="Quantity" value={formatNumber(sale.quantity)} />}
+                {sale.variant && <Field name="Variant" value={sale.variant} />}
+                {sale.subscriptionId &&
+                    sale.kind === "sale" &&
+                    sale.isRecurringCharge !== undefined && (
+                        <Field
+                            name="Subscription"
+                            value={sale.isRecurringCharge ? "Renewal" : "First charge"}
+                        />
+                    )}
                 <Field name="Refunded" value={refundOf(sale)} />
                 {worthOf(sale) !== sale.priceCents && (
                     <Field name="Counts as" value={formatMoney(worthOf(sale))} />

@@ -1,0 +1,3 @@
+export const DAY_SECONDS = 86_400;
+
+export const nowInSeconds = () => Math.floor(Date.now() / 1000);

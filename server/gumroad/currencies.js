@@ -1,0 +1,29 @@
+// The least that Gumroad charges, in each currency's minor units (its config/currencies.json).
+const LEAST_CHARGES = {
+    GBP: 59,
+    EUR: 79,
+    INR: 7300,
+    HKD: 799,
+    TWD: 2999,
+    BRL: 533,
+    ZAR: 1300,
+    CHF: 100,
+    ILS: 700,
+    PHP: 4500,
+    KRW: 111_000,
+    PLN: 379,
+    CZK: 2149,
+};
+const USUAL_LEAST_CHARGE = 99;
+
+export const leastChargeIn = currency => LEAST_CHARGES[currency] ?? USUAL_LEAST_CHARGE;
+
+/** The amount in "€1,200.50 a month" or "99¢", in major units; null when there is none above 0. */
+export const amountIn = text => {
+    const [, digits, cents] = text?.match(/(\d[\d,]*(?:\.\d+)?)(¢)?/) ?? [];
+    return Number(digits?.replaceAll(",", "")) / (cents ? 100 : 1) || null;
+};
+
+/** "€12" for "€12 a month", and null for a price in US dollars. */
+export const foreignPriceIn = text =>
+    text && !/^(\$|\d+¢)/.test(text) ? text.replace(/ (a|every|x) .*/, "") : null;

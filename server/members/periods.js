@@ -1,0 +1,23 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { DAY_SECONDS } from "../days.js";
+
+dayjs.extend(utc);
+
+export const HOUR_SECONDS = 3600;
+/** The renewal of an Indian card stays in progress for 26 hours, and its period runs from the end of that. */
+export const SLOWEST_CHARGE_SECONDS = 27 * HOUR_SECONDS;
+/** So a renewal can be listed twice that long after the period of the last one seems to end. */
+export const LATEST_RENEWAL_SECONDS = 2 * SLOWEST_CHARGE_SECONDS;
+/** A member who is alive, and longer past due than this, is not being charged. */
+export const GRACE_SECONDS = 10 * DAY_SECONDS;
+
+export const endOfPeriod = (startAt, recurrence) =>
+    dayjs.unix(startAt).utc().add(MONTHS_BY_RECURRENCE[recurrence], "month").unix();
+
+/** Whether `at` is in the first `seconds` after the period that `charge` paid for. */
+export const isJustAfterPeriod = (charge, recurrence, at, seconds) => {
+    const lateness = at - endOfPeriod(charge.createdAt, recurrence);
+    return lateness >= 0 && lateness <= seconds;
+};

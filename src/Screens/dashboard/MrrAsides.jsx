@@ -1,0 +1,40 @@
+import Card from "../../Components/Card.jsx";
+import Field from "../../Components/Field.jsx";
+import SectionTitle from "../../Components/SectionTitle.jsx";
+import { formatFigure } from "../../Config/money.js";
+import { formatCount, standingName } from "../../Config/wording.js";
+import { mrrAsidesOf } from "../../Revenue/mrr.js";
+
+const NOTES = {
+    trial: "counted",
+    estimated: "counted until a renewal settles the price",
+    cancelling: "not counted",
+    failing: "not counted",
+    notCharged: "not counted, shown at what they last paid",
+};
+
+/** The members who explain why MRR moved, or is about to. */
+const MrrAsides = ({ mrr }) => {
+    const asides = mrrAsidesOf(mrr);
+    if (asides.length === 0) return null;
+    return (
+        <>
+            <SectionTitle>Behind the figure, per month</SectionTitle>
+            <Card testID="mrr-asides" isGroup>
+                {asides.map(({ name, count, mrrCents }) => (
+                    <Field
+                        key={name}
+                        name={name === "estimated" ? "Estimated" : standingName(name)}
+                        caption={`${formatCount(count, "member")}, ${NOTES[name]}`}
+                        value={formatFigure({
+                            totalCents: mrrCents,
+                            certainty: name === "estimated" ? "estimate" : "exact",
+                        })}
+                    />
+                ))}
+            </Card>
+        </>
+    );
+};
+
+export default MrrAsides;

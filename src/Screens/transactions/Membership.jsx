@@ -1,0 +1,29 @@
+import Card from "../../Components/Card.jsx";
+import Field from "../../Components/Field.jsx";
+import { formatFigure } from "../../Config/money.js";
+import { recurrencePeriod, standingName } from "../../Config/wording.js";
+import { useFigures, useMemberOf, useProducts } from "../../stores/records.js";
+
+const priceOf = ({ amountCents, isEstimate, recurrence }) => {
+    const certainty = isEstimate ? "estimate" : "exact";
+    return `${formatFigure({ totalCents: amountCents, certainty })} ${recurrencePeriod(recurrence)}`;
+};
+
+/** Where the member behind a sale stands today. An instalment plan has a subscription too, but no member. */
+const Membership = ({ sale }) => {
+    const member = useMemberOf(sale);
+    const areMembersRead = useFigures(({ mrr }) => mrr.certainty !== "unknown");
+    const product = useProducts()?.find(({ id }) => id === sale.productId);
+    if (!product?.isSubscription || member === undefined || sale.kind === "test") return null;
+    const standing = member ? member.standing : areMembersRead && "left";
+    return (
+        <Card testID="membership" isGroup>
+            <Field name="Member now" value={standingName(standing)} />
+            {member?.status === "alive" && member.amountCents > 0 && (
+                <Field name="Pays" value={priceOf(member)} />
+            )}
+        </Card>
+    );
+};
+
+export default Membership;
