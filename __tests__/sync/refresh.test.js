@@ -36,6 +36,15 @@ test("case 9: one refresh finds a late sale and an old refund, with every webhoo
     assert.ok(pageReads(urls).length <= 6, urls.join("\n"));
 });
 
+test("one refresh finds a late sale that is older than all the others", async t => {
+    const shop = emptyShop();
+    shop.sell(shop.book);
+    const { device } = await withoutWebhooks(t, shop);
+    shop.sell(shop.book, ago(40 * DAY_MS));
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
 test("a permanent difference from the summary is read again once, and hides nothing later", async t => {
     const shop = emptyShop();
     const moment = ago(20 * DAY_MS);

@@ -1,5 +1,5 @@
-import { addDays, DAY_SECONDS, daysFromToday, startOf, utcDayOf } from "../days.js";
-import { getSummary } from "../gumroad/summary.js";
+import { addDays, DAY_SECONDS, daysBetween, daysFromToday, startOf, utcDayOf } from "../days.js";
+import { getSummary, SUMMARY_SPAN_DAYS } from "../gumroad/summary.js";
 import { forEachAtOnce } from "../jobs.js";
 import { daySums, oldestDayIn } from "../ledger/sales.js";
 import { acceptedGaps, Gap } from "./gaps.js";
@@ -33,10 +33,10 @@ async function* pagesOfSellerDay({ ledger, reader }, send, day) {
 export const importedDaysOf = async ledger => {
     // The seller's own date can be a day ahead of UTC, or behind it.
     const to = daysFromToday(1);
-    const from = ledger.isImported
-        ? addDays((await oldestDayIn(ledger)) ?? to, -LATEST_ARRIVAL_DAYS)
-        : addDays(utcDayOf(ledger.seller.completeFrom), 1);
-    return { from, to };
+    if (!ledger.isImported) return { from: addDays(utcDayOf(ledger.seller.completeFrom), 1), to };
+    const days = daysBetween((await oldestDayIn(ledger)) ?? to, to) + LATEST_ARRIVAL_DAYS + 1;
+    // A whole span costs no more than a part, and may hold a late sale that is older than all others.
+    return { from: addDays(to, 1 - Math.ceil(days / SUMMARY_SPAN_DAYS) * SUMMARY_SPAN_DAYS), to };
 };
 
 /**
