@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from "node:util";
 import { setFlagsFromString } from "node:v8";
+import packageJson from "../package.json" with { type: "json" };
 import { startBackend } from "../server/backend.js";
 import { SetupError } from "../server/errors.js";
 import { isWebAppBuilt } from "../server/http/webApp.js";
@@ -13,14 +14,17 @@ const HELP = `Usage: gumroad-sales-dashboard [--demo]
 
 Runs the backend, which also serves the web app.
 
-  --demo      Use sample shops in a local sandbox, not Gumroad. Obeys PORT and nothing else.
-  -h, --help  Show this text.
+  --demo         Use sample shops in a local sandbox, not Gumroad. Obeys PORT and nothing else.
+  -h, --help     Show this text.
+  -v, --version  Show the version.
 
 Settings come from the environment, or from .env in the current folder:
 
   GUMROAD_CLIENT_ID, GUMROAD_CLIENT_SECRET  Your Gumroad application (required)
   PUBLIC_URL                   Where browsers and Gumroad reach it (http://localhost:PORT)
   HOST, PORT                   Where it listens (localhost, 3000)
+  ALLOWED_SELLERS              The e-mails of those who may sign in (any Gumroad seller)
+  TRUST_PROXY                  The proxies whose X-Forwarded-For is believed (loopback)
   DATA_DIR                     Where it keeps its data (a per-user folder)
   TOKEN_KEY                    Encrypts stored tokens (made and kept in DATA_DIR)
   GUMROAD_REQUESTS_PER_MINUTE  The budget that all sellers share (300)
@@ -44,15 +48,25 @@ const runServer = async () => {
     const backend = await startBackend(settings);
     console.log(`Sales Dashboard: ${settings.publicUrl}`);
     console.log(`Redirect URI for your Gumroad application: ${settings.redirectUris.join(" ")}`);
+    const sellers = settings.allowedSellers?.join(", ");
+    console.log(
+        `Who may sign in: ${sellers ?? "any Gumroad seller. Set ALLOWED_SELLERS to limit that."}`,
+    );
     if (!isWebAppBuilt()) console.log("The web app is not built. Run: npm run build:web");
     return backend;
 };
 
 try {
-    const options = { demo: { type: "boolean" }, help: { type: "boolean", short: "h" } };
+    const options = {
+        demo: { type: "boolean" },
+        help: { type: "boolean", short: "h" },
+        version: { type: "boolean", short: "v" },
+    };
     const { values } = parseArgs({ options });
     if (values.help) {
         console.log(HELP);
+    } else if (values.version) {
+        console.log(packageJson.version);
     } else {
         const running = await (values.demo ? runDemo() : runServer());
         let stopping;

@@ -32,7 +32,7 @@ export const startDemo = async port => {
     try {
         const settings = settingsFrom({ ...variablesFor(sandbox), PORT: port, DATA_DIR: dataDir });
         sandbox.grants.application.redirectUris = settings.redirectUris;
-        backend = await startBackend(settings);
+        backend = await startBackend(settings, { logger: { level: "warn" } });
         return { url: settings.publicUrl, controlUrl: sandbox.url, close };
     } catch (error) {
         await close();

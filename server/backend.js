@@ -1,35 +1,14 @@
-import { mkdirSync } from "node:fs";
 import { Accounts } from "./accounts/accounts.js";
-import { createVault, keptTokenKey } from "./accounts/secrets.js";
 import { Sessions } from "./accounts/sessions.js";
-import { lastReadNoIn, openDatabase } from "./db/database.js";
+import { openDataDir } from "./dataDir.js";
+import { lastReadNoIn } from "./db/database.js";
 import { SetupError } from "./errors.js";
 import { Transport } from "./gumroad/transport.js";
-import { buildApp } from "./http/app.js";
+import { addRoutes, createApp } from "./http/app.js";
 import { createLocalSender } from "./push/localSender.js";
 import { createRelay } from "./push/relay.js";
 import { Syncs } from "./sync/syncs.js";
 import { TIMINGS } from "./timings.js";
-
-const openData = async ({ dataDir, tokenKey }) => {
-    try {
-        mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-        const vault = createVault(tokenKey ?? keptTokenKey(dataDir));
-        return { vault, db: await openDatabase(dataDir) };
-    } catch (error) {
-        const cause = error.code === "SQLITE_BUSY" ? "another server is using it" : error.message;
-        throw new SetupError(`DATA_DIR ${dataDir} cannot be used: ${cause}.`);
-    }
-};
-
-const checkTokenKey = async (db, vault) => {
-    const stored = (await db("sessions").first()) ?? (await db("revocations").first());
-    try {
-        if (stored) vault.open(stored.gumroadToken);
-    } catch {
-        throw new SetupError("TOKEN_KEY is not the key that the data in DATA_DIR was stored with.");
-    }
-};
 
 const listen = (app, { host, port }) =>
     app.listen({ host, port }).catch(error => {
@@ -40,8 +19,11 @@ const listen = (app, { host, port }) =>
         );
     });
 
-export const startBackend = async (settings, { timings = TIMINGS, log = console } = {}) => {
-    const { db, vault } = await openData(settings);
+/** `logger` has options for Fastify's logger, such as its `level` or `stream`. */
+export const startBackend = async (settings, { timings = TIMINGS, logger } = {}) => {
+    const { db, vault } = await openDataDir(settings);
+    const app = createApp(settings, logger);
+    const { log } = app;
     const transport = new Transport({ ...settings, timings, lastReadNo: await lastReadNoIn(db) });
     const sender = createLocalSender();
     const relay = createRelay({ db, sender, log });
@@ -57,7 +39,7 @@ export const startBackend = async (settings, { timings = TIMINGS, log = console 
         timings,
         log,
     });
-    const app = buildApp({
+    addRoutes(app, {
         db,
         accounts,
         sessions,
@@ -66,7 +48,6 @@ export const startBackend = async (settings, { timings = TIMINGS, log = console 
         mailboxes: sender,
         settings,
         timings,
-        log,
     });
     const upkeep = setInterval(() => accounts.keepUp(), timings.upkeepMs);
 
@@ -80,7 +61,6 @@ export const startBackend = async (settings, { timings = TIMINGS, log = console 
         await db.destroy();
     };
     try {
-        await checkTokenKey(db, vault);
         await listen(app, settings);
     } catch (error) {
         await close();

@@ -8,6 +8,9 @@ export class Refusal extends Error {
 
 export const sessionEnded = () => new Refusal(401, "session_ended", "Session ended.");
 
+export const privateServer = seller =>
+    Object.assign(new Refusal(403, "server_private", "This server is private."), { seller });
+
 export const ledgerChanged = () =>
     new Refusal(410, "ledger_changed", "The ledger was erased or restored. Read everything again.");
 

@@ -1,10 +1,9 @@
-import { existsSync, readFileSync } from "node:fs";
 import { homedir } from "node:os";
 import { resolve } from "node:path";
-import dotenv from "dotenv";
 import envPaths from "env-paths";
 import { z } from "zod";
 import appJson from "../app.json" with { type: "json" };
+import { readEnvFile } from "./envFile.js";
 import { SetupError } from "./errors.js";
 
 const wholeNumber = (least, most) => {
@@ -27,6 +26,23 @@ const credential = z
     .string()
     .regex(/^[\w.~+/=-]+$/, "holds a space, a quote or another stray character");
 
+const listOf = (item, error) =>
+    z
+        .string()
+        .transform(text => text.toLowerCase().match(/[^\s,;]+/g) ?? [])
+        .refine(
+            items => items.length > 0 && items.every(one => item.safeParse(one).success),
+            error,
+        );
+
+const proxy = z.union([
+    z.enum(["loopback", "linklocal", "uniquelocal"]),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4().refine(range => !range.endsWith("/0")),
+    z.cidrv6().refine(range => !range.endsWith("/0")),
+]);
+
 const VARIABLES = z.object({
     GUMROAD_CLIENT_ID: credential.optional(),
     GUMROAD_CLIENT_SECRET: credential.optional(),
@@ -39,23 +55,21 @@ const VARIABLES = z.object({
         .default("localhost"),
     PORT: wholeNumber(1, 65_535).default(3000),
     PUBLIC_URL: origin.optional(),
+    ALLOWED_SELLERS: listOf(
+        z.email({ pattern: z.regexes.unicodeEmail }),
+        "must be e-mail addresses, separated by commas",
+    ).optional(),
+    TRUST_PROXY: listOf(
+        proxy,
+        "must be your proxy's address or range, such as 172.16.0.0/12, or loopback or uniquelocal",
+    ).default(["loopback"]),
     DATA_DIR: z.string().default(envPaths("gumroad-sales-dashboard", { suffix: "" }).data),
     TOKEN_KEY: z.string().min(32, "must be at least 32 characters long").optional(),
 });
 
 /** The environment, over what the `.env` file at `path` holds. */
 export const readVariables = (path, environment) => {
-    const text = existsSync(path) ? readFileSync(path, "utf8") : "";
-    if (text.includes("\0")) throw new SetupError(`${path} is not UTF-8 text. Save it as UTF-8.`);
-    const file = dotenv.parse(text);
-    // A line that dotenv passes over would otherwise leave its setting at the default, unnoticed.
-    for (const [place, line] of text.split(/\r\n?|\n/).entries()) {
-        const word = line.match(/^\s*(?:export\s+|set\s+)?(\w+)/)?.[1];
-        const name = word?.toUpperCase();
-        if (Object.hasOwn(VARIABLES.shape, name) && (word !== name || !(name in file))) {
-            throw new SetupError(`${path}, line ${place + 1}: write it as ${name}=value.`);
-        }
-    }
+    const file = readEnvFile(path, Object.keys(VARIABLES.shape));
     const set = Object.entries(environment).filter(([, value]) => value.trim());
     return { ...file, ...Object.fromEntries(set) };
 };
@@ -87,6 +101,8 @@ export const settingsFrom = variables => {
         port: data.PORT,
         publicUrl,
         redirectUris,
+        allowedSellers: data.ALLOWED_SELLERS ?? null,
+        trustedProxies: data.TRUST_PROXY,
         dataDir: resolve(data.DATA_DIR.replace(/^~(?=$|[/\\])/, homedir())),
         tokenKey: data.TOKEN_KEY,
     };

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
-import { writeFileSync } from "node:fs";
+import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import semver from "semver";
+import packageJson from "../../package.json" with { type: "json" };
 import { generateShop } from "../../sandbox/generatedShop.js";
 import { readVariables, settingsFrom } from "../../server/settings.js";
 import { folderFor, runCommand } from "../support/command.js";
@@ -23,10 +25,12 @@ const settingsIn = (t, content, environment = {}) => {
     return settingsFrom(readVariables(path, environment));
 };
 
-test("--help works, and a wrong option or a missing client id gets one line", async t => {
+test("--help and --version work, and a wrong option or a missing client id gets one line", async t => {
     const help = runCommand(["--help"], {});
     assert.equal(await help.exited, 0);
     assert.match(help.output, /--demo/);
+    const version = runCommand(["--version"], {});
+    assert.deepEqual([await version.exited, version.output], [0, `${packageJson.version}\n`]);
     await assertOneLineFailure(runCommand(["--dmeo"], {}), /--dmeo.*--help/);
     await assertOneLineFailure(
         runCommand([], {}, folderFor(t)),
@@ -44,6 +48,56 @@ test("a busy port, a folder in use and a changed key each get one line", async t
     );
     await stack.stopBackend();
     await assertOneLineFailure(start({ TOKEN_KEY: "k".repeat(32) }), /TOKEN_KEY is not the key/);
+});
+
+test("a damaged database, and a lost, empty or wrong key, each get one line with the remedy", async t => {
+    const { stack } = await synced(t, generateShop({ sales: 500 }));
+    await stack.stopBackend();
+    const [database, key] = ["ledger.sqlite", "token.key"].map(name =>
+        join(stack.settings.dataDir, name),
+    );
+    const failsWith = async (path, content, pattern) => {
+        const intact = readFileSync(path);
+        if (content === null) rmSync(path);
+        else writeFileSync(path, content);
+        await assertOneLineFailure(runCommand([], stack.variables, folderFor(t)), pattern);
+        assert.equal(existsSync(path), content !== null);
+        writeFileSync(path, intact);
+    };
+    const bytes = readFileSync(database);
+    const half = Math.floor(bytes.length / 8192) * 4096;
+    for (const content of [
+        "not a database, but long enough".repeat(9),
+        bytes.subarray(0, half),
+        Buffer.from(bytes).fill(0, half, half + 8192),
+    ]) {
+        await failsWith(database, content, /ledger\.sqlite is damaged\. Restore a backup, or move/);
+    }
+    for (const content of [null, "", "\n"]) {
+        await failsWith(key, content, /token\.key is missing or empty.*Restore it/);
+    }
+    await failsWith(key, "another key", /token\.key is not the key.*Restore that key/);
+    await stack.startBackend();
+});
+
+test("an empty key is replaced while nothing is stored with it, and the server says who may sign in", async t => {
+    const stack = await stackFor(t, []);
+    await stack.stopBackend();
+    const key = join(stack.settings.dataDir, "token.key");
+    writeFileSync(key, "");
+    const server = runCommand([], stack.variables, folderFor(t));
+    t.after(() => server.stop());
+    await server.prints(/Who may sign in: any Gumroad seller/);
+    assert.ok(readFileSync(key).length >= 32);
+});
+
+test("no package needs a later Node than the README names", () => {
+    const [, node] = readFileSync("README.md", "utf8").match(/Node ([\d.]+) or later/);
+    const { packages } = JSON.parse(readFileSync("package-lock.json"));
+    const tooNew = Object.keys(packages).filter(
+        name => !semver.satisfies(node, packages[name].engines?.node ?? "*"),
+    );
+    assert.deepEqual(tooNew, []);
 });
 
 test("the demo ignores .env, sells from its control page and stops cleanly", async t => {
@@ -105,13 +159,25 @@ test("a setting that cannot be read is named, with its cause", t => {
         ["TOKEN_KEY=short", /TOKEN_KEY must be at least/],
         ["\nPORT 8080", /line 2: write it as PORT=value/],
         ["port=8080", /line 1: write it as PORT=value/],
+        ['$env:PUBLIC_URL="https://example.com"', /line 1: write it as PUBLIC_URL=value/],
+        ['"PUBLIC_URL=https://example.com"', /line 1: write it as PUBLIC_URL=value/],
+        ['set "PORT=8080"', /line 1: write it as PORT=value/],
+        ["DATA_DIR=$HOME/data", /line 1: write DATA_DIR out in full/],
+        ['DATA_DIR="${HOME}/data"', /line 1: write DATA_DIR out in full/],
+        ["DATA_DIR=%APPDATA%\\x", /line 1: write DATA_DIR out in full/],
+        ['DATA_DIR="C:\\new\\reports"', /line 1: put DATA_DIR in single quotes/],
+        ["DATA_DIR=“/srv/data”", /line 1: write DATA_DIR with straight quotes/],
+        ['DATA_DIR="/srv/data', /line 1: the quotes around DATA_DIR's value do not match/],
+        ["ALLOWED_SELLERS=me", /ALLOWED_SELLERS must be e-mail addresses/],
+        ["ALLOWED_SELLERS=,", /ALLOWED_SELLERS must be e-mail addresses/],
+        ["TRUST_PROXY=true", /TRUST_PROXY must be your proxy's address/],
         [Buffer.from("\uFEFFPORT=8080", "utf16le"), /not UTF-8/],
     ];
     for (const [content, message] of faults) {
         assert.throws(() => settingsIn(t, content, CREDENTIALS), message);
     }
     assert.throws(
-        () => settingsIn(t, "GUMROAD_CLIENT_ID=“id”"),
+        () => settingsIn(t, "GUMROAD_CLIENT_ID=my id"),
         /GUMROAD_CLIENT_ID holds a space, a quote/,
     );
 });

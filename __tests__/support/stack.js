@@ -116,8 +116,8 @@ export class Stack {
     }
 
     async startBackend() {
-        const log = { warn: line => this.logged.push(line) };
-        this.backend = await startBackend(this.settings, { timings: this.timings, log });
+        const logger = { stream: { write: line => this.logged.push(line) } };
+        this.backend = await startBackend(this.settings, { timings: this.timings, logger });
     }
 
     async stopBackend() {
@@ -179,7 +179,11 @@ export class Stack {
             method: "POST",
             body: await approve(this, shop),
         });
-        return json.accessToken;
+        const token = json.accessToken;
+        // A session that its app never uses soon ends.
+        if (token)
+            await this.call("/push/register", { method: "DELETE", token, body: { token: "none" } });
+        return token;
     }
 
     async signInAndImport(shop) {

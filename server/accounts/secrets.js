@@ -1,21 +1,10 @@
 import { createCipheriv, createDecipheriv, createHash, hkdfSync, randomBytes } from "node:crypto";
-import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
 
 const CIPHER = "aes-256-gcm";
 
 export const randomToken = () => randomBytes(32).toString("base64url");
 
 export const hashOf = token => createHash("sha256").update(token).digest("base64url");
-
-export const keptTokenKey = dataDir => {
-    const path = join(dataDir, "token.key");
-    if (!existsSync(path)) {
-        writeFileSync(`${path}.new`, randomToken(), { mode: 0o600, flush: true });
-        renameSync(`${path}.new`, path);
-    }
-    return readFileSync(path, "utf8").trim();
-};
 
 /** Encrypts the secrets that the server must be able to use again. */
 export const createVault = tokenKey => {

@@ -5,10 +5,11 @@ import { beginErasing } from "../ledger/erase.js";
 import { hashOf, randomToken } from "./secrets.js";
 
 const UNUSED_LIFE_MS = 90 * DAY_MS;
+const UNCLAIMED_LIFE_MS = 10 * 60_000;
 const TOUCH_EVERY_MS = 60 * 60_000;
 
 /**
- * The sessions on record. Emits "ended" with the seller's id and whether that was their last,
+ * The sessions on record. Emits "ended" with the session, `isLast` and `isRevoked`,
  * and `changed ${tokenHash}` for the requests that one session has waiting.
  *
  * Revoking the app on Gumroad kills all of a seller's tokens, and nobody is told. So a new sign-in,
@@ -43,21 +44,28 @@ export class Sessions extends EventEmitter {
                 tokenHash: hashOf(accessToken),
                 sellerId: id,
                 gumroadToken: this.vault.seal(gumroadToken),
-                usedAt: now,
+                // Its app may never get the token, so it starts near its end, and its first use renews it.
+                usedAt: now - UNUSED_LIFE_MS + UNCLAIMED_LIFE_MS,
             });
             return id;
         });
         return { accessToken, sellerId };
     }
 
-    #live() {
-        return this.db("sessions").where("usedAt", ">", Date.now() - UNUSED_LIFE_MS);
+    #all() {
+        return this.db("sessions")
+            .join("sellers", "sellers.id", "sellerId")
+            .select("sessions.*", "gumroadId");
+    }
+
+    live() {
+        return this.#all().where("usedAt", ">", Date.now() - UNUSED_LIFE_MS);
     }
 
     /** The live session that `accessToken` names. */
     async require(accessToken = "") {
         const tokenHash = hashOf(accessToken);
-        const session = await this.#live().where({ tokenHash }).first();
+        const session = await this.live().where({ tokenHash }).first();
         if (!session) throw sessionEnded();
         if (hasPassed(session.usedAt, TOUCH_EVERY_MS)) {
             await this.db("sessions").where({ tokenHash }).update({ usedAt: Date.now() });
@@ -66,7 +74,7 @@ export class Sessions extends EventEmitter {
     }
 
     lastUsedOf(sellerId) {
-        return this.#live()
+        return this.live()
             .where({ sellerId })
             .orderBy("needsCheck")
             .orderBy("usedAt", "desc")
@@ -86,7 +94,8 @@ export class Sessions extends EventEmitter {
     }
 
     /** Drops the session, and with the last one the ledger. What Gumroad must be told is queued. */
-    async end({ tokenHash, sellerId, gumroadToken }, { isRevoked = false } = {}) {
+    async end(session, { isRevoked = false } = {}) {
+        const { tokenHash, sellerId, gumroadToken } = session;
         const ending = await this.db.transaction(async trx => {
             if (!(await trx("sessions").where({ tokenHash }).delete())) return null;
             const isLast = !(await trx("sessions").where({ sellerId }).first());
@@ -102,11 +111,11 @@ export class Sessions extends EventEmitter {
         });
         if (!ending) return;
         this.noteChanged({ tokenHash });
-        this.emit("ended", sellerId, ending.isLast);
+        this.emit("ended", session, { ...ending, isRevoked });
     }
 
     async endUnused() {
-        const unused = await this.db("sessions").where("usedAt", "<=", Date.now() - UNUSED_LIFE_MS);
+        const unused = await this.#all().where("usedAt", "<=", Date.now() - UNUSED_LIFE_MS);
         for (const session of unused) await this.end(session);
     }
 }

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import knex from "knex";
 import QuickLRU from "quick-lru";
 
+export const DATABASE_FILE = "ledger.sqlite";
 // SQLite takes at most 500 rows in one of knex's inserts.
 const BATCH_SIZE = 250;
 const STATEMENTS_KEPT = 100;
@@ -23,8 +24,14 @@ const reuseStatements = connection => {
     };
 };
 
+/** A damaged page would otherwise show only when a request came to read it. */
+const checkIntact = async db => {
+    const [{ quick_check: verdict }] = await db.raw("PRAGMA quick_check(1)");
+    if (verdict !== "ok") throw Object.assign(new Error(verdict), { code: "SQLITE_CORRUPT" });
+};
+
 export const openDatabase = async dataDir => {
-    const filename = join(dataDir, "ledger.sqlite");
+    const filename = join(dataDir, DATABASE_FILE);
     closeSync(openSync(filename, "a", 0o600));
     const db = knex({
         client: "better-sqlite3",
@@ -52,6 +59,7 @@ export const openDatabase = async dataDir => {
         await db.raw("PRAGMA locking_mode = EXCLUSIVE");
         await db.raw("PRAGMA journal_mode = WAL");
         await db.raw("PRAGMA synchronous = NORMAL");
+        await checkIntact(db);
         await db.migrate.latest();
     } catch (error) {
         await db.destroy();

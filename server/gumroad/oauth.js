@@ -42,6 +42,7 @@ export const getSeller = async send => {
     return {
         gumroadId: user.user_id,
         buyerId: user.id,
+        email: user.email?.toLowerCase(),
         name: user.name ?? user.display_name ?? user.email ?? "Seller",
     };
 };

@@ -49,23 +49,35 @@ const validatorFor =
         return { error: badRequest(`${z.core.toDotPath(issue.path) || "body"}: ${issue.message}`) };
     };
 
-export const buildApp = parts => {
-    const app = Fastify({
+/** A request is named by its route's pattern, not its address, which can hold a webhook's secret. */
+const routeOf = request => `${request.method} ${request.routeOptions?.url ?? "(no route)"}`;
+
+export const createApp = ({ trustedProxies }, logger) =>
+    Fastify({
         bodyLimit: BODY_LIMIT_BYTES,
         forceCloseConnections: true,
         requestTimeout: 30_000,
         routerOptions: { maxParamLength: 200 },
-        // A reverse proxy on this machine may name the client; nobody else is believed.
-        trustProxy: "loopback",
+        trustProxy: trustedProxies,
+        logController: new Fastify.LogController({ disableRequestLogging: true }),
+        logger: {
+            base: null,
+            timestamp: () => `,"time":"${new Date().toISOString()}"`,
+            formatters: { level: level => ({ level }) },
+            serializers: { req: routeOf },
+            ...logger,
+        },
     });
+
+export const addRoutes = (app, parts) => {
     app.setValidatorCompiler(validatorFor);
     app.setErrorHandler((error, request, reply) => {
         const { status, code, message } = refusalFor(error);
-        // The route's pattern, not its address, which can hold a webhook's secret. A request that
-        // the server's own stop cut off has not failed.
+        // A request that the server's own stop cut off has not failed.
         if (status >= 500 && app.server.listening) {
-            parts.log.warn(
-                `${request.method} ${request.routeOptions.url}: ${status === 500 ? error.stack : message}`,
+            app.log.error(
+                { seller: request.session?.gumroadId },
+                `${routeOf(request)}: ${status === 500 ? error.stack : message}`,
             );
         }
         return reply.code(status).send({ error: code, message });
@@ -91,5 +103,4 @@ export const buildApp = parts => {
         api.register(sellerRoutes, parts);
         api.register(webhookRoute, parts);
     });
-    return app;
 };

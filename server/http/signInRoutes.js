@@ -20,6 +20,13 @@ export const signInRoutes = async (app, { accounts, settings }) => {
     app.post(
         "/auth/session",
         { schema: { body: grant }, config: { rateLimit: { max: SIGN_INS_PER_MINUTE } } },
-        request => accounts.signIn(request.body),
+        request =>
+            accounts.signIn(request.body).catch(error => {
+                app.log.warn(
+                    { seller: error.seller, client: request.ip },
+                    `Sign-in refused: ${error.message}`,
+                );
+                throw error;
+            }),
     );
 };

@@ -4,6 +4,7 @@ import { FIRST_DAY } from "../gumroad/sales.js";
 import { Priority } from "../gumroad/share.js";
 import { getSummary } from "../gumroad/summary.js";
 import { allEnded, endsWithin } from "../jobs.js";
+import { countOf } from "../ledger/sales.js";
 import { readOlderSummary, RECENT_DAYS, storeSummary, unreadCountIn } from "./estimate.js";
 import { priceMembers } from "./pricing.js";
 import { cutRange, RangeQueue } from "./ranges.js";
@@ -23,8 +24,8 @@ const cutBy = (range, days) => {
 export class Import {
     #summaryFailures = 0;
 
-    constructor({ gumroad, ledger, reader, tasks, newSales, subscribers, onFinished }) {
-        Object.assign(this, { gumroad, ledger, reader, newSales, subscribers, onFinished });
+    constructor({ gumroad, ledger, reader, tasks, log, newSales, subscribers, onFinished }) {
+        Object.assign(this, { gumroad, ledger, reader, log, newSales, subscribers, onFinished });
         this.queue = new RangeQueue("import", { ledger, reader });
         this.task = tasks.add({ name: "The import", checks: "history" }, () => this.#run());
         this.members = tasks.add({ name: "Pricing members", checks: "members" }, () =>
@@ -34,6 +35,7 @@ export class Import {
 
     async #run() {
         if (this.ledger.isImported) return;
+        this.log.info("Importing");
         const yesterday = daysFromToday(-1);
         const recentFrom = daysFromToday(-RECENT_DAYS);
         await this.#plan(yesterday, range => cutRange(range, () => Infinity));
@@ -49,6 +51,7 @@ export class Import {
         const pricing = this.members.run().catch(() => {});
         if (!(await this.#isHistoryShort())) await endsWithin(LONGEST_WAIT_FOR_MEMBERS_MS, pricing);
         await this.#read(Priority.BACKGROUND);
+        this.log.info({ sales: await countOf(this.ledger.from("sales")) }, "Imported");
         this.onFinished();
     }
 

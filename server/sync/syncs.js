@@ -38,6 +38,7 @@ export class Syncs {
         const sync = new SellerSync({
             ...this.parts,
             ledger,
+            log: this.parts.log.child({ seller: ledger.seller.gumroadId }),
             buyers: this.#buyers.of(sellerId),
             webhookUrl: webhookUrlOf(this.settings, this.vault.open(ledger.seller.hookSecret)),
         });
