@@ -2,6 +2,8 @@ import Clipboard from "@react-native-clipboard/clipboard";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { trigger } from "react-native-haptic-feedback";
+import { Push } from "../../src/Device/push.js";
+import { saveSettings, useSettings } from "../../src/stores/settings.js";
 import { passTime } from "../support/clock.js";
 import {
     isOn,
@@ -41,6 +43,31 @@ test("an alert names the product as text, and a tap opens the sale", async () =>
     await act(async () => tapNotification(alert));
     await screen.findByText(buyer.email);
     expect(screen.getByTestId("sale-detail")).toBeOnTheScreen();
+});
+
+test("case 34: an alert makes the default sound, on a phone that has 0.1.0's silent channel too", async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    await screen.findByText("Only while the app is on screen");
+    const { ios, android } = await alertFor();
+    const sounds = Platform.OS === "ios" ? [ios] : [...tray.channels.values()];
+    expect(sounds.map(({ sound }) => sound)).toEqual(["default"]);
+    expect(tray.channels.has(android?.channelId)).toBe(Platform.OS === "android");
+});
+
+test("a push that starts the app with no screen shows an alert, unless alerts are off", async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    screen.unmount();
+    useSettings.setState(useSettings.getInitialState());
+    await Push.emit({ saleId: "first" });
+    expect([...tray.shown.values()]).toMatchObject([
+        { title: "New sale", data: { saleId: "first" } },
+    ]);
+
+    await saveSettings({ saleAlerts: false });
+    await Push.emit({ saleId: "second" });
+    expect(tray.shown.size).toBe(1);
 });
 
 test("case 18: a tap with the app closed leads through the lock to an uncached sale, once, and Back to the list", async () => {

@@ -41,6 +41,38 @@ test("the Xcode project parses, copies the fonts and bridges app-auth in both co
     }
 });
 
+test("iOS starts React Native from a scene, as Xcode 27 requires", () => {
+    const { UISceneConfigurations } = parsePlist(
+        read("ios/SalesDashboard/Info.plist"),
+    ).UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] =
+        UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [, className] = UISceneDelegateClassName.match(/^\$\(PRODUCT_MODULE_NAME\)\.(\w+)$/);
+    const project = xcode.project("ios/SalesDashboard.xcodeproj/project.pbxproj").parseSync();
+    const compiled = project.pbxSourcesBuildPhaseObj().files.map(({ value }) => {
+        const { fileRef } = project.pbxBuildFileSection()[value];
+        return read(`ios/${project.pbxFileReferenceSection()[fileRef].path}`);
+    });
+    const scene = compiled.find(source =>
+        source.includes(`class ${className}: UIResponder, UIWindowSceneDelegate`),
+    );
+    for (const duty of [
+        "UIWindow(windowScene:",
+        "appDelegate.window = window",
+        `withModuleName: "${appJson.name}"`,
+        "resumeExternalUserAgentFlow",
+    ]) {
+        assert.ok(scene.includes(duty), duty);
+    }
+    assert.equal(compiled.filter(source => source.includes("startReactNative")).length, 1);
+});
+
+test("every pod target is raised, and the CLI can open Xcode 27's simulator", () => {
+    assert.match(read("ios/Podfile"), /pods_project\.targets[^]*'\] = min_ios_version_supported/);
+    const cli = "node_modules/@react-native-community/cli-platform-apple/build";
+    assert.match(read(`${cli}/commands/runCommand/runOnSimulator.js`), /DeviceHub\.app/);
+});
+
 test("Android has the app's name and scheme, the alert's icon, and no backup", () => {
     const main = "android/app/src/main";
     assert.ok(read(`${main}/res/values/strings.xml`).includes(`>${appJson.displayName}<`));

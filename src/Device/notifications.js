@@ -21,6 +21,11 @@ const handleEvent = async ({ type, detail }) =>
 const isGranted = ({ authorizationStatus }) =>
     authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
+/** The system stops the app's requests once it has left the screen. */
+export const ALERT_REACH = "Only while the app is on screen";
+
+export const CAN_ASK_TO_NOTIFY = true;
+
 /** Must run as the bundle loads, as Android can deliver a tap before any screen exists. */
 export const listenInBackground = () => notifee.onBackgroundEvent(handleEvent);
 
@@ -30,9 +35,12 @@ export const mayNotify = async () => isGranted(await notifee.getNotificationSett
 
 /** A second notification with the same `id` replaces the first. */
 export const notify = async ({ id, title, body, saleId }) => {
+    // A channel cannot be changed, so the silent one that release 0.1.0 made is replaced.
+    await notifee.deleteChannel("sales");
     const channelId = await notifee.createChannel({
-        id: "sales",
+        id: "sale-alerts",
         name: "Sales",
+        sound: "default",
         importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({

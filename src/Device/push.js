@@ -13,8 +13,6 @@ export const Push = {
         return () => receivers.delete(listener);
     },
     onOpen: onNotificationTap,
-    /** Hands a payload, `{ saleId }`, to the listeners of `onReceive`. */
-    emit(payload) {
-        for (const listener of receivers) listener(payload);
-    },
+    /** Hands a payload, `{ saleId }`, to the listeners of `onReceive`. Resolves when they have ended. */
+    emit: payload => Promise.all([...receivers].map(listener => listener(payload))),
 };

@@ -12,7 +12,7 @@ import { accessTo } from "./access.js";
 import { useEntitlement } from "./entitlement.js";
 import { isLockedNow } from "./lock.js";
 import { currentFigures } from "./records.js";
-import { saveSettings, useSettings } from "./settings.js";
+import { loadSettings, saveSettings, useSettings } from "./settings.js";
 import { useSync } from "./sync.js";
 import { reportingFailure, showToast } from "./toasts.js";
 
@@ -83,6 +83,15 @@ const reconcile = async () => {
 
 // Offline it fails, and runs again at the next launch or return.
 const reconcileQuietly = () => reconcile().catch(() => {});
+
+/** A push service can start the app with no screen, and so with no session to say what was sold. */
+export const alertWithoutSession = () =>
+    Push.onReceive(async ({ saleId }) => {
+        if (useSync.getState().sync) return;
+        await loadSettings();
+        if (useSettings.getState().saleAlerts)
+            await notify({ id: `sales ${saleId}`, ...NO_DETAILS, saleId });
+    });
 
 /** Starts alerts for a session. Returns the function that stops them. */
 export const watchAlerts = () => {

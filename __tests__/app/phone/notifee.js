@@ -1,5 +1,6 @@
 // Behaves as notifee 9 does on each platform, and checks notifications with its own validator.
 import { AuthorizationStatus, EventType } from "@notifee/react-native/dist/types/Notification";
+import validateChannel from "@notifee/react-native/dist/validators/validateAndroidChannel";
 import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
 import { Platform } from "react-native";
 
@@ -13,7 +14,8 @@ let onBackground;
 export const resetTray = () =>
     Object.assign(tray, {
         shown: new Map(),
-        channels: new Set(),
+        // Each channel as it was first made, which is how it stays. 0.1.0 left a silent one.
+        channels: new Map([["sales", {}]]),
         listeners: new Set(),
         launchedBy: null,
         isAllowed: true,
@@ -37,11 +39,12 @@ export const tapNotification = notification => {
 export default {
     requestPermission: settings,
     getNotificationSettings: settings,
-    async createChannel({ id }) {
+    async createChannel(channel) {
         if (Platform.OS === "ios") return "";
-        tray.channels.add(id);
-        return id;
+        if (!tray.channels.has(channel.id)) tray.channels.set(channel.id, validateChannel(channel));
+        return channel.id;
     },
+    deleteChannel: async id => void tray.channels.delete(id),
     async displayNotification(given) {
         const notification = validateNotification(given);
         const hasChannel =

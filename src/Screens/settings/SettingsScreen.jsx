@@ -8,6 +8,7 @@ import Segmented from "../../Components/Segmented.jsx";
 import SignOutDialog from "../../Components/SignOutDialog.jsx";
 import { useMtr } from "../../Components/useMtr.js";
 import { SPACE } from "../../Config/sizes.js";
+import { ALERT_REACH, CAN_ASK_TO_NOTIFY } from "../../Device/notifications";
 import { planLabelOf } from "../../Revenue/plans.js";
 import { setSaleAlerts, useAlerts } from "../../stores/alerts.js";
 import { restorePurchases, useEntitlement } from "../../stores/entitlement.js";
@@ -77,12 +78,9 @@ const SettingsScreen = ({ navigation }) => {
                         icon="bell-outline"
                         tone="amber"
                         title="Sale notifications"
-                        caption={
-                            isDenied
-                                ? "Allow notifications in system settings"
-                                : "Only while the app is running. They can't wake a closed app."
-                        }
+                        caption={isDenied ? "Allow notifications in system settings" : ALERT_REACH}
                         isOn={saleAlerts}
+                        disabled={!CAN_ASK_TO_NOTIFY}
                         onChange={setSaleAlerts}
                     />
                 </Card>

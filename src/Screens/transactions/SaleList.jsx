@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import EmptyState from "../../Components/EmptyState.jsx";
 import Label from "../../Components/Label.jsx";
 import NoSales from "../../Components/NoSales.jsx";
@@ -11,6 +11,13 @@ import SaleRow from "./SaleRow.jsx";
 import { itemAt, itemCountOf, itemOfPeriod, sectionsOf } from "./sections.js";
 
 const ITEMS_PER_STEP = 500;
+
+/**
+ * At the top, a new sale should push the others down rather than arrive out of sight. iOS keeps a stale
+ * anchor if anchoring is switched off and on, so there it stays on, and scrolls back up by itself.
+ */
+const anchoringOf = isAtTop =>
+    Platform.OS === "ios" ? { autoscrollToTopThreshold: SPACE.md } : { disabled: isAtTop };
 
 const ScrolledList = ({ figures, names, period, selectedId, onSelect }) => {
     const sections = sectionsOf(figures);
@@ -65,8 +72,7 @@ const ScrolledList = ({ figures, names, period, selectedId, onSelect }) => {
             data={items}
             renderItem={renderItem}
             keyExtractor={keyOf}
-            // At the top, a new sale should push the others down rather than arrive out of sight.
-            maintainVisibleContentPosition={{ disabled: isAtTop }}
+            maintainVisibleContentPosition={anchoringOf(isAtTop)}
             onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= SPACE.md)}
             getItemType={(_, index) =>
                 sections.some(({ item }) => item === index) ? "heading" : "sale"
