@@ -43,8 +43,8 @@ export default defineConfig({
             },
             workbox: {
                 globPatterns: ["**/*.{html,js,css,ttf}"],
-                navigateFallbackAllowlist: [/^\/(\?|$|app\/|auth\/callback)/],
-                importScripts: ["notification-taps.js"],
+                navigateFallback: null,
+                importScripts: ["page-loads.js", "notification-taps.js"],
                 skipWaiting: true,
                 clientsClaim: true,
             },

@@ -204,7 +204,7 @@ test("check 11, biometric lock: two minutes away locks, and a cancel keeps the d
     const shop = shopWith(4321);
     const { app } = await openApp(t, shop);
     await app.page.clock.install();
-    const knowsFinger = await app.addFingerprintReader();
+    const { knowsFinger } = await app.addFingerprintReader();
     await app.signIn();
     await app.switchOn("Biometric lock");
     await app.tap("tab-transactions");

@@ -12,7 +12,7 @@ import { openApp, signedIn } from "./support/fixture.js";
 
 /** Goes through every screen, and calls `look` on each. */
 const tour = async (app, shop, look) => {
-    const knowsFinger = await app.addFingerprintReader();
+    const { knowsFinger } = await app.addFingerprintReader();
     await app.byId("sign-in").waitFor();
     await look("sign-in");
     await app.signIn();

@@ -43,7 +43,7 @@ test("a trial turns active, and once cancelled falls back to Free", async t => {
 
 test("settings survive a restart, and five failed unlocks offer Sign out", async t => {
     const { app } = await openApp(t, emptyShop());
-    const knowsFinger = await app.addFingerprintReader();
+    const { knowsFinger } = await app.addFingerprintReader();
     await app.signIn();
     await app.switchOn("Biometric lock");
     await app.byRole("radio", "Dark").click();

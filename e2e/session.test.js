@@ -38,6 +38,108 @@ test("a wrong state, and a callback opened again, sign nobody in", async t => {
     await app.sees(FAILED);
 });
 
+test("after a denial the seller can go back and approve, and approving once more changes nothing", async t => {
+    const shop = smallShop();
+    const { app, stack } = await openApp(t, shop);
+    const approveAgain = async () => {
+        await app.page.goBack();
+        await app.page.getByRole("button", { name: "Approve" }).click();
+    };
+    await app.answerConsent("Deny");
+    await app.sees(FAILED);
+    await approveAgain();
+    await app.showsFiguresOf(shop);
+
+    await approveAgain();
+    await app.sees("You are already signed in as Paper Lantern Studio.");
+    await app.showsFiguresOf(shop);
+    assert.equal(stack.sandbox.grants.tokensOf(shop).length, 1);
+});
+
+test("case 30: consent can be given in another window of the same browser", async t => {
+    const shop = smallShop();
+    const { app } = await openApp(t, shop);
+    await app.tap("sign-in");
+    await app.page.waitForURL(/authorize/);
+    const consentUrl = app.page.url();
+    await app.page.goBack();
+    const other = await app.anotherTab();
+    await other.page.goto(consentUrl);
+    await other.page.getByRole("button", { name: "Approve" }).click();
+    for (const tab of [other, app]) await tab.showsFiguresOf(shop);
+});
+
+test("a private server says so", async t => {
+    const { app, stack } = await openApp(t, smallShop());
+    await app.isInstalled();
+    await stack.restartBackend({ ALLOWED_SELLERS: "owner@example.com" });
+    await app.answerConsent("Approve");
+    await app.sees("This server is private. Ask its owner to let your Gumroad account in.");
+});
+
+test("case 29: after the browser closes its databases, a sale still shows and a sign-out holds", async t => {
+    const shop = smallShop();
+    const { app, stack } = await openApp(t, shop);
+    await app.page.addInitScript(() => {
+        const { transaction } = IDBDatabase.prototype;
+        const connections = new Set();
+        IDBDatabase.prototype.transaction = function (...values) {
+            connections.add(this);
+            return transaction.apply(this, values);
+        };
+        window.closeDatabases = () => connections.forEach(connection => connection.close());
+        navigator.storage.persist = async () => (window.askedToPersist = true);
+    });
+    await app.signIn();
+    assert.ok(await app.page.evaluate(() => window.askedToPersist));
+    await app.page.evaluate(() => window.closeDatabases());
+    shop.sell(shop.products[0]);
+    await app.showsFiguresOf(shop);
+
+    await app.page.evaluate(() => window.closeDatabases());
+    await app.signOut();
+    await eventually(() => assert.deepEqual(stack.sandbox.grants.tokensOf(shop), []));
+    await app.page.reload();
+    await app.byId("sign-in").waitFor();
+    assert.doesNotMatch(await app.stored(), /example\.com|Paper Lantern/);
+});
+
+test("a frozen tab that holds the turn to listen holds up no other", async t => {
+    const shop = smallShop();
+    const { app } = await signedIn(t, shop);
+    const hidden = await app.anotherTab();
+    await hidden.page.addInitScript(() => {
+        Object.defineProperty(document, "visibilityState", { value: "hidden" });
+        const { timeout } = AbortSignal;
+        AbortSignal.timeout = ms => timeout(ms / 40);
+    });
+    await app.page.evaluate(
+        () => void navigator.locks.request("listen", () => new Promise(() => {})),
+    );
+    shop.sell(shop.products[0]);
+    await app.showsFiguresOf(shop);
+
+    await app.context.route("**/sales/changes*", (route, request) =>
+        request.frame() === app.page.mainFrame() ? undefined : route.continue(),
+    );
+    await hidden.page.reload();
+    for (let sold = 0; sold < 3; sold++) {
+        shop.sell(shop.products[0]);
+        await hidden.showsFiguresOf(shop);
+    }
+});
+
+test("turning the lock on again replaces its passkey", async t => {
+    const { app } = await openApp(t, smallShop());
+    const reader = await app.addFingerprintReader();
+    await app.signIn();
+    for (let times = 0; times < 2; times++) {
+        await app.switchOn("Biometric lock");
+        await app.byRole("switch", "Biometric lock").click();
+    }
+    assert.equal(await reader.passkeyCount(), 1);
+});
+
 test("a revoked token ends the session, in every tab, and wipes the cache", async t => {
     const shop = smallShop();
     const { app, stack } = await signedIn(t, shop);

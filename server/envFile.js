@@ -7,8 +7,9 @@ const faultIn = (line, name) => {
     const value = dotenv.parse(line)[name];
     if (value === undefined) return `write it as ${name}=value`;
     if (/[“”‘’„]/.test(value)) return `write ${name} with straight quotes, or with none`;
-    if (/[\n\r]/.test(value))
+    if (/[\n\r]/.test(value)) {
         return `put ${name} in single quotes, as \\n and \\r are line breaks in double ones`;
+    }
     if (/^["'`]|["'`]$/.test(value)) return `the quotes around ${name}'s value do not match`;
     // A key can hold any characters, so there a dollar sign is no mistake.
     if (name !== "TOKEN_KEY" && /(^|[/\\:])\$[{(a-z_]|%[a-z_]{3,}%/i.test(value)) {

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { StatusBar, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -7,6 +8,7 @@ import Toasts from "./Components/Toasts.jsx";
 import { useColors } from "./Components/useColors.js";
 import { applyTheme } from "./Device/appearance";
 import RootRoutes from "./Routes/RootRoutes.jsx";
+import CrashScreen from "./Screens/crash/CrashScreen.jsx";
 import { launch } from "./stores/launch.js";
 import { queryClient } from "./stores/queries.js";
 import { useSettings } from "./stores/settings.js";
@@ -21,7 +23,9 @@ const App = () => {
             <SafeAreaProvider>
                 <QueryClientProvider client={queryClient}>
                     <StatusBar barStyle="light-content" />
-                    <RootRoutes />
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                        <RootRoutes />
+                    </ErrorBoundary>
                     <Toasts />
                 </QueryClientProvider>
             </SafeAreaProvider>

@@ -4,8 +4,10 @@
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
         <meta name="theme-color" content="#1976D2" />
+        <meta name="color-scheme" content="light dark" />
         <title>Sales Dashboard</title>
         <link rel="icon" href="/icon-192.png" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>

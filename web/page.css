@@ -29,6 +29,18 @@ body,
     overflow: hidden;
 }
 
+/* The colours of the app's first screen, so that nothing white shows before the script has run. */
+html {
+    background: #1976d2;
+    color: #ffffff;
+}
+
+@media (prefers-color-scheme: dark) {
+    html {
+        background: #0a2540;
+    }
+}
+
 #root {
     display: flex;
 }

@@ -79,7 +79,13 @@ test("case 16: a token left by an earlier install signs nobody in, and is revoke
 
 test("case 16: a token that cannot be decrypted leads to sign-in, with no old figures", async () => {
     await launchSignedIn();
-    relaunch(() => (keychain.readError = "E_INTERNAL_ERROR"));
+    relaunch(
+        () =>
+            (keychain.readError = failure(
+                "E_INTERNAL_ERROR",
+                "Decryption failed: Authentication tag verification failed.",
+            )),
+    );
     await screen.findByTestId("sign-in");
     expect(databases.cache.values.size).toBe(0);
 });
@@ -87,13 +93,45 @@ test("case 16: a token that cannot be decrypted leads to sign-in, with no old fi
 test("case 16: a read while the phone is locked is tried again, and wipes nothing", async () => {
     await launchSignedIn();
     await backend("stopBackend");
-    relaunch(() => (keychain.readError = "E_AUTH_INTERACTION_NOT_ALLOWED"));
+    relaunch(() => (keychain.readError = failure("E_AUTH_INTERACTION_NOT_ALLOWED")));
     await act(() => new Promise(resolve => setTimeout(resolve, 200)));
     expect(screen.queryByTestId("sign-in")).toBeNull();
     expect(isRendered(TOTAL)).toBe(false);
 
     keychain.readError = null;
     await showsTotal(TOTAL);
+});
+
+test("a Keystore error erases nothing: one that passes is outwaited, and one that lasts offers sign-in", async () => {
+    await launchSignedIn();
+    const keystoreIsBusy = () =>
+        (keychain.readError = failure("E_INTERNAL_ERROR", "Keystore operation failed"));
+    relaunch(keystoreIsBusy);
+    await act(() => new Promise(resolve => setTimeout(resolve, 200)));
+    expect(screen.queryByTestId("sign-in")).toBeNull();
+    keychain.readError = null;
+    await showsTotal(TOTAL);
+
+    relaunch(keystoreIsBusy);
+    await screen.findByText(/storage can't be read/);
+    expect(isRendered(TOTAL)).toBe(false);
+    relaunch(() => (keychain.readError = null));
+    await showsTotal(TOTAL);
+});
+
+test("a sign-out ends the session and revokes its token, though the app's storage fails", async () => {
+    await launchSignedIn();
+    for (const storage of Object.values(databases)) {
+        for (const call of ["removeItem", "clear"]) {
+            jest.spyOn(storage, call).mockRejectedValueOnce(new Error("The database is closed."));
+        }
+    }
+    for (const testId of ["tab-settings", "sign-out", "sign-out-confirm"]) await press(testId);
+    await screen.findByText(/Some data couldn't be removed/);
+    await tokensAtGumroad(0);
+    relaunch();
+    await screen.findByTestId("sign-in");
+    await waitFor(() => expect(databases.cache.values.size).toBe(0));
 });
 
 test("case 15: an error page from Gumroad keeps the session, and a dead token ends it", async () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { ApiError, createRequest } from "../../src/Api/request.js";
 import { createLocks } from "../../src/Device/locks.js";
+import { takeTurnToListen } from "../../src/Device/otherTabs.js";
 import { periodStarts } from "../../src/Revenue/periods.js";
 import { pullCatalog, pullChanges } from "../../src/Sync/feed.js";
 import { readFigures } from "../../src/Sync/figures.js";
@@ -58,6 +59,7 @@ export class Device {
             owner: this.owner,
             isOwnerSignedIn: async () => true,
             retry: QUICK_RETRY,
+            takeTurnToListen,
             request: async (path, options) => {
                 const reply = this.isOffline
                     ? null

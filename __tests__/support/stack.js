@@ -181,8 +181,9 @@ export class Stack {
         });
         const token = json.accessToken;
         // A session that its app never uses soon ends.
-        if (token)
+        if (token) {
             await this.call("/push/register", { method: "DELETE", token, body: { token: "none" } });
+        }
         return token;
     }
 

@@ -153,7 +153,6 @@ export class App {
         return JSON.stringify(await this.context.storageState({ indexedDB: true }));
     }
 
-    /** Gives the tab a fingerprint reader. The function returned sets whether it knows the finger. */
     async addFingerprintReader() {
         const devtools = await this.context.newCDPSession(this.page);
         await devtools.send("WebAuthn.enable");
@@ -161,12 +160,18 @@ export class App {
             options: {
                 protocol: "ctap2",
                 transport: "internal",
+                hasResidentKey: true,
                 hasUserVerification: true,
                 isUserVerified: true,
             },
         });
-        return isUserVerified =>
-            devtools.send("WebAuthn.setUserVerified", { authenticatorId, isUserVerified });
+        return {
+            knowsFinger: isUserVerified =>
+                devtools.send("WebAuthn.setUserVerified", { authenticatorId, isUserVerified }),
+            passkeyCount: async () =>
+                (await devtools.send("WebAuthn.getCredentials", { authenticatorId })).credentials
+                    .length,
+        };
     }
 
     async notifications() {

@@ -8,6 +8,7 @@ const KINDS_BY_CODE = {
     gumroad_failing: "gumroadFailing",
     gumroad_unreachable: "gumroadFailing",
     gumroad_unexpected: "gumroadFailing",
+    server_private: "serverPrivate",
     server_storage: "serverStorage",
     server_error: "server",
     too_many_requests: "server",

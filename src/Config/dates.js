@@ -15,4 +15,4 @@ export const formatMoment = time =>
     dayjs().isSame(time, "day") ? dayjs(time).format("h:mm A") : formatDateTime(time);
 
 export const timeZoneName = () =>
-    new Intl.DateTimeFormat().resolvedOptions().timeZone.replace(/_/g, " ");
+    new Intl.DateTimeFormat().resolvedOptions().timeZone?.replace(/_/g, " ") ?? "local";

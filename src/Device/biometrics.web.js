@@ -50,13 +50,15 @@ export const enrolOwner = async () => {
                 challenge: randomBytes(),
                 rp: { name: "Sales Dashboard" },
                 user: {
-                    id: randomBytes(),
+                    // With the same id each time, a new passkey replaces the last.
+                    id: Uint8Array.of(1),
                     name: "Sales Dashboard lock",
                     displayName: "Sales Dashboard lock",
                 },
                 pubKeyCredParams: [ES256, RS256].map(alg => ({ type: "public-key", alg })),
                 authenticatorSelection: {
                     authenticatorAttachment: "platform",
+                    residentKey: "preferred",
                     userVerification: "required",
                 },
             },

@@ -5,16 +5,20 @@ export class KeychainIsLocked extends Error {}
 
 export const serviceOf = name => `sales-dashboard.${name}`;
 
-/** Null when there is no such secret, or when it can never be read again, as after a restored backup. */
+// On Android a secret whose key is gone, as after a restored backup, has no error code of its own.
+const isLostForGood = ({ code, message }) =>
+    code === Keychain.ERROR_CODE.AUTH_INVALIDATED || /Decryption failed/.test(message);
+
+/** Null when there is no such secret, or when it can never be read again. Any other failure may pass. */
 export const readSecret = async name => {
     try {
         const stored = await Keychain.getGenericPassword({ service: serviceOf(name) });
         return stored ? stored.password : null;
     } catch (error) {
-        if (error.code === Keychain.ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
-            throw new KeychainIsLocked();
-        }
-        return null;
+        if (isLostForGood(error)) return null;
+        throw error.code === Keychain.ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED
+            ? new KeychainIsLocked()
+            : error;
     }
 };
 

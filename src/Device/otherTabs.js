@@ -3,3 +3,5 @@
 export const tellOtherTabs = () => {};
 
 export const onWordFromOtherTabs = () => () => {};
+
+export const takeTurnToListen = listen => listen();

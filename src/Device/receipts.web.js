@@ -1,7 +1,7 @@
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { createDatabase } from "./database";
 
 // Kept apart from the app's data, as a store's records would be, so that they outlast a wipe.
-const storage = createAsyncStorage("local-store-receipts");
+const storage = createDatabase("local-store-receipts");
 
 export const readReceipt = () => storage.getItem("receipt");
 

@@ -1,5 +1,16 @@
+import { parseJson } from "../../common/json.js";
+
 const CALLBACK_PATH = "/auth/callback";
-const ATTEMPT_KEY = "sales-dashboard.sign-in";
+// Not in the tab's own storage, as consent can be given in another window.
+const ATTEMPTS_KEY = "sales-dashboard.sign-ins";
+const ATTEMPT_LIFE_MS = 60 * 60_000;
+
+const readAttempts = () =>
+    (parseJson(localStorage.getItem(ATTEMPTS_KEY)) ?? []).filter(
+        ({ startedAt }) => Date.now() - startedAt < ATTEMPT_LIFE_MS,
+    );
+
+const writeAttempts = attempts => localStorage.setItem(ATTEMPTS_KEY, JSON.stringify(attempts));
 
 const base64Url = bytes =>
     btoa(String.fromCharCode(...new Uint8Array(bytes)))
@@ -15,8 +26,9 @@ export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
         state: randomText(),
         codeVerifier: randomText(),
         redirectUri: location.origin + CALLBACK_PATH,
+        startedAt: Date.now(),
     };
-    sessionStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
+    writeAttempts([...readAttempts(), attempt]);
     const query = new URLSearchParams({
         client_id: clientId,
         redirect_uri: attempt.redirectUri,
@@ -38,13 +50,15 @@ export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
 export const takeReturnedGrant = () => {
     if (location.pathname !== CALLBACK_PATH) return null;
     const answer = new URLSearchParams(location.search);
-    const { state, ...attempt } = JSON.parse(sessionStorage.getItem(ATTEMPT_KEY) ?? "{}");
-    sessionStorage.removeItem(ATTEMPT_KEY);
     history.replaceState(null, "", "/");
-    if (answer.get("state") !== state || !answer.get("code")) {
+    const attempt = readAttempts().find(({ state }) => state === answer.get("state"));
+    // An attempt outlasts a denial, as the seller can go back and approve.
+    if (!attempt || !answer.get("code")) {
         throw Object.assign(new Error("Gumroad gave no grant for this attempt."), {
             kind: "refused",
         });
     }
-    return { code: answer.get("code"), ...attempt };
+    localStorage.removeItem(ATTEMPTS_KEY);
+    const { codeVerifier, redirectUri } = attempt;
+    return { code: answer.get("code"), codeVerifier, redirectUri };
 };

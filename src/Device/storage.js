@@ -1,8 +1,8 @@
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { createDatabase } from "./database";
 import { createLocks } from "./locks";
 
-export const appStorage = createAsyncStorage("settings");
+export const appStorage = createDatabase("settings");
 
-export const cacheStorage = createAsyncStorage("cache");
+export const cacheStorage = createDatabase("cache");
 
 export const exclusive = createLocks();

@@ -27,7 +27,7 @@ export class Sync {
     #refreshWaiters = [];
     #onScreen = new Set();
 
-    constructor({ request, retry, onChange, onAlert, onProblem, ...cacheParts }) {
+    constructor({ request, retry, takeTurnToListen, onChange, onAlert, onProblem, ...cacheParts }) {
         const { signal } = this.#stop;
         this.request = (path, options) => request(path, { ...options, signal });
         this.cache = new Cache({
@@ -38,7 +38,7 @@ export class Sync {
             },
             onReset: () => this.refresh(),
         });
-        Object.assign(this, { exclusive: cacheParts.exclusive, onAlert, onProblem });
+        Object.assign(this, { takeTurnToListen, onAlert, onProblem });
         const loopOf = step =>
             new Loop(() => this.#surviveReset(step), { retry, afterStep: () => this.#afterStep() });
         this.moneyLoop = loopOf(() => this.#followMoney());
@@ -124,8 +124,7 @@ export class Sync {
         if (error?.kind === "offline") this.#refreshStage = "start";
         if (this.#refreshStage) return this.#stepRefresh();
         if (error) return this.#pull({});
-        // One tab listens at a time, as a browser allows few connections to one host.
-        await this.moneyLoop.unlessWoken(() => this.exclusive("listen", () => this.#listen()));
+        await this.moneyLoop.unlessWoken(() => this.takeTurnToListen(() => this.#listen()));
     }
 
     async #stepRefresh() {

@@ -2,17 +2,18 @@ import { KeychainIsLocked } from "../Device/keychain";
 import { onConnectionChange } from "../Device/network";
 import { takeReturnedGrant } from "../Device/signInBrowser";
 import { watchEntitlement } from "./entitlement.js";
-import { restoreSession, signInWith, watchSession } from "./session.js";
+import { offerSignIn, restoreSession, signInWith, watchSession } from "./session.js";
 import { loadSettings, watchSettings } from "./settings.js";
 import { sendSignOuts } from "./signOuts.js";
-import { showError } from "./toasts.js";
 
 const RETRY_START_MS = 2000;
+const MOST_FAILURES = 3;
 const RESEND_SIGN_OUTS_MS = 60_000;
 
 /** Starts all that runs for as long as the app does. Returns the function that stops it. */
 export const launch = () => {
     let retry;
+    let failures = 0;
     // Taken at once, so that the code is out of the address bar before any screen reads it.
     const grant = (async () => takeReturnedGrant())();
     grant.catch(() => {});
@@ -22,11 +23,11 @@ export const launch = () => {
             await loadSettings();
             await restoreSession();
         } catch (error) {
-            if (!(error instanceof KeychainIsLocked)) {
-                showError("This device's storage can't be opened. Trying again…");
+            if (error instanceof KeychainIsLocked || ++failures < MOST_FAILURES) {
+                retry = setTimeout(start, RETRY_START_MS);
+                return;
             }
-            retry = setTimeout(start, RETRY_START_MS);
-            return;
+            offerSignIn();
         }
         await signInWith(() => grant);
         await sendSignOuts();

@@ -4,6 +4,7 @@ import { createSession, fetchAuthConfig } from "../Api/auth.js";
 import { createRequest } from "../Api/request.js";
 import { BACKEND_URL, IS_BACKEND_URL_SAFE } from "../Config/backend.js";
 import { forgetOwner } from "../Device/biometrics";
+import { askToKeepData } from "../Device/database";
 import { readSecret, removeSecret, writeSecret } from "../Device/keychain";
 import { clearNotifications } from "../Device/notifications";
 import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
@@ -15,7 +16,7 @@ import { watchLock } from "./lock.js";
 import { haptic, saveSettings, useSettings } from "./settings.js";
 import { queueSignOut, sendSignOuts } from "./signOuts.js";
 import { startSync } from "./sync.js";
-import { reportingFailure } from "./toasts.js";
+import { reportingFailure, showToast } from "./toasts.js";
 
 // The token is in the keychain and the rest in the app's storage. A session needs both, as the
 // keychain outlives a reinstall and the storage can come back from a backup without it.
@@ -23,6 +24,8 @@ const KEY = "session";
 const SESSION_ENDED = "Session ended.";
 const SIGN_IN_PROBLEMS = {
     offline: "The server can't be reached. Check your connection and try again.",
+    serverPrivate: "This server is private. Ask its owner to let your Gumroad account in.",
+    unreadable: "This device's storage can't be read. Restart the app, or sign in again.",
     noBrowser: "Signing in needs a web browser. Install one and try again.",
     unsafe: "This build has no https address for its server. Set backendUrl in app.json.",
 };
@@ -62,40 +65,55 @@ const run = (record, token) => {
         request: createRequest({ baseUrl: BACKEND_URL, token, onSessionEnded }),
         isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
     });
+    askToKeepData();
     const stops = [stopSync, watchLock(), watchAlerts()];
     const running = { token, stop: () => stops.forEach(stop => stop()) };
     useSession.setState({ status: "signedIn", session: record, running, notice: null });
 };
 
-/** The record goes first: without it nothing can write to the cache, and a restart finishes the job. */
+/**
+ * No step that fails skips the others. The record goes first: without it nothing can write to the
+ * cache, and a restart finishes the job.
+ */
 const erase = async tokenToRevoke => {
-    await appStorage.removeItem(KEY);
-    await wipeCache({ storage: cacheStorage, exclusive });
-    if (tokenToRevoke) {
-        await queueSignOut({ token: tokenToRevoke, pushToken: useSettings.getState().pushToken });
-    }
-    await removeSecret(KEY);
-    await saveSettings({ biometricLock: false, saleAlerts: false, pushToken: null });
-    await Promise.all([forgetOwner(), clearNotifications()]);
+    const { pushToken } = useSettings.getState();
+    const steps = [
+        () => appStorage.removeItem(KEY),
+        () => wipeCache({ storage: cacheStorage, exclusive }),
+        () => tokenToRevoke && queueSignOut({ token: tokenToRevoke, pushToken }),
+        () => removeSecret(KEY),
+        () => saveSettings({ biometricLock: false, saleAlerts: false, pushToken: null }),
+        forgetOwner,
+        clearNotifications,
+    ];
+    const failures = [];
+    for (const step of steps) await Promise.resolve(step()).catch(error => failures.push(error));
+    if (failures.length > 0) throw failures[0];
 };
+
+/** For work that replaces the stored token, and so can go on without reading it. */
+const readTokenIfPossible = () => readSecret(KEY).catch(() => null);
 
 const end = reportingFailure(
     "Some data couldn't be removed. Restart the app to finish.",
     async ({ notice = null }) => {
         const token = runningToken();
         stopRunning(notice);
-        await exclusive(KEY, async () => {
-            // Another tab may have signed in anew.
-            if ([token, null].includes(await readSecret(KEY))) await erase(token);
-        });
-        tellOtherTabs(KEY);
-        await sendSignOuts();
+        try {
+            await exclusive(KEY, async () => {
+                // Another tab may have signed in anew.
+                if ([token, null].includes(await readTokenIfPossible())) await erase(token);
+            });
+        } finally {
+            tellOtherTabs(KEY);
+            await sendSignOuts();
+        }
     },
 );
 
 export const signOut = () => end({});
 
-/** Takes up whatever session is stored. Rejects, and changes nothing, while the keychain is locked. */
+/** Takes up whatever session is stored. Rejects, and changes nothing, while the keychain cannot be read. */
 export const restoreSession = () =>
     exclusive(KEY, async () => {
         const [record, token] = await Promise.all([readRecord(), readSecret(KEY)]);
@@ -106,6 +124,17 @@ export const restoreSession = () =>
         useSession.setState({ status: "signedOut" });
     });
 
+/** For a keychain that goes on failing. Nothing is erased, so a later launch can still take the session up. */
+export const offerSignIn = () => stopRunning(SIGN_IN_PROBLEMS.unreadable);
+
+const tellOfFailedSignIn = ({ kind }) => {
+    const { session } = useSession.getState();
+    // A browser's Back button leads to the consent page even after a sign-in.
+    if (session) return showToast(`You are already signed in as ${session.sellerName}.`);
+    haptic("warning");
+    useSession.setState({ notice: SIGN_IN_PROBLEMS[kind] ?? "Sign-in failed, try again." });
+};
+
 /** Signs in with the grant that `getGrant` gives. With none, as after a cancel, nothing changes. */
 export const signInWith = async getGrant => {
     useSession.setState({ isSigningIn: true });
@@ -115,19 +144,15 @@ export const signInWith = async getGrant => {
         const { accessToken, sellerId, sellerName } = await createSession(publicRequest(), grant);
         const record = { sellerId, sellerName, signedInAt: new Date().toISOString() };
         await exclusive(KEY, async () => {
-            const replaced = await readSecret(KEY);
             if (runningToken()) stopRunning(null);
-            if (replaced) await erase(replaced);
+            await erase(await readTokenIfPossible());
             await writeSecret(KEY, accessToken);
             await appStorage.setItem(KEY, JSON.stringify(record));
             run(record, accessToken);
         });
         tellOtherTabs(KEY);
     } catch (error) {
-        haptic("warning");
-        useSession.setState({
-            notice: SIGN_IN_PROBLEMS[error.kind] ?? "Sign-in failed, try again.",
-        });
+        tellOfFailedSignIn(error);
     } finally {
         useSession.setState({ isSigningIn: false });
     }
@@ -140,7 +165,7 @@ export const signIn = () =>
 
 /** Follows sign-ins and sign-outs in other tabs. Returns the function that stops that, and the session. */
 export const watchSession = () => {
-    const stopListening = onWordFromOtherTabs(KEY, restoreSession);
+    const stopListening = onWordFromOtherTabs(KEY, () => restoreSession().catch(offerSignIn));
     return () => {
         stopListening();
         stopRunning(null);

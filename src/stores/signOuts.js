@@ -19,20 +19,26 @@ const updateUntold = change =>
             : removeSecret(ENTRY));
     });
 
-export const queueSignOut = signOut => updateUntold(untold => [...untold, signOut]);
+const send = async ({ token, pushToken }) => {
+    const request = createRequest({ baseUrl: BACKEND_URL, token });
+    try {
+        if (pushToken) await unregisterPush(request, pushToken);
+        await deleteSession(request);
+    } catch (error) {
+        if (error.kind !== "sessionEnded") throw error;
+    }
+};
+
+/** A sign-out that cannot be queued gets its one try at once. */
+export const queueSignOut = signOut =>
+    updateUntold(untold => [...untold, signOut]).catch(() => send(signOut));
 
 /** Never rejects. What does not land stays queued for the next call. */
 export const sendSignOuts = async () => {
     try {
-        for (const { token, pushToken } of await readUntold()) {
-            const request = createRequest({ baseUrl: BACKEND_URL, token });
-            try {
-                if (pushToken) await unregisterPush(request, pushToken);
-                await deleteSession(request);
-            } catch (error) {
-                if (error.kind !== "sessionEnded") throw error;
-            }
-            await updateUntold(untold => untold.filter(other => other.token !== token));
+        for (const signOut of await readUntold()) {
+            await send(signOut);
+            await updateUntold(untold => untold.filter(({ token }) => token !== signOut.token));
         }
     } catch {
         return;

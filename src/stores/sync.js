@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 import { create } from "zustand";
 import { retryDelayMs } from "../../common/retry.js";
 import { onConnectionChange } from "../Device/network";
-import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
+import { onWordFromOtherTabs, takeTurnToListen, tellOtherTabs } from "../Device/otherTabs";
 import { Push } from "../Device/push.js";
 import { cacheStorage, exclusive } from "../Device/storage.js";
 import { periodStarts } from "../Revenue/periods.js";
@@ -65,6 +65,7 @@ export const startSync = ({ owner, request, isOwnerSignedIn }) => {
         owner,
         isOwnerSignedIn,
         request,
+        takeTurnToListen,
         onChange: lists => {
             readAgain(lists);
             tellOtherTabs("cache");

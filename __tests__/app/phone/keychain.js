@@ -10,7 +10,7 @@ export const resetKeychain = () =>
     Object.assign(keychain, {
         items: new Map(),
         biometry: Platform.OS === "ios" ? "FaceID" : "Fingerprint",
-        // The code with which every read fails, if any.
+        // The error with which every read fails, if any.
         readError: null,
         // Android stores an item unprotected, without an error, when it has no strong biometrics.
         hasStrongBiometrics: true,
@@ -18,7 +18,7 @@ export const resetKeychain = () =>
         prompt: jest.fn(async () => {}),
     });
 
-export const failure = code => Object.assign(new Error(code), { code });
+export const failure = (code, message = code) => Object.assign(new Error(message), { code });
 
 export const cancelled = () => failure(ERROR_CODE.AUTH_CANCELED);
 
@@ -37,7 +37,7 @@ export const setGenericPassword = async (
 export const getGenericPassword = async ({ service }) => {
     const item = keychain.items.get(service);
     if (!item) return false;
-    if (keychain.readError) throw failure(keychain.readError);
+    if (keychain.readError) throw keychain.readError;
     if (item.isProtected) await keychain.prompt();
     return { service, username: item.username, password: item.password };
 };
