@@ -82,6 +82,7 @@ test("check 5, transaction detail: the buyer, product, price and date", async t 
     });
     const { app } = await signedIn(t, shop, {
         timezoneId: "Asia/Tokyo",
+        locale: "en-GB",
         permissions: ["clipboard-read", "clipboard-write"],
     });
     await app.tap("tab-transactions");
@@ -93,7 +94,7 @@ test("check 5, transaction detail: the buyer, product, price and date", async t 
         "Club",
         "Pro",
         "$25.00",
-        "17 February 2026, 1:00 AM",
+        "17 February 2026 at 1:00",
         String(firstCharge.orderId),
     ];
     for (const field of fields) await app.sees(field);
@@ -122,7 +123,7 @@ test("check 6, products filter: Draft lists only the draft", async t => {
     );
 });
 
-test("check 7, sale alert: a test purchase alerts, and the tap opens it from a cold start", async t => {
+test("check 7, sale alert, but with the app running: a test purchase alerts, and the tap opens it from a cold start", async t => {
     const shop = emptyShop();
     const { app } = await signedIn(t, shop, { permissions: ["notifications"] });
     await app.isInstalled();

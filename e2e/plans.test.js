@@ -65,3 +65,52 @@ test("settings survive a restart, and five failed unlocks offer Sign out", async
     await app.tap("sign-out-confirm");
     await app.byId("sign-in").waitFor();
 });
+
+test("a double tap buys nothing, a plan that is too small says so, and there is one trial", async t => {
+    const shop = emptyShop();
+    shop.sell(shop.book, { price: 100_000 });
+    const { app } = await signedIn(t, shop);
+    await app.byRole("button", "See plans").click();
+    await app.tap("plan-growth");
+    const confirm = await app.byId("store-confirm").boundingBox();
+    await app.tap("store-cancel");
+    const card = await app.byId("plan-growth").boundingBox();
+    await app.page.mouse.click(card.x + 50, card.y + 20);
+    await app.page.mouse.click(confirm.x + 50, confirm.y + 20, { delay: 100 });
+    await app.byRole("button", "Start free trial").click();
+    await app.holds("total-all", "$1,000.00");
+
+    for (const testId of ["tab-settings", "upgrade", "plan-launch"]) await app.tap(testId);
+    await app.page.getByText(/^Launch is too small for you[^]*no second trial/).waitFor();
+    await app.byRole("button", "Buy anyway").waitFor();
+    assert.equal(await app.page.getByText("3-day free trial").count(), 0);
+});
+
+test("after a write fails, what the app says agrees with the switch and the store", async t => {
+    const { app } = await openApp(t, emptyShop());
+    await app.addFingerprintReader();
+    await app.signIn();
+    await app.page.evaluate(() => {
+        const { put } = IDBObjectStore.prototype;
+        window.isFull = true;
+        IDBObjectStore.prototype.put = function (...values) {
+            if (window.isFull && this.transaction.db.name === "settings") {
+                throw new Error("The disk is full.");
+            }
+            return put.apply(this, values);
+        };
+    });
+    await app.tap("tab-settings");
+    await app.byRole("switch", "Biometric lock").click();
+    await app.sees("The lock couldn't be changed, so it is as it was.");
+    assert.equal(await app.byRole("switch", "Biometric lock").isChecked(), false);
+
+    for (const testId of ["upgrade", "plan-lifetime", "store-confirm"]) await app.tap(testId);
+    await app.sees(
+        "The store has the change, but this device couldn't save it. Use Restore purchases.",
+    );
+    await app.page.evaluate(() => (window.isFull = false));
+    await app.byRole("button", "Back").click();
+    await app.tap("restore");
+    await app.holds("current-plan", /Lifetime/);
+});

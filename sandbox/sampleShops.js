@@ -15,7 +15,7 @@ export const smallShop = () => {
     const ago = seconds => ({ at: now - seconds });
     const icons = shop.addProduct({ name: "Icon Pack", price: 600 });
     const brushes = shop.addProduct({ name: "Ink Brush Set", price: 750 });
-    const guide = shop.addProduct({ name: "Colour Guide", price: 0 });
+    const guide = shop.addProduct({ name: "Colour Guide", price: 0, isPayWhatYouWant: true });
     const club = shop.addProduct({
         name: "Studio Club",
         tiers: {

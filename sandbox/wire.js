@@ -141,7 +141,7 @@ export const productJson = (shop, product) => {
         price: tiers ? 0 : product.price,
         currency: product.currency,
         formatted_price: formattedPrice(product.price, product.currency),
-        customizable_price: false,
+        customizable_price: Boolean(product.isPayWhatYouWant),
         is_tiered_membership: Boolean(tiers),
         subscription_duration: recurrences?.[0] ?? null,
         recurrences: recurrences ?? null,

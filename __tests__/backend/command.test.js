@@ -14,7 +14,8 @@ import { freePort, isSalesPage, stackFor } from "../support/stack.js";
 const CREDENTIALS = { GUMROAD_CLIENT_ID: "id", GUMROAD_CLIENT_SECRET: "secret" };
 
 const assertOneLineFailure = async (run, pattern) => {
-    assert.equal(await run.exited, 1);
+    const running = setTimeout(run.stop, 20_000);
+    assert.equal(await run.exited.finally(() => clearTimeout(running)), 1);
     assert.match(run.output, pattern);
     assert.equal(run.output.trim().split("\n").length, 1, run.output);
 };
@@ -69,7 +70,7 @@ test("a damaged database, and a lost, empty or wrong key, each get one line with
     for (const content of [
         "not a database, but long enough".repeat(9),
         bytes.subarray(0, half),
-        Buffer.from(bytes).fill(0, half, half + 8192),
+        Buffer.from(bytes).fill(0, half),
     ]) {
         await failsWith(database, content, /ledger\.sqlite is damaged\. Restore a backup, or move/);
     }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { estimateBetween } from "../../src/Revenue/estimate.js";
 import { accessOf, activePlanOf, planLabelOf } from "../../src/Revenue/plans.js";
-import { entitlementOf } from "../../src/Revenue/receipts.js";
+import { entitlementOf, receiptAfter } from "../../src/Revenue/receipts.js";
 import { DAY_MS } from "../support/clock.js";
 
 const BOUGHT = Date.parse("2026-01-10T12:00Z");
@@ -64,6 +64,35 @@ test("a cancelled subscription lasts to the end of its month", () => {
     const cancelled = { cancelledAt: BOUGHT + 10 * DAY_MS };
     assert.equal(labelAfter(33, cancelled), "Launch");
     assert.equal(labelAfter(34, cancelled), "Free");
+});
+
+test("only the first purchase has a trial", () => {
+    const first = receiptAfter(null, "launch", BOUGHT);
+    const switched = receiptAfter(first, "growth", BOUGHT + 2 * DAY_MS);
+    assert.deepEqual(
+        [2.5, 3].map(days => labelAfter(days, switched)),
+        ["Growth (trial)", "Growth"],
+    );
+    const afterALapse = receiptAfter(
+        { ...first, cancelledAt: BOUGHT },
+        "launch",
+        BOUGHT + 9 * DAY_MS,
+    );
+    assert.equal(labelAfter(9, afterALapse), "Launch");
+});
+
+test("buying again, or buying a smaller plan, keeps the time that was paid for", () => {
+    const now = BOUGHT + 10 * DAY_MS;
+    const cancelled = { ...receiptAfter(null, "growth", BOUGHT), cancelledAt: now };
+    assert.deepEqual(entitlementOf(receiptAfter(cancelled, "growth", now), now), {
+        ...entitlementOf(cancelled, now),
+        willRenew: true,
+    });
+    const smaller = receiptAfter(cancelled, "launch", now);
+    assert.deepEqual(
+        [33, 34].map(days => labelAfter(days, smaller)),
+        ["Growth", "Launch"],
+    );
 });
 
 test("Lifetime never expires, and no receipt is Free", () => {

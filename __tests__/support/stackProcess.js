@@ -15,6 +15,7 @@ const CALLS = {
     close: () => stack.close(),
     approve: () => approve(stack, shop),
     sell: details => shop.sell(shop.book, details).id,
+    sellMany: sales => sales.forEach(details => shop.sell(shop.book, details)),
     renameBook: name => (shop.book.name = name),
     behave: behaviour => void Object.assign(stack.behaviour, behaviour),
     revokeApp: () => stack.sandbox.revokeApp(shop),

@@ -13,6 +13,9 @@ const isKept = sale =>
     !(sale.isDisputed && !sale.isDisputeWon) &&
     !(sale.price > 0 && sale.refundedCents === sale.price);
 
+export const countedSalesOf = (shop, product) =>
+    listedSales(shop).filter(sale => sale.product === product && isKept(sale)).length;
+
 const total = sales => ({
     totalCents: sales.reduce((sum, sale) => sum + sale.price - sale.refundedCents, 0),
     count: sales.length,

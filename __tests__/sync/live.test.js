@@ -165,3 +165,43 @@ test("a sale alerts whichever read finds it, but never one older than the regist
     await device.refresh();
     assert.deepEqual(device.alerts, [unannounced.id]);
 });
+
+test("a running app that was offline for an hour, or lost the reply, is told of each sale once", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    await registerPush(device.request, "device-token");
+    await device.open().refreshed;
+    device.isOffline = true;
+    const sales = [shop.sell(shop.book)];
+    await stack.settled();
+    passTime(HOUR_MS);
+    sales.push(shop.sell(shop.book));
+    await stack.settled();
+    assert.deepEqual(device.alerts, []);
+
+    device.isOffline = false;
+    await device.comesToEqual(shop);
+    await device.refresh();
+    assert.deepEqual(
+        device.alerts,
+        sales.map(({ id }) => id),
+    );
+});
+
+test("two tabs tell of a sale once between them, and an app that was closed tells of no old sale", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    await registerPush(device.request, "device-token");
+    shop.sell(shop.book);
+    await stack.settled();
+    passTime(HOUR_MS);
+    await device.close();
+
+    const { storage, exclusive, alerts } = device;
+    const tabs = [device, new Device(stack, device.token, { storage, exclusive, alerts })];
+    for (const tab of tabs) await tab.open().refreshed;
+    const sale = shop.sell(shop.book);
+    await stack.settled();
+    for (const tab of tabs) await tab.refresh();
+    assert.deepEqual(alerts, [sale.id]);
+});

@@ -7,7 +7,7 @@ import { STORED_AT, storedShops } from "../fixtures/0.1.0/shops.js";
 import { MINUTE_MS, restoreClock, setClock } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { eventually, isSalesPage, stackFor } from "../support/stack.js";
-import { comparable, truthOf } from "../support/truth.js";
+import { comparable, countedSalesOf, truthOf } from "../support/truth.js";
 
 afterEach(restoreClock);
 
@@ -67,7 +67,10 @@ test("a new device gets what 0.1.0's ledger did not keep along with the buyers",
     const newDevice = new Device(stack, device.token).open();
     await newDevice.comesToEqual(shop);
     await eventually(() => newDevice.assertHasBuyers(shop));
-    assert.deepEqual(await newDevice.rows("sales"), await device.rows("sales"));
+    const rows = (await newDevice.rows("sales")).map(({ isUpgrade: _newSince, ...sale }) => sale);
+    assert.deepEqual(rows, await device.rows("sales"));
+    const book = (await newDevice.rows("products")).find(({ id }) => id === shop.book.id);
+    assert.equal(book.countedSales, countedSalesOf(shop, shop.book));
 });
 
 test("a first sync that 0.1.0 left unfinished keeps its rows, and the backend finishes it", async t => {

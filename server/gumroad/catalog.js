@@ -17,6 +17,7 @@ const UNKNOWN_STATUS = { status: "other", state: "unknown" };
 
 const tierRow = z.object({
     name: z.string(),
+    is_pay_what_you_want: z.boolean().catch(false),
     recurrence_prices: z.record(z.string(), z.object({ price_cents: z.number() })).nullish(),
 });
 
@@ -46,6 +47,7 @@ const productRow = z
         published: z.boolean(),
         deleted: z.boolean().catch(false),
         price: z.number().nullish(),
+        customizable_price: z.boolean().catch(false),
         currency: z.string().regex(/^[a-z]{3}$/i),
         sales_count: z.number(),
         sales_usd_cents: z.number(),
@@ -67,6 +69,9 @@ const productRow = z
             published: row.published,
             priceCents: priceCents ?? 0,
             priceRecurrence,
+            isPayWhatYouWant:
+                row.customizable_price ||
+                row.variants.some(({ options }) => options.some(tier => tier.is_pay_what_you_want)),
             currency: row.currency.toUpperCase(),
             isSubscription: row.is_tiered_membership || row.subscription_duration !== null,
             recurrences: JSON.stringify(

@@ -25,6 +25,7 @@ const CHANGES = {
         since,
         audit: z.enum(["start", "finish"]).optional(),
         wait: flag,
+        lastAlert: z.coerce.number().int().nonnegative().optional(),
         problemKey: z.string().max(200).optional(),
     }),
 };
@@ -70,15 +71,17 @@ export const sellerRoutes = async (
         if (query.audit === "start") sync.refresh();
         if (query.wait) sync.pollIfDue(syncs.openApps.slowdownWith(session.sellerId));
         const refresh = query.audit && sync.latestRefresh;
+        const { pushToken } = session;
+        mailboxes.drop(pushToken, query.lastAlert ?? 0);
         await holdRequest({ sync, sessions, mailboxes, timings }, request, { number, refresh });
-        // Alerts are sent once, so none is collected for a caller who has gone.
         if (request.raw.socket.destroyed) return {};
         const isAuditing = Boolean(refresh) && !refresh.isDone;
-        return {
-            isAuditing,
-            ...(await sync.feed.readSales(number)),
-            alerts: mailboxes.collect(session.pushToken),
-        };
+        // Taken first, and held back until the last page, so that no alert is ahead of its sale.
+        const waiting = mailboxes.peek(pushToken);
+        const page = await sync.feed.readSales(number);
+        const alerts = page.hasMore ? [] : waiting;
+        if (query.lastAlert === undefined) mailboxes.drop(pushToken, alerts.at(-1)?.number ?? 0);
+        return { isAuditing, ...page, alerts };
     });
 
     for (const table of ["products", "subscribers"]) {
@@ -96,7 +99,7 @@ export const sellerRoutes = async (
     }
 
     app.post("/push/register", { schema: PUSH }, async ({ session, body }, reply) => {
-        if (session.pushToken !== body.token) mailboxes.collect(body.token);
+        if (session.pushToken !== body.token) mailboxes.drop(body.token);
         await relay.register(session, body.token);
         sessions.noteChanged(session);
         return reply.code(204).send();

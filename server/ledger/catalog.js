@@ -1,6 +1,7 @@
 import { nowInSeconds } from "../days.js";
 import { highestIn } from "../db/database.js";
 import { reviewSubscriptions } from "./members.js";
+import { countUncountedProducts } from "./productCounts.js";
 
 const GONE = {
     products: { isDeleted: true },
@@ -18,6 +19,8 @@ export const CATALOG_JSON = {
         isSubscription: Boolean(row.isSubscription),
         recurrences: JSON.parse(row.recurrences),
         salesCount: row.salesCount,
+        countedSales: row.countedSales,
+        isPayWhatYouWant: Boolean(row.isPayWhatYouWant),
         revenueCents: row.revenueCents,
         isDeleted: Boolean(row.isDeleted),
         change: row.change,
@@ -35,10 +38,11 @@ export const CATALOG_JSON = {
     }),
 };
 
-/** Prices again the members for whom a page of each table may have changed the answer. */
+/** Works out again what a page of each table may have changed: products' counts, and members' prices. */
 const REVIEWS = {
     // A member's own price does not move with the list, which can only settle an estimate.
     products: async (transaction, rows, changes) => {
+        await countUncountedProducts(transaction);
         const productIds = changes
             .filter(({ before, row }) => before && before.tiers !== row.tiers)
             .map(({ row }) => row.id);

@@ -2,6 +2,7 @@ import { isoOf } from "../../common/iso.js";
 import { DAY_SECONDS, startOf, utcDayOf } from "../days.js";
 import { highestIn } from "../db/database.js";
 import { reviewSubscriptions } from "./members.js";
+import { recountProducts } from "./productCounts.js";
 
 // The device files a sale by its time, and a product's present name is in the list of products.
 const FIXED_COLUMNS = [
@@ -33,6 +34,7 @@ export const changeJson = (row, productName) => ({
         variant: row.variant,
         isRecurringCharge: Boolean(row.isRecurringCharge),
     }),
+    ...(Boolean(row.isUpgrade) && { isUpgrade: true }),
     ...(row.foreignPrice && { foreignPrice: row.foreignPrice }),
     ...(row.quantity > 1 && { quantity: row.quantity }),
 });
@@ -61,6 +63,10 @@ export const writeSales = (ledger, { sales, unreadable, readNo }) =>
         const subscriptionIds = changes.map(({ row }) => row.subscriptionId).filter(Boolean);
         const planChangeIds = await reviewSubscriptions(transaction, subscriptionIds);
         for (const { row } of changes) row.isPlanChange ||= planChangeIds.includes(row.id);
+        await recountProducts(
+            transaction,
+            changes.map(({ row }) => row.productId),
+        );
         const mendedCount = await transaction
             .from("unreadableSales")
             .whereIn(

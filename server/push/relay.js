@@ -1,4 +1,6 @@
-/** Tells a seller's devices of new sales. `sender` is anything with `send(token, { saleId })`. */
+import { isoOf } from "../../common/iso.js";
+
+/** Tells a seller's devices of new sales. `sender` is anything with `send(token, payload)`. */
 export const createRelay = ({ db, sender, log }) => ({
     async register(session, pushToken) {
         if (session.pushToken === pushToken) return;
@@ -20,10 +22,14 @@ export const createRelay = ({ db, sender, log }) => ({
         for (const { pushToken, pushSince } of devices) {
             // A time still to come was stored by a clock that has since been set right.
             const since = pushSince > Date.now() ? 0 : Math.floor(pushSince / 1000);
-            for (const { id, createdAt } of oldestFirst) {
+            for (const { id, createdAt, kind } of oldestFirst) {
                 if (createdAt < since) continue;
                 sender
-                    .send(pushToken, { saleId: id })
+                    .send(pushToken, {
+                        saleId: id,
+                        createdAt: isoOf(createdAt),
+                        isTest: kind === "test",
+                    })
                     .catch(error => log.warn(`A push failed: ${error.message}`));
             }
         }

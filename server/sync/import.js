@@ -4,6 +4,7 @@ import { FIRST_DAY } from "../gumroad/sales.js";
 import { Priority } from "../gumroad/share.js";
 import { getSummary } from "../gumroad/summary.js";
 import { allEnded, endsWithin } from "../jobs.js";
+import { countUncountedProducts } from "../ledger/productCounts.js";
 import { countOf } from "../ledger/sales.js";
 import { readOlderSummary, RECENT_DAYS, storeSummary, unreadCountIn } from "./estimate.js";
 import { priceMembers } from "./pricing.js";
@@ -110,7 +111,8 @@ export class Import {
         const newest = await this.queue.rowsIn(transaction).orderBy("after", "desc").first();
         if (!newest && plannedFrom === FIRST_DAY) {
             await transaction.from("summaryDays").delete();
-            return transaction.updateSeller({ completeFrom: 0, areMembersPriced: true });
+            await transaction.updateSeller({ completeFrom: 0, areMembersPriced: true });
+            return countUncountedProducts(transaction);
         }
         // Nothing is complete until the range that reaches up to now has been read.
         if (newest?.before === null) return;

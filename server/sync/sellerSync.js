@@ -4,6 +4,7 @@ import { GumroadClient } from "../gumroad/client.js";
 import { Priority } from "../gumroad/share.js";
 import { allEnded, Jobs } from "../jobs.js";
 import { reviewOldAmounts } from "../ledger/members.js";
+import { countUncountedProducts } from "../ledger/productCounts.js";
 import { audit } from "./audit.js";
 import { Catalog } from "./catalog.js";
 import { runDailyPass } from "./dailyPass.js";
@@ -53,7 +54,7 @@ export class SellerSync {
             ...parts,
             newSales,
             restMs: timings.hintRestMs,
-            onTestPurchase: sale => relay.announce(sellerId, [sale]),
+            onTestPurchase: sale => relay.announce(sellerId, [{ ...sale, kind: "test" }]),
         });
         this.webhooks = tasks.add({ name: "Registering webhooks" }, async () => {
             if (await ensureWebhooks(gumroad.sender(Priority.BACKGROUND), webhookUrl)) return;
@@ -62,8 +63,12 @@ export class SellerSync {
         this.dailyPass = tasks.add({ name: "A daily pass", checks: "history" }, () =>
             runDailyPass({ gumroad, ledger, reader, recent, newSales, catalog, reread }),
         );
-        this.oldAmounts = tasks.add({ name: "Working out stored amounts", checks: "members" }, () =>
-            reviewOldAmounts(ledger),
+        this.upgrade = tasks.add(
+            { name: "Working out what an earlier release stored", checks: "members" },
+            async () => {
+                await reviewOldAmounts(ledger);
+                await ledger.transact(countUncountedProducts);
+            },
         );
         this.feed = new Feed({ gumroad, ledger, buyers, tasks, newSales });
         this.walks = new Walks({
@@ -92,7 +97,7 @@ export class SellerSync {
     start() {
         if (!this.ledger.isImported) this.newSales.firstPage.run();
         for (const task of [
-            this.oldAmounts,
+            this.upgrade,
             this.import.task,
             this.newSales.catchUp,
             this.reread.task,

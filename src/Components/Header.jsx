@@ -6,7 +6,9 @@ import IconButton from "./IconButton.jsx";
 import Label from "./Label.jsx";
 import { useColors } from "./useColors.js";
 
-const Header = ({ title, onBack, canRefresh }) => {
+const ONE_LINE = { tone: "onBrand", numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
+
+const Header = ({ title, subtitle, onBack, canRefresh }) => {
     const colors = useColors();
     const { top, left, right } = useSafeAreaInsets();
     const isRefreshing = useSync(state => state.isRefreshing);
@@ -21,16 +23,16 @@ const Header = ({ title, onBack, canRefresh }) => {
         >
             <View style={styles.bar}>
                 {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-                <Label
-                    role="heading"
-                    variant="heading"
-                    tone="onBrand"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.5}
-                    style={styles.title}
-                >
-                    {title}
-                </Label>
+                <View style={styles.words}>
+                    <Label role="heading" variant="heading" {...ONE_LINE}>
+                        {title}
+                    </Label>
+                    {subtitle && (
+                        <Label variant="caption" style={styles.subtitle} {...ONE_LINE}>
+                            {subtitle}
+                        </Label>
+                    )}
+                </View>
                 {canRefresh && Platform.OS === "web" && (
                     <IconButton
                         testID="refresh"
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
         alignItems: "center",
         paddingHorizontal: SPACE.sm,
     },
-    title: { flex: 1, marginHorizontal: SPACE.sm },
+    words: { flex: 1, marginHorizontal: SPACE.sm },
+    subtitle: { maxWidth: "80%" },
 });

@@ -4,13 +4,16 @@ import Card from "./Card.jsx";
 import Label from "./Label.jsx";
 import { useColors } from "./useColors.js";
 
-/** A row of two lines: `title` and `amount` over `subtitle` and `note`. `tag` goes before the amount. */
+/**
+ * A row of two lines: `title` and `amount` over `subtitle`, `tags` and `note`. Nothing is cut short, as
+ * names and addresses often differ only at their ends, so what does not fit takes another line.
+ */
 const ListRow = ({
     title,
     amount,
     subtitle,
     note,
-    tag,
+    tags,
     isVoid = false,
     isSelected = false,
     ...props
@@ -20,29 +23,32 @@ const ListRow = ({
         <View style={styles.margin}>
             <Card
                 aria-current={isSelected}
+                dataSet={props.onPress && { row: true }}
                 style={[styles.card, isSelected && { backgroundColor: colors.blue.fill }]}
                 {...props}
             >
                 <View style={styles.line}>
-                    <Label variant="strong" numberOfLines={1} style={styles.lead}>
+                    <Label variant="strong" style={styles.title}>
                         {title}
                     </Label>
                     <Label
                         variant="amount"
                         tone={isVoid ? "muted" : "text"}
-                        style={[styles.trail, isVoid && styles.struck]}
+                        style={[styles.whole, isVoid && styles.struck]}
                     >
                         {amount}
                     </Label>
                 </View>
                 <View style={styles.line}>
-                    <Label variant="caption" tone="muted" numberOfLines={1} style={styles.lead}>
+                    <Label variant="caption" tone="muted" style={styles.whole}>
                         {subtitle}
                     </Label>
-                    {tag}
-                    <Label variant="caption" tone="muted" style={styles.trail}>
-                        {note}
-                    </Label>
+                    <View style={[styles.line, styles.whole, styles.trail]}>
+                        {tags}
+                        <Label variant="caption" tone="muted">
+                            {note}
+                        </Label>
+                    </View>
                 </View>
             </Card>
         </View>
@@ -54,8 +60,9 @@ export default ListRow;
 const styles = StyleSheet.create({
     margin: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
     card: { paddingVertical: SPACE.sm + SPACE.xs, gap: 0 },
-    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
-    lead: { flexGrow: 1, flexBasis: 56, overflow: "hidden" },
-    trail: { maxWidth: "100%" },
+    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+    whole: { maxWidth: "100%" },
+    trail: { marginLeft: "auto" },
     struck: { textDecorationLine: "line-through" },
 });

@@ -4,11 +4,12 @@ import { useColors } from "./useColors.js";
 const BAR_HEIGHTS = [14, 22, 32];
 
 /** The same mark as the app icon. */
-const Logo = ({ size = 64 }) => {
+const Logo = ({ size = 64, isInverted = false }) => {
     const { button, onBrand } = useColors();
+    const [ground, bars] = isInverted ? [onBrand, button] : [button, onBrand];
     return (
         <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
-            <Rect width="64" height="64" rx="14" fill={button} />
+            <Rect width="64" height="64" rx="14" fill={ground} />
             {BAR_HEIGHTS.map((height, place) => (
                 <Rect
                     key={height}
@@ -17,7 +18,7 @@ const Logo = ({ size = 64 }) => {
                     width="8"
                     height={height}
                     rx="3"
-                    fill={onBrand}
+                    fill={bars}
                 />
             ))}
         </Svg>

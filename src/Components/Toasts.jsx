@@ -1,68 +1,71 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Notifier, NotifierRoot } from "react-native-notifier";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { NotifierRoot } from "react-native-notifier";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE } from "../Config/sizes.js";
-import { dismissToast, useToast } from "../stores/toasts.js";
 import Label from "./Label.jsx";
 import { useColors } from "./useColors.js";
 
 const Toast = ({ title, isError }) => {
     const colors = useColors();
-    const { top } = useSafeAreaInsets();
     const tone = isError ? "red" : "blue";
     return (
-        <View style={[styles.margin, { paddingTop: top + SPACE.xs }]}>
-            <View
-                style={[
-                    styles.toast,
-                    { backgroundColor: colors[tone].fill, boxShadow: colors.shadow },
-                ]}
-            >
-                <Label variant="label" tone={tone}>
-                    {title}
-                </Label>
-            </View>
+        <View
+            style={[
+                styles.toast,
+                {
+                    backgroundColor: colors[tone].fill,
+                    borderColor: colors[tone].text,
+                    boxShadow: colors.shadow,
+                },
+            ]}
+        >
+            <Label variant="label" tone={tone}>
+                {title}
+            </Label>
         </View>
     );
 };
 
+/** Toasts stand above the tabs, clear of the header and the banners. */
 const Toasts = () => {
-    const { toast, count } = useToast();
-    useEffect(() => {
-        if (!toast) return;
-        AccessibilityInfo.announceForAccessibility(toast.message);
-        Notifier.showNotification({
-            title: toast.message,
-            Component: Toast,
-            componentProps: { isError: toast.isError },
-            duration: toast.isError ? 6000 : 3000,
-            onHidden: () => dismissToast(toast),
-        });
-    }, [toast]);
-    // Notifier keeps an empty button mounted off screen, so it exists only while a toast does.
-    // It lies over the header, whose own buttons must go on working.
+    const { bottom } = useSafeAreaInsets();
+    // Notifier keeps the last toast off screen, where the keyboard would still stop at it.
+    const [isShown, setIsShown] = useState(false);
     return (
-        toast && (
+        <View
+            role="alert"
+            style={[
+                styles.place,
+                { bottom: bottom + SIZE.header + SPACE.md },
+                !isShown && styles.hidden,
+            ]}
+        >
             <NotifierRoot
-                key={count}
+                Component={Toast}
+                containerStyle={styles.inPlace}
                 swipeEnabled={false}
-                containerProps={{ role: "alert", pointerEvents: "none" }}
+                // At 0 an animation ends before Notifier has noted its start, and the next toast never shows.
+                animationDuration={1}
+                onShown={() => setIsShown(true)}
+                onHidden={() => setIsShown(false)}
             />
-        )
+        </View>
     );
 };
 
 export default Toasts;
 
 const styles = StyleSheet.create({
-    // Clear of the header's buttons.
-    margin: { alignItems: "center", paddingHorizontal: SIZE.header, paddingBottom: SPACE.sm },
+    place: { position: "absolute", left: SPACE.md, right: SPACE.md, pointerEvents: "none" },
+    hidden: { display: "none" },
+    inPlace: { position: "relative", alignItems: "center", transform: [] },
     toast: {
         minHeight: SIZE.touch,
         justifyContent: "center",
         paddingHorizontal: SPACE.md,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.card,
+        borderWidth: StyleSheet.hairlineWidth,
     },
 });

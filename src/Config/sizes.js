@@ -7,6 +7,7 @@ export const SIZE = {
     header: 56,
     iconTile: 40,
     icon: 24,
+    sidebar: 220,
     dialog: 380,
     column: 720,
     page: 1040,

@@ -1,4 +1,4 @@
-import countryNames from "i18n-iso-countries/langs/en.json";
+import countryNames from "countries-list/minimal/countries.en.min.json";
 
 const numbers = new Intl.NumberFormat("en-US");
 
@@ -21,6 +21,12 @@ const STANDINGS = {
 
 export const standingName = standing => STANDINGS[standing] ?? "Not known";
 
+/** What a member's charge was for, if it was not their first. */
+export const chargeName = ({ isUpgrade, isRecurringCharge }) => {
+    if (isUpgrade) return "New plan";
+    return isRecurringCharge ? "Renewal" : null;
+};
+
 export const formatNumber = count => numbers.format(count);
 
 export const formatCount = (count, noun) =>
@@ -31,4 +37,4 @@ export const recurrenceName = recurrence => RECURRENCES[recurrence]?.name ?? rec
 export const recurrencePeriod = recurrence => RECURRENCES[recurrence]?.period ?? "";
 
 /** Where Gumroad gave no country code, `country` is already a name. */
-export const countryName = country => [countryNames.countries[country] ?? country].flat()[0];
+export const countryName = country => countryNames[country] ?? country;

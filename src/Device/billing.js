@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 import { parseJson } from "../../common/json.js";
 import { STORE_PRODUCTS } from "../Config/storePrices.js";
-import { entitlementOf } from "../Revenue/receipts.js";
+import { entitlementOf, receiptAfter } from "../Revenue/receipts.js";
 import { onWordFromOtherTabs, tellOtherTabs } from "./otherTabs";
 import { readReceipt, writeReceipt } from "./receipts";
 import { appStorage } from "./storage.js";
@@ -24,7 +24,11 @@ const announce = async () => {
 const activate = async receipt => {
     const text = JSON.stringify(receipt);
     await writeReceipt(text);
-    await appStorage.setItem(COPY_KEY, text);
+    await appStorage.setItem(COPY_KEY, text).catch(error => {
+        const notice =
+            "The store has the change, but this device couldn't save it. Use Restore purchases.";
+        throw Object.assign(error, { notice });
+    });
     tellOtherTabs("receipt");
     return announce();
 };
@@ -33,22 +37,23 @@ onWordFromOtherTabs("receipt", announce);
 
 /** The local Billing: a store on the device, with sample prices, that charges nothing. */
 export const Billing = {
-    getProducts: async () => STORE_PRODUCTS,
+    /** A product `hasTrial` only until something has been bought. */
+    async getProducts() {
+        const isFirst = !(await readReceipt());
+        return STORE_PRODUCTS.map(product => ({
+            ...product,
+            hasTrial: product.isSubscription && isFirst,
+        }));
+    },
 
     /** Resolves with the new entitlement, or with null on a cancel. */
     async purchase(planId) {
-        const product = STORE_PRODUCTS.find(offer => offer.planId === planId);
+        const product = (await Billing.getProducts()).find(offer => offer.planId === planId);
         const choice = await new Promise(answer => checkout.setState({ product, answer }));
         checkout.setState({ product: null, answer: null });
         if (choice === "fail") throw new Error("The store declined the purchase.");
         if (choice === "cancel") return null;
-        // A subscription bought after a reinstall must not replace a purchase that never ends.
-        const held = parseJson(await readReceipt());
-        return activate(
-            held?.planId === "lifetime"
-                ? held
-                : { planId, purchasedAt: Date.now(), cancelledAt: null },
-        );
+        return activate(receiptAfter(parseJson(await readReceipt()), planId, Date.now()));
     },
 
     /** Resolves with the entitlement, or with null when the store has no receipt. */

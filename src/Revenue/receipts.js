@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { NO_ENTITLEMENT } from "./plans.js";
+import { NO_ENTITLEMENT, PLANS } from "./plans.js";
 
 export const TRIAL_DAYS = 3;
 const TRIAL_MS = TRIAL_DAYS * 86_400_000;
@@ -11,18 +11,39 @@ const periodEndAfter = (trialEnd, time) => {
     return dayjs(trialEnd).add(months, "month").valueOf();
 };
 
-/** What a receipt of the local store grants at `now`. A subscription renews until it is cancelled. */
+const trialEndOf = ({ purchasedAt, hasTrial = true }) => purchasedAt + (hasTrial ? TRIAL_MS : 0);
+
+/**
+ * What a receipt of the local store grants at `now`. A subscription renews until it is cancelled.
+ * `paidFor` is a larger plan than the receipt's, which lasts `until` the time that was paid for it ends.
+ */
 export const entitlementOf = (receipt, now) => {
     if (!receipt) return NO_ENTITLEMENT;
-    const { planId: plan, purchasedAt, cancelledAt } = receipt;
-    if (plan === "lifetime") return { plan, status: "active", expiresAt: null, willRenew: false };
-    const trialEnd = purchasedAt + TRIAL_MS;
+    const { planId, cancelledAt, paidFor } = receipt;
+    if (planId === "lifetime") {
+        return { plan: planId, status: "active", expiresAt: null, willRenew: false };
+    }
+    const trialEnd = trialEndOf(receipt);
     const end = periodEndAfter(trialEnd, cancelledAt ?? now);
     const running = now < trialEnd ? "trial" : "active";
     return {
-        plan,
+        plan: now < paidFor?.until ? paidFor.planId : planId,
+        nextPlan: planId,
         status: now < end ? running : "expired",
         expiresAt: new Date(end).toISOString(),
         willRenew: !cancelledAt,
     };
+};
+
+/** The receipt after `planId` is bought. Only the first purchase has a trial, and none cuts paid time short. */
+export const receiptAfter = (held, planId, now) => {
+    if (held?.planId === "lifetime") return held;
+    const { plan, status, expiresAt } = entitlementOf(held, now);
+    if (planId === "lifetime" || status === "none" || status === "expired") {
+        return { planId, purchasedAt: now, cancelledAt: null, hasTrial: !held };
+    }
+    const isSmaller = PLANS[planId].limitCents < PLANS[plan].limitCents;
+    const paidFor =
+        isSmaller && status === "active" ? { planId: plan, until: Date.parse(expiresAt) } : null;
+    return { ...held, planId, cancelledAt: null, paidFor };
 };

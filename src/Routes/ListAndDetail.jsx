@@ -24,10 +24,9 @@ const ListAndDetail = ({ list, detail }) => {
     const colors = useColors();
     const { isSideBySide } = useBreakpoints();
 
-    const renderList = (navigation, params, selectedId) => (
+    const renderList = (navigation, selectedId) => (
         <Gated>
             <list.Content
-                params={params}
                 selectedId={selectedId}
                 onSelect={selection => navigation.navigate(detail.name, selection)}
             />
@@ -38,19 +37,19 @@ const ListAndDetail = ({ list, detail }) => {
         <Screen title={list.title} isSynced>
             <View style={styles.panes}>
                 <View style={[styles.listPane, { borderColor: colors.border }]}>
-                    {renderList(navigation, routes[0].params, routes[1]?.params.id)}
+                    {renderList(navigation, routes[1]?.params.id)}
                 </View>
                 <View style={styles.detailPane}>{children}</View>
             </View>
         </Screen>
     );
 
-    const renderListScreen = ({ navigation, route }) =>
+    const renderListScreen = ({ navigation }) =>
         isSideBySide ? (
             <Unselected icon={list.icon} prompt={list.prompt} />
         ) : (
             <Screen title={list.title} isSynced>
-                {renderList(navigation, route.params)}
+                {renderList(navigation)}
             </Screen>
         );
 

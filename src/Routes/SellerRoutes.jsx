@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import BrandScreen from "../Components/BrandScreen.jsx";
+import { useBreakpoints } from "../Components/useBreakpoints.js";
 import { useColors } from "../Components/useColors.js";
 import { FONTS } from "../Config/typography.js";
 import DifferencesScreen from "../Screens/dashboard/DifferencesScreen.jsx";
@@ -15,7 +16,10 @@ import LockScreen from "../Screens/lock/LockScreen.jsx";
 import PlansScreen from "../Screens/plans/PlansScreen.jsx";
 import { useAlerts } from "../stores/alerts.js";
 import { useLock } from "../stores/lock.js";
+import { jumpToPeriod } from "../stores/places.js";
 import { LINKING } from "./linking.js";
+import { savedStateOf } from "./savedState.js";
+import Sidebar from "./Sidebar.jsx";
 import { STACK_OPTIONS } from "./stackOptions.js";
 import Tabs from "./Tabs.jsx";
 
@@ -34,6 +38,15 @@ const themeOf = ({ isDark, blue, background, card, text, border }) => ({
     },
 });
 
+const Layout = ({ children, ...stack }) => (
+    <View style={styles.row}>
+        {useBreakpoints().hasSidebar && <Sidebar {...stack} />}
+        <View style={styles.fill}>{children}</View>
+    </View>
+);
+
+const renderLayout = props => <Layout {...props} />;
+
 const Navigator = props => {
     const navigation = useNavigationContainerRef();
     const [isReady, setIsReady] = useState(false);
@@ -43,13 +56,10 @@ const Navigator = props => {
     useEffect(() => {
         if (!isReady || !tapped) return;
         useAlerts.setState({ tapped: null });
+        if (!tapped.saleId) jumpToPeriod("today");
         const params = tapped.saleId
             ? { screen: "SaleDetail", initial: false, params: { id: tapped.saleId } }
-            : {
-                  screen: "SaleList",
-                  pop: true,
-                  params: { period: "today", jump: String(Date.now()) },
-              };
+            : { screen: "SaleList", pop: true };
         navigation.navigate("Tabs", { screen: "Transactions", params }, { pop: true });
     }, [isReady, navigation, tapped]);
 
@@ -62,7 +72,7 @@ const Navigator = props => {
             onReady={() => setIsReady(true)}
             {...props}
         >
-            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS} layout={renderLayout}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Mrr" component={MrrScreen} />
                 <Stack.Screen name="Differences" component={DifferencesScreen} />
@@ -82,7 +92,7 @@ const SellerRoutes = () => {
             <View style={[styles.fill, isCovered && styles.hidden]} aria-hidden={isCovered}>
                 <Navigator
                     initialState={place.current}
-                    onStateChange={state => (place.current = state)}
+                    onStateChange={state => (place.current = savedStateOf(state))}
                 />
             </View>
             {isCovered && <BrandScreen />}
@@ -94,5 +104,6 @@ export default SellerRoutes;
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    row: { flex: 1, flexDirection: "row" },
     hidden: { opacity: 0 },
 });

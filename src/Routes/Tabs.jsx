@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Platform, StyleSheet } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../Components/Icon.jsx";
 import Tappable from "../Components/Tappable.jsx";
 import { useBreakpoints } from "../Components/useBreakpoints.js";
 import { useColors } from "../Components/useColors.js";
-import { RADIUS, SIZE } from "../Config/sizes.js";
+import { SIZE } from "../Config/sizes.js";
 import { TEXT_STYLES } from "../Config/typography.js";
 import DashboardScreen from "../Screens/dashboard/DashboardScreen.jsx";
 import ProductDetail from "../Screens/products/ProductDetail.jsx";
@@ -13,16 +14,12 @@ import ProductList from "../Screens/products/ProductList.jsx";
 import SettingsScreen from "../Screens/settings/SettingsScreen.jsx";
 import SaleDetail from "../Screens/transactions/SaleDetail.jsx";
 import SaleList from "../Screens/transactions/SaleList.jsx";
+import { scrollToTop } from "../stores/places.js";
 import ListAndDetail from "./ListAndDetail.jsx";
+import { TAB_ICONS, testIdOfTab } from "./tabIcons.js";
 
 const Tab = createBottomTabNavigator();
-
-const ICONS = {
-    Dashboard: "view-dashboard-outline",
-    Transactions: "receipt-text-outline",
-    Products: "package-variant",
-    Settings: "cog-outline",
-};
+const IS_WEB = Platform.OS === "web";
 
 const Transactions = () => (
     <ListAndDetail
@@ -30,7 +27,7 @@ const Transactions = () => (
             name: "SaleList",
             title: "Transactions",
             Content: SaleList,
-            icon: ICONS.Transactions,
+            icon: TAB_ICONS.Transactions,
             prompt: "Select a sale to see its buyer.",
         }}
         detail={{ name: "SaleDetail", title: "Transaction", Content: SaleDetail }}
@@ -43,7 +40,7 @@ const Products = () => (
             name: "ProductList",
             title: "Products",
             Content: ProductList,
-            icon: ICONS.Products,
+            icon: TAB_ICONS.Products,
             prompt: "Select a product to see its figures.",
         }}
         detail={{ name: "ProductDetail", title: "Product", Content: ProductDetail }}
@@ -52,56 +49,63 @@ const Products = () => (
 
 const tabIcon =
     name =>
-    ({ focused }) => <Icon name={ICONS[name]} tone={focused ? "blue" : "muted"} />;
+    ({ focused }) => <Icon name={TAB_ICONS[name]} tone={focused ? "blue" : "muted"} />;
 
 // The default button brings an inline style sheet, which the content security policy refuses.
 const tabButton = ({ onPress, role, style, testID, children, ...props }) => (
     <Tappable
         aria-label={props["aria-label"]}
         aria-selected={props["aria-selected"]}
-        {...{ onPress, role, style, testID }}
+        style={[style, styles.tab]}
+        {...{ onPress, role, testID }}
     >
         {children}
     </Tappable>
 );
 
+const listenersFor = ({ navigation }) => ({
+    tabPress: () => navigation.isFocused() && scrollToTop(),
+});
+
 const Tabs = () => {
     const colors = useColors();
     const { bottom } = useSafeAreaInsets();
     const { hasSidebar } = useBreakpoints();
-    const placement = hasSidebar
-        ? {
-              tabBarPosition: "left",
-              tabBarStyle: styles.sidebar,
-              tabBarItemStyle: styles.sidebarItem,
-              tabBarActiveBackgroundColor: colors.blue.fill,
-              tabBarLabelStyle: TEXT_STYLES.label,
-          }
-        : { tabBarStyle: { height: SIZE.header + bottom }, tabBarLabelStyle: TEXT_STYLES.tag };
+    const isFocused = useIsFocused();
     const optionsFor = ({ route: { name } }) => ({
         headerShown: false,
-        tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+        tabBarButtonTestID: testIdOfTab(name),
         tabBarAccessibilityLabel: name,
         tabBarIcon: tabIcon(name),
         tabBarButton: tabButton,
         tabBarActiveTintColor: colors.blue.text,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        ...placement,
+        tabBarStyle: { height: SIZE.header + bottom },
+        tabBarLabelStyle: TEXT_STYLES.tag,
     });
     return (
-        <Tab.Navigator screenOptions={optionsFor} detachInactiveScreens={Platform.OS !== "web"}>
-            <Tab.Screen name="Dashboard" component={DashboardScreen} />
-            <Tab.Screen name="Transactions" component={Transactions} />
-            <Tab.Screen name="Products" component={Products} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
-        </Tab.Navigator>
+        <View style={styles.fill} inert={!isFocused}>
+            <Tab.Navigator
+                screenOptions={optionsFor}
+                screenListeners={listenersFor}
+                tabBar={hasSidebar ? () => null : undefined}
+                // Each tab that is opened is then a page in the browser's history, and Back retraces them.
+                backBehavior={IS_WEB ? "fullHistory" : "firstRoute"}
+                detachInactiveScreens={!IS_WEB}
+            >
+                <Tab.Screen name="Dashboard" component={DashboardScreen} />
+                <Tab.Screen name="Transactions" component={Transactions} />
+                <Tab.Screen name="Products" component={Products} />
+                <Tab.Screen name="Settings" component={SettingsScreen} />
+            </Tab.Navigator>
+        </View>
     );
 };
 
 export default Tabs;
 
 const styles = StyleSheet.create({
-    sidebar: { minWidth: 220, width: 220 },
-    sidebarItem: { borderRadius: RADIUS.card },
+    fill: { flex: 1 },
+    tab: { paddingHorizontal: 0 },
 });

@@ -80,15 +80,11 @@ export class Cache {
         return `${this.state.generation} ${key} ${revision}`;
     }
 
-    /** A chunk's rows if they are in memory. */
-    peek(entry) {
-        return this.#chunks.get(this.#memoryKeyOf(entry));
-    }
-
     /** A chunk's rows. Only for use inside `read`. */
     async rowsOf(entry) {
         const rows =
-            this.peek(entry) ?? parseJson(await this.storage.getItem(`chunk ${entry.key}`));
+            this.#chunks.get(this.#memoryKeyOf(entry)) ??
+            parseJson(await this.storage.getItem(`chunk ${entry.key}`));
         if (!Array.isArray(rows) || rows.length !== entry.size) {
             await this.#beginAfresh();
             throw new CacheWasReset();

@@ -13,6 +13,8 @@ export const chunkFor = (index, order) => {
     return low;
 };
 
+export const sizeOf = entries => entries.reduce((size, entry) => size + entry.size, 0);
+
 /** Groups rows by the place of their chunk. */
 export const groupByChunk = (index, rows, orderOf) => {
     const groups = new Map();

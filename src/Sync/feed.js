@@ -15,16 +15,21 @@ const statusIn = (reply, before) =>
           };
 
 /** Stores one page of the ledger's changes with its position, and resolves with the reply. */
-export const pullChanges = async ({ cache, request, onAlert }, query) => {
+export const pullChanges = async ({ cache, request, alerts }, query) => {
     const asked = await cache.read();
     const { since, problemKey } = asked;
-    const reply = await fetchChanges(request, { ...query, since, problemKey });
-    let isOvertaken = false;
+    const lastAlert = String(alerts.lastToldOf(asked));
+    const reply = await fetchChanges(request, { ...query, since, problemKey, lastAlert });
+    let stored = asked;
     const patchOf = state => {
+        stored = state;
+        const told = {
+            lastAlert: Math.max(state.lastAlert, ...reply.alerts.map(({ number }) => number)),
+        };
         // A refresh, or another tab, may have moved on while this request waited.
-        isOvertaken = state.since !== since;
-        if (isOvertaken) return null;
+        if (state.since !== since) return told;
         return {
+            ...told,
             since: reply.since,
             problem: reply.problem,
             problemKey: reply.problemKey,
@@ -34,9 +39,9 @@ export const pullChanges = async ({ cache, request, onAlert }, query) => {
     try {
         await cache.commit(asked, "sales", [...reply.sales, ...reply.changes], patchOf);
     } finally {
-        reply.alerts.forEach(alert => onAlert(alert));
+        alerts.tell(reply.alerts, stored);
     }
-    return { ...reply, hasMore: reply.hasMore || isOvertaken };
+    return { ...reply, hasMore: reply.hasMore || stored.since !== since };
 };
 
 const pullList = async ({ cache, request }, list) => {

@@ -2,7 +2,7 @@ import { isoOf } from "../../common/iso.js";
 import { estimateBetween } from "../Revenue/estimate.js";
 import { addMrr } from "../Revenue/mrr.js";
 import { addTotals, totalOf } from "../Revenue/worth.js";
-import { chunkFor } from "./chunks.js";
+import { chunkFor, sizeOf } from "./chunks.js";
 import { BEGINNING_OF_TIME } from "./state.js";
 
 // A figure's `certainty` is "exact", "unknown", or "estimate", and then `doubt` says why.
@@ -10,8 +10,6 @@ import { BEGINNING_OF_TIME } from "./state.js";
 const sureBut = doubt => ({ certainty: doubt ? "estimate" : "exact", doubt });
 
 const UNKNOWN = { certainty: "unknown", doubt: null };
-
-const sizeOf = entries => entries.reduce((size, entry) => size + entry.size, 0);
 
 /** Whole chunks come from the index, so only the one that the period starts in is read. */
 const heldFrom = async (cache, start) => {
@@ -75,18 +73,19 @@ const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     return { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
 };
 
-/** All that the Dashboard shows, for periods that begin at `starts`. */
-export const readFigures = (cache, starts) =>
-    cache.read(async () => {
-        const { progress, lastSyncAt, products } = cache.state;
-        return {
-            today: await periodFrom(cache, isoOf(starts.today / 1000)),
-            month: await periodFrom(cache, isoOf(starts.month / 1000)),
-            all: await periodFrom(cache, BEGINNING_OF_TIME),
-            mrr: mrrIn(cache),
-            salesIndex: cache.indexes.sales,
-            products,
-            progress,
-            lastSyncAt,
-        };
-    });
+/** All that the Dashboard shows, for periods that begin at `starts`. Only for use inside `cache.read`. */
+export const figuresIn = async (cache, starts) => {
+    const { progress, lastSyncAt, products } = cache.state;
+    return {
+        today: await periodFrom(cache, isoOf(starts.today / 1000)),
+        month: await periodFrom(cache, isoOf(starts.month / 1000)),
+        all: await periodFrom(cache, BEGINNING_OF_TIME),
+        mrr: mrrIn(cache),
+        salesIndex: cache.indexes.sales,
+        products,
+        progress,
+        lastSyncAt,
+    };
+};
+
+export const readFigures = (cache, starts) => cache.read(() => figuresIn(cache, starts));

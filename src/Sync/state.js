@@ -26,6 +26,8 @@ export const emptyState = owner => ({
     // What the backend last said it could not check.
     problem: null,
     problemKey: "none",
+    // The number of the last alert that any tab has shown.
+    lastAlert: 0,
     catalogVersion: null,
     membersReadAt: null,
     products: UNREAD_LIST,
@@ -64,5 +66,5 @@ const fromFormat1 = ({ history, catchUp, since, ...old }) => {
 export const readState = text => {
     const state = parseJson(text);
     if (state?.version === 1 && state.subscribers) return fromFormat1(state);
-    return state?.version === FORMAT_VERSION ? state : null;
+    return state?.version === FORMAT_VERSION ? { lastAlert: 0, ...state } : null;
 };

@@ -1,4 +1,5 @@
 import { ApiError, kindOfCode } from "../Api/request.js";
+import { Alerts } from "./alerts.js";
 import { nextWithoutBuyers, pullBuyers, runsOnScreen } from "./buyers.js";
 import { Cache, CacheWasReset } from "./cache.js";
 import { pullCatalog, pullChanges } from "./feed.js";
@@ -38,7 +39,7 @@ export class Sync {
             },
             onReset: () => this.refresh(),
         });
-        Object.assign(this, { takeTurnToListen, onAlert, onProblem });
+        Object.assign(this, { takeTurnToListen, alerts: new Alerts(onAlert), onProblem });
         const loopOf = step =>
             new Loop(() => this.#surviveReset(step), { retry, afterStep: () => this.#afterStep() });
         this.moneyLoop = loopOf(() => this.#followMoney());

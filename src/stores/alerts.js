@@ -2,66 +2,45 @@ import { AppState } from "react-native";
 import { create } from "zustand";
 import { mergeRuns } from "../../common/mergeRuns.js";
 import { registerPush, unregisterPush } from "../Api/push.js";
-import { fetchSale } from "../Api/sales.js";
-import { formatMoney } from "../Config/money.js";
-import { formatCount } from "../Config/wording.js";
 import { mayNotify, notify } from "../Device/notifications";
 import { Push } from "../Device/push.js";
-import { findSale } from "../Sync/browse.js";
-import { accessTo } from "./access.js";
-import { useEntitlement } from "./entitlement.js";
-import { isLockedNow } from "./lock.js";
-import { currentFigures } from "./records.js";
+import { plainTextOf, textOf } from "./alertTexts.js";
 import { loadSettings, saveSettings, useSettings } from "./settings.js";
 import { useSync } from "./sync.js";
 import { reportingFailure, showToast } from "./toasts.js";
 
 const BURST_GAP_MS = 3000;
-const TITLES = { sale: "New sale", trial: "New free trial", test: "Test purchase" };
-const NO_DETAILS = { title: TITLES.sale, body: "Open the app to see it." };
+
+const idOf = ({ saleId }) => `sales ${saleId}`;
 
 /** `tapped` is the alert that waits to be opened, `{ saleId }`, with a null id for a burst. */
 export const useAlerts = create(() => ({ isDenied: false, tapped: null }));
 
-const describe = async (sync, saleId) => {
-    const cached = await findSale(sync.cache, { id: saleId });
-    // The local Push comes with the changes themselves, so only an unknown sale calls for a refresh.
-    if (!cached) sync.refresh();
-    const sale = cached ?? (await fetchSale(sync.request, saleId));
-    const access = accessTo(await currentFigures(sync.cache), useEntitlement.getState());
-    if (isLockedNow() || access !== "open") return NO_DETAILS;
-    return {
-        title: TITLES[sale.kind],
-        body: `${sale.productName} · ${formatMoney(sale.priceCents)}`,
+/** One notification, which is replaced as sales join it. Returns the function that adds one. */
+const startBurst = (sync, id) => {
+    const payloads = new Map();
+    const show = mergeRuns(async () => {
+        const shown = [...payloads.values()];
+        const text = await textOf(sync, shown);
+        if (!useSettings.getState().saleAlerts) return;
+        const saleId = shown.length === 1 ? shown[0].saleId : null;
+        await notify({ id, ...text, saleId }).catch(() => showToast(text.title));
+    });
+    return payload => {
+        payloads.set(payload.saleId, payload);
+        return show();
     };
 };
 
-/** Makes the listener that shows each payload, and merges those that come close together. */
+/** Makes the listener that shows each payload. Sales that come close together share one alert, and a test never does. */
 const createReceiver = sync => {
-    let burst = null;
-    const showBurst = mergeRuns(async () => {
-        const { id, saleIds } = burst;
-        const [saleId] = saleIds;
-        const alert =
-            saleIds.size === 1
-                ? { ...(await describe(sync, saleId).catch(() => NO_DETAILS)), saleId }
-                : {
-                      title: formatCount(saleIds.size, "new sale"),
-                      body: "Open the app to see them.",
-                      saleId: null,
-                  };
-        if (useSettings.getState().saleAlerts) {
-            await notify({ id, ...alert }).catch(() => showToast(alert.title));
-        }
-    });
-    return ({ saleId }) => {
-        const now = performance.now();
-        if (!burst || now - burst.lastAt > BURST_GAP_MS) {
-            burst = { id: `sales ${saleId}`, saleIds: new Set() };
-        }
-        burst.lastAt = now;
-        burst.saleIds.add(saleId);
-        showBurst();
+    let addToBurst;
+    let lastAt = -Infinity;
+    return payload => {
+        if (payload.isTest) return startBurst(sync, idOf(payload))(payload);
+        if (performance.now() - lastAt > BURST_GAP_MS) addToBurst = startBurst(sync, idOf(payload));
+        lastAt = performance.now();
+        return addToBurst(payload);
     };
 };
 
@@ -86,11 +65,12 @@ const reconcileQuietly = () => reconcile().catch(() => {});
 
 /** A push service can start the app with no screen, and so with no session to say what was sold. */
 export const alertWithoutSession = () =>
-    Push.onReceive(async ({ saleId }) => {
+    Push.onReceive(async payload => {
         if (useSync.getState().sync) return;
         await loadSettings();
-        if (useSettings.getState().saleAlerts)
-            await notify({ id: `sales ${saleId}`, ...NO_DETAILS, saleId });
+        if (useSettings.getState().saleAlerts) {
+            await notify({ id: idOf(payload), ...plainTextOf([payload]), saleId: payload.saleId });
+        }
     });
 
 /** Starts alerts for a session. Returns the function that stops them. */

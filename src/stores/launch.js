@@ -3,7 +3,7 @@ import { onConnectionChange } from "../Device/network";
 import { takeReturnedGrant } from "../Device/signInBrowser";
 import { watchEntitlement } from "./entitlement.js";
 import { offerSignIn, restoreSession, signInWith, watchSession } from "./session.js";
-import { loadSettings, watchSettings } from "./settings.js";
+import { loadSettings } from "./settings.js";
 import { sendSignOuts } from "./signOuts.js";
 
 const RETRY_START_MS = 2000;
@@ -34,12 +34,7 @@ export const launch = () => {
     };
     start();
     const resending = setInterval(sendSignOuts, RESEND_SIGN_OUTS_MS);
-    const stops = [
-        watchSettings(),
-        watchEntitlement(),
-        onConnectionChange(sendSignOuts),
-        watchSession(),
-    ];
+    const stops = [watchEntitlement(), onConnectionChange(sendSignOuts), watchSession()];
     return () => {
         clearTimeout(retry);
         clearInterval(resending);

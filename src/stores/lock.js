@@ -15,12 +15,12 @@ export const useLock = create(() => ({
     isLocked: false,
     isCovered: false,
     isPrompting: false,
+    isPromptDue: false,
     failures: 0,
+    // The clocks as the app last left the front, and the steady one as it came back.
+    leftAt: null,
+    returnedAt: null,
 }));
-
-let leftAt = null;
-let returnedAt = null;
-let isPromptDue = false;
 
 const isLockOn = () => useSettings.getState().biometricLock;
 
@@ -28,14 +28,14 @@ const clocks = () => ({ wall: Date.now(), steady: performance.now() });
 
 /** The steady clock can stop while a phone sleeps and the wall clock can be set, so both must agree. */
 const hasBeenAwayTooLong = () => {
-    if (!leftAt) return false;
+    const { leftAt, returnedAt } = useLock.getState();
+    if (!isLockOn() || !leftAt || returnedAt !== null) return false;
     const wall = Date.now() - leftAt.wall;
     const steady = performance.now() - leftAt.steady;
     return Math.max(wall, steady) >= AWAY_LIMIT_MS || wall < steady - CLOCK_TOLERANCE_MS;
 };
 
-export const isLockedNow = () =>
-    useLock.getState().isLocked || (isLockOn() && returnedAt === null && hasBeenAwayTooLong());
+export const isLockedNow = () => useLock.getState().isLocked || hasBeenAwayTooLong();
 
 const whilePrompting = async prompt => {
     useLock.setState({ isPrompting: true });
@@ -46,49 +46,65 @@ const whilePrompting = async prompt => {
     }
 };
 
+const OPEN = { isLocked: false, isPromptDue: false, failures: 0 };
+
 export const unlock = async () => {
     if (useLock.getState().isPrompting) return;
-    isPromptDue = false;
+    useLock.setState({ isPromptDue: false });
     const outcome = await whilePrompting(verifyOwner);
-    leftAt = null;
-    useLock.setState(({ failures }) =>
-        outcome === "passed"
-            ? { isLocked: false, failures: 0 }
-            : { failures: outcome === "hopeless" ? MOST_FAILURES : failures + 1 },
-    );
+    useLock.setState(({ failures }) => ({
+        leftAt: null,
+        ...(outcome === "passed"
+            ? OPEN
+            : { failures: outcome === "hopeless" ? MOST_FAILURES : failures + 1 }),
+    }));
 };
 
 const checkAvailability = async () =>
     useLock.setState({ isAvailable: await hasBiometrics().catch(() => false) });
 
 const onAppState = state => {
-    const { isPrompting, isLocked } = useLock.getState();
+    const { isPrompting, isLocked, isPromptDue, leftAt, returnedAt } = useLock.getState();
     // The system's prompt itself takes the app out of the foreground.
     if (state === "background" && !isPrompting) {
         // An always-on display can report a moment of "active", which must not restart the count.
         const isStillAway =
             leftAt && (returnedAt === null || performance.now() - returnedAt < GLANCE_MS);
-        if (!isStillAway) leftAt = clocks();
-        returnedAt = null;
+        useLock.setState({ leftAt: isStillAway ? leftAt : clocks(), returnedAt: null });
     }
     if (state !== "active") return useLock.setState({ isCovered: isLockOn() });
 
-    const mustLock = isLockOn() && !isPrompting && returnedAt === null && hasBeenAwayTooLong();
-    returnedAt ??= performance.now();
-    useLock.setState({ isCovered: false, isLocked: isLocked || mustLock });
+    const mustLock = !isPrompting && hasBeenAwayTooLong();
+    useLock.setState({
+        isCovered: false,
+        isLocked: isLocked || mustLock,
+        returnedAt: returnedAt ?? performance.now(),
+    });
     if (mustLock || isPromptDue) unlock();
     checkAvailability();
 };
 
 /** Starts the lock for a session, locked if it is on. Returns the function that stops it. */
 export const watchLock = () => {
-    leftAt = null;
-    isPromptDue = isLockOn();
-    useLock.setState({ isLocked: isLockOn(), isCovered: false, failures: 0 });
+    const isOn = isLockOn();
+    useLock.setState({
+        isLocked: isOn,
+        isPromptDue: isOn,
+        isCovered: false,
+        failures: 0,
+        leftAt: null,
+    });
     checkAvailability();
     const subscription = AppState.addEventListener("change", onAppState);
-    if (isPromptDue && AppState.currentState === "active") unlock();
-    return () => subscription.remove();
+    // Another tab, which is unlocked, can turn the lock off.
+    const stopFollowing = useSettings.subscribe(({ biometricLock }) => {
+        if (!biometricLock) useLock.setState({ ...OPEN, isCovered: false });
+    });
+    if (isOn && AppState.currentState === "active") unlock();
+    return () => {
+        subscription.remove();
+        stopFollowing();
+    };
 };
 
 export const setBiometricLock = reportingFailure(
@@ -98,6 +114,7 @@ export const setBiometricLock = reportingFailure(
             throw new Error("The owner was not verified.");
         }
         await saveSettings({ biometricLock: isOn });
-        if (!isOn) await forgetOwner();
+        // The lock is off whether or not its marker goes, and turning it on replaces that.
+        if (!isOn) await forgetOwner().catch(() => {});
     },
 );

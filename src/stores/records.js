@@ -1,11 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { retryDelayMs } from "../../common/retry.js";
 import { fetchSale } from "../Api/sales.js";
 import { periodStarts } from "../Revenue/periods.js";
-import { findSale, locate, readChunk, readProducts } from "../Sync/browse.js";
+import { findSale, readProducts, salesAround } from "../Sync/browse.js";
 import { storeBuyers } from "../Sync/buyers.js";
-import { readFigures } from "../Sync/figures.js";
+import { figuresIn, readFigures } from "../Sync/figures.js";
 import { hasBuyer } from "../Sync/lists.js";
 import { RETRY } from "../Sync/loop.js";
 import { useSync } from "./sync.js";
@@ -46,23 +46,25 @@ export const useMemberOf = ({ productId, subscriptionId: id }) =>
         return (await cache.lookUp("subscribers", [{ productId, id }])).get(id) ?? null;
     });
 
-/** The sale at `position` in the list that `index` describes. While it is shown, its buyer comes first. */
-export const useSaleAt = (index, position) => {
-    const sync = useSync(state => state.sync);
-    const { entry, offset } = locate(index, position);
-    const chunk = useCached(
-        ["chunk", entry.key, entry.revision],
-        cache => readChunk(cache, entry),
-        {
-            initialData: () => sync?.cache.peek(entry),
-        },
+/** The figures, and the sales around the one of this `order`, as they stood at one moment. */
+export const useSalesAround = order =>
+    useCached(
+        ["figures", order],
+        cache =>
+            cache.read(async () => ({
+                figures: await figuresIn(cache, periodStarts(Date.now())),
+                ...(await salesAround(cache, order)),
+            })),
+        { placeholderData: keepPreviousData },
     );
-    const sale = chunk?.[offset];
+
+/** While a sale is shown, at `position` in the list, its buyer comes first. */
+export const useBuyerFirst = (sale, position) => {
+    const sync = useSync(state => state.sync);
     useEffect(
-        () => (sale && !hasBuyer(sale) ? sync?.wantBuyerOf(sale, position) : undefined),
+        () => (hasBuyer(sale) ? undefined : sync?.wantBuyerOf(sale, position)),
         [sync, sale, position],
     );
-    return sale;
 };
 
 /** A sale from the cache, or from the backend if it or its buyer is not there. Null if there is none. */

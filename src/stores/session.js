@@ -13,7 +13,8 @@ import { appStorage, cacheStorage, exclusive } from "../Device/storage.js";
 import { wipeCache } from "../Sync/cache.js";
 import { watchAlerts } from "./alerts.js";
 import { watchLock } from "./lock.js";
-import { haptic, saveSettings, useSettings } from "./settings.js";
+import { forgetPlaces } from "./places.js";
+import { haptic, loadSettings, saveSettings, SETTINGS_KEY, useSettings } from "./settings.js";
 import { queueSignOut, sendSignOuts } from "./signOuts.js";
 import { startSync } from "./sync.js";
 import { reportingFailure, showToast } from "./toasts.js";
@@ -66,7 +67,7 @@ const run = (record, token) => {
         isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
     });
     askToKeepData();
-    const stops = [stopSync, watchLock(), watchAlerts()];
+    const stops = [stopSync, watchLock(), watchAlerts(), forgetPlaces];
     const running = { token, stop: () => stops.forEach(stop => stop()) };
     useSession.setState({ status: "signedIn", session: record, running, notice: null });
 };
@@ -163,11 +164,13 @@ export const signIn = () =>
         ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest())))
         : useSession.setState({ notice: SIGN_IN_PROBLEMS.unsafe });
 
-/** Follows sign-ins and sign-outs in other tabs. Returns the function that stops that, and the session. */
+/** Follows the session and the settings in other tabs. Returns the function that stops that, and the session. */
 export const watchSession = () => {
-    const stopListening = onWordFromOtherTabs(KEY, () => restoreSession().catch(offerSignIn));
+    // The session comes first, as a sign-out turns the lock off, which must not show this tab's figures.
+    const follow = () => restoreSession().then(loadSettings).catch(offerSignIn);
+    const stops = [KEY, SETTINGS_KEY].map(subject => onWordFromOtherTabs(subject, follow));
     return () => {
-        stopListening();
+        for (const stop of stops) stop();
         stopRunning(null);
         useSession.setState({ status: "starting" });
     };

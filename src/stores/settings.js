@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import { parseJson } from "../../common/json.js";
 import { playHaptic } from "../Device/haptics.js";
-import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
+import { tellOtherTabs } from "../Device/otherTabs";
 import { appStorage } from "../Device/storage.js";
 
-const KEY = "settings";
+export const SETTINGS_KEY = "settings";
 const DEFAULTS = {
     theme: "system",
     biometricLock: false,
@@ -16,15 +16,22 @@ const DEFAULTS = {
 export const useSettings = create(() => DEFAULTS);
 
 export const loadSettings = async () =>
-    useSettings.setState({ ...DEFAULTS, ...parseJson(await appStorage.getItem(KEY)) });
+    useSettings.setState({ ...DEFAULTS, ...parseJson(await appStorage.getItem(SETTINGS_KEY)) });
 
+/** A change shows at once, and is taken back if it cannot be stored. */
 export const saveSettings = async changes => {
+    const before = useSettings.getState();
     useSettings.setState(changes);
-    await appStorage.setItem(KEY, JSON.stringify(useSettings.getState()));
-    tellOtherTabs(KEY);
+    try {
+        await appStorage.setItem(SETTINGS_KEY, JSON.stringify(useSettings.getState()));
+    } catch (error) {
+        useSettings.setState(
+            Object.fromEntries(Object.keys(changes).map(name => [name, before[name]])),
+        );
+        throw error;
+    }
+    tellOtherTabs(SETTINGS_KEY);
 };
 
 /** `kind` is "light", "success" or "warning". */
 export const haptic = kind => useSettings.getState().haptics && playHaptic(kind);
-
-export const watchSettings = () => onWordFromOtherTabs(KEY, loadSettings);

@@ -1,22 +1,25 @@
-import { create } from "zustand";
+import { AccessibilityInfo } from "react-native";
+import { Notifier } from "react-native-notifier";
 import { haptic } from "./settings.js";
 
-export const useToast = create(() => ({ toast: null, count: 0 }));
+const show = (title, isError) => {
+    AccessibilityInfo.announceForAccessibility(title);
+    Notifier.showNotification({
+        title,
+        componentProps: { isError },
+        duration: isError ? 6000 : 3000,
+    });
+};
 
-const show = toast => useToast.setState(({ count }) => ({ toast, count: count + 1 }));
-
-export const dismissToast = toast =>
-    useToast.getState().toast === toast && useToast.setState({ toast: null });
-
-export const showToast = message => show({ message, isError: false });
+export const showToast = message => show(message, false);
 
 export const showError = message => {
     haptic("warning");
-    show({ message, isError: true });
+    show(message, true);
 };
 
-/** Wraps what a control does, so that a failure is always shown. */
+/** Wraps what a control does, so that a failure is always shown: in `message`, unless it has a `notice` of its own. */
 export const reportingFailure =
     (message, action) =>
     (...values) =>
-        action(...values).catch(() => showError(message));
+        action(...values).catch(error => showError(error?.notice ?? message));

@@ -29,7 +29,10 @@ export const relaunch = (whileClosed = () => {}) => {
 };
 
 export const press = async testId => {
-    fireEvent.press(await screen.findByTestId(testId));
+    await screen.findByTestId(testId);
+    // A dialog takes no answer in its first moment.
+    await waitFor(() => expect(screen.queryByTestId("answers")?.props.inert).toBeFalsy());
+    fireEvent.press(screen.getByTestId(testId));
 };
 
 export const showsTotal = amount =>

@@ -3,14 +3,13 @@ import Blurred from "../../Components/Blurred.jsx";
 import Card from "../../Components/Card.jsx";
 import IconTile from "../../Components/IconTile.jsx";
 import Label from "../../Components/Label.jsx";
-import Tag from "../../Components/Tag.jsx";
 import { useColors } from "../../Components/useColors.js";
 import { DOUBTS } from "../../Config/notices.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 
-/** `figure` is `{ amount, count, doubt }`, or null while it is unknown or `isHidden`. */
-const FigureTile = ({ id, icon, name, figure, isHidden, onPress }) => {
+/** `figure` is `{ amount, count, doubt }`, or null while it is unknown or `isHidden`. `variant` is the amount's. */
+const FigureTile = ({ id, icon, name, figure, variant, isHidden, onPress }) => {
     const colors = useColors();
     const absence = isHidden ? "Upgrade to see" : "Not known yet";
     const caption = figure ? (DOUBTS[figure.doubt] ?? figure.count) : absence;
@@ -24,40 +23,41 @@ const FigureTile = ({ id, icon, name, figure, isHidden, onPress }) => {
             onPress={onPress}
             style={styles.tile}
         >
-            <IconTile name={icon} gradient={colors.tileGradients[id]} />
-            <View style={styles.amount}>
+            <View style={[styles.amount, { minHeight: TEXT_STYLES[variant].lineHeight }]}>
                 {isHidden ? (
                     <Blurred />
                 ) : (
                     <Label
                         testID={figure ? `total-${id}` : undefined}
-                        variant="title"
+                        variant={variant}
                         tone={figure ? "text" : "muted"}
                     >
                         {figure?.amount ?? "—"}
                     </Label>
                 )}
             </View>
-            <Label variant="label" tone="muted">
-                {name}
-            </Label>
-            <Label variant="caption" tone="muted" style={styles.caption}>
-                {caption}
-            </Label>
-            {figure?.doubt && <Tag label="Estimate" tone="amber" />}
+            <View style={styles.line}>
+                <IconTile name={icon} gradient={colors.tileGradients[id]} />
+                <View style={styles.words}>
+                    <Label variant="label" tone="muted">
+                        {name}
+                    </Label>
+                    <Label variant="caption" tone={figure?.doubt ? "amber" : "muted"}>
+                        {caption}
+                    </Label>
+                </View>
+            </View>
         </Card>
     );
 };
 
 export default FigureTile;
 
+export const TILE_PADDING = SPACE.sm + SPACE.xs;
+
 const styles = StyleSheet.create({
-    tile: { flex: 1, alignItems: "center", gap: 0, paddingHorizontal: SPACE.sm },
-    caption: { textAlign: "center" },
-    amount: {
-        minHeight: TEXT_STYLES.title.lineHeight,
-        maxWidth: "100%",
-        justifyContent: "center",
-        marginTop: SPACE.sm,
-    },
+    tile: { flex: 1, paddingHorizontal: TILE_PADDING },
+    amount: { justifyContent: "center" },
+    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

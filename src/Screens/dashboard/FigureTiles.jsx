@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatFigure } from "../../Config/money.js";
-import { SPACE } from "../../Config/sizes.js";
+import { BREAKPOINT, SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 import { formatCount } from "../../Config/wording.js";
 import { countedMembersOf } from "../../Revenue/mrr.js";
 import { useAccess } from "../../stores/access.js";
+import { jumpToPeriod } from "../../stores/places.js";
 import { useFigures } from "../../stores/records.js";
-import FigureTile from "./FigureTile.jsx";
+import FigureTile, { TILE_PADDING } from "./FigureTile.jsx";
 
 const TILES = [
     { id: "today", icon: "calendar-today", name: "Today" },
@@ -16,8 +17,10 @@ const TILES = [
     { id: "all", icon: "infinity", name: "All time" },
     { id: "mrr", icon: "autorenew", name: "MRR" },
 ];
-const CHARACTER_WIDTH = 0.58 * TEXT_STYLES.title.fontSize;
-const FEWEST_CHARACTERS = 10;
+const AMOUNT_VARIANTS = ["figure", "display", "title", "heading"];
+// As a part of the font's size.
+const CHARACTER_WIDTH = 0.58;
+const FEWEST_CHARACTERS = 7;
 
 const figureOf = (figures, id) => {
     const { count, doubt } = figures[id];
@@ -34,17 +37,23 @@ const figureOf = (figures, id) => {
     );
 };
 
-/** As many tiles to a row, of four, two or one, as leave the longest amount on one line. */
-const rowsOf = (tiles, width, fontScale) => {
+/** As many tiles to a row, of four, two or one, and then as large an amount, as leave the longest on one line. */
+const layoutOf = (tiles, width, fontScale) => {
     const characters = Math.max(
         FEWEST_CHARACTERS,
         ...tiles.map(({ figure }) => figure?.amount.length ?? 0),
     );
-    const tileWidth = characters * CHARACTER_WIDTH * fontScale + 2 * SPACE.sm;
-    if (4 * (tileWidth + SPACE.xl) <= width) return [tiles];
-    return 2 * tileWidth + SPACE.md <= width
-        ? [tiles.slice(0, 2), tiles.slice(2)]
-        : tiles.map(tile => [tile]);
+    const variantFor = perRow => {
+        const room = (width + SPACE.md) / perRow - SPACE.md - 2 * TILE_PADDING;
+        return AMOUNT_VARIANTS.find(
+            name => characters * CHARACTER_WIDTH * TEXT_STYLES[name].fontSize * fontScale <= room,
+        );
+    };
+    if (width >= BREAKPOINT.sideBySide && variantFor(4)) {
+        return { rows: [tiles], variant: variantFor(4) };
+    }
+    if (variantFor(2)) return { rows: [tiles.slice(0, 2), tiles.slice(2)], variant: variantFor(2) };
+    return { rows: tiles.map(tile => [tile]), variant: variantFor(1) ?? "heading" };
 };
 
 const FigureTiles = () => {
@@ -58,26 +67,26 @@ const FigureTiles = () => {
         figure: figures && access === "open" ? figureOf(figures, tile.id) : null,
     }));
 
-    const open = id =>
-        id === "mrr"
-            ? navigation.navigate("Mrr")
-            : navigation.navigate("Transactions", {
-                  screen: "SaleList",
-                  pop: true,
-                  params: { period: id, jump: String(Date.now()) },
-              });
+    const { rows, variant } = layoutOf(tiles, width, fontScale);
+
+    const open = id => {
+        if (id === "mrr") return navigation.navigate("Mrr");
+        jumpToPeriod(id);
+        navigation.navigate("Transactions", { screen: "SaleList", pop: true });
+    };
 
     return (
         <View
             style={styles.rows}
             onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
-            {rowsOf(tiles, width, fontScale).map(row => (
+            {rows.map(row => (
                 <View key={row[0].id} style={styles.row}>
                     {row.map(tile => (
                         <FigureTile
                             key={tile.id}
                             {...tile}
+                            variant={variant}
                             isHidden={access === "overLimit"}
                             onPress={() => open(tile.id)}
                         />

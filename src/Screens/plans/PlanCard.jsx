@@ -9,7 +9,7 @@ import { TRIAL_DAYS } from "../../Revenue/receipts.js";
 import { priceOf } from "./price.js";
 
 const PlanCard = ({ product, mtrCents, isCurrent, ...props }) => {
-    const { planId, isSubscription } = product;
+    const { planId, isSubscription, hasTrial } = product;
     const { name, limitCents } = PLANS[planId];
     return (
         <Card testID={`plan-${planId}`} {...props}>
@@ -26,10 +26,8 @@ const PlanCard = ({ product, mtrCents, isCurrent, ...props }) => {
             </Label>
             <View style={styles.line}>
                 {isCurrent && <Tag label="Current plan" tone="blue" />}
-                <Tag
-                    label={isSubscription ? `${TRIAL_DAYS}-day free trial` : "One-time purchase"}
-                    tone="green"
-                />
+                {hasTrial && <Tag label={`${TRIAL_DAYS}-day free trial`} tone="green" />}
+                {!isSubscription && <Tag label="One-time purchase" tone="green" />}
                 {isOverLimit(planId, mtrCents) && (
                     <Tag label="Too small for your revenue" tone="amber" />
                 )}

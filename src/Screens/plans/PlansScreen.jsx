@@ -36,7 +36,7 @@ const PlansScreen = ({ navigation }) => {
                         isCurrent={product.planId === plan}
                         disabled={
                             plan === "lifetime" ||
-                            (product.planId === plan && entitlement.willRenew)
+                            (product.planId === entitlement.nextPlan && entitlement.willRenew)
                         }
                         onPress={() => buy(product.planId)}
                     />

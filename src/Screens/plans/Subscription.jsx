@@ -4,17 +4,17 @@ import Card from "../../Components/Card.jsx";
 import Dialog from "../../Components/Dialog.jsx";
 import Label from "../../Components/Label.jsx";
 import { formatDate } from "../../Config/dates.js";
-import { planLabelOf } from "../../Revenue/plans.js";
+import { planLabelOf, PLANS } from "../../Revenue/plans.js";
 import { cancelSubscription } from "../../stores/entitlement.js";
 
 const Subscription = ({ entitlement }) => {
     const [isConfirming, setIsConfirming] = useState(false);
-    const { status, expiresAt, willRenew } = entitlement;
+    const { plan, nextPlan, status, expiresAt, willRenew } = entitlement;
     const date = formatDate(expiresAt);
     const renewal =
         status === "trial"
             ? `Your trial turns into a subscription on ${date}.`
-            : `Renews on ${date}.`;
+            : `Renews on ${date}${nextPlan === plan ? "" : `, as ${PLANS[nextPlan].name}`}.`;
     const ending = `You keep the plan until ${date}, then return to Free with no ${status === "trial" ? "" : "further "}charge.`;
     const dismiss = () => setIsConfirming(false);
     return (

@@ -7,7 +7,7 @@ import Tag from "../../Components/Tag.jsx";
 import { formatMoney } from "../../Config/money.js";
 import { formatNumber, recurrenceName } from "../../Config/wording.js";
 import { useFigures, useProducts } from "../../stores/records.js";
-import { priceOf } from "./price.js";
+import { isCounted, priceOf } from "./wording.js";
 
 const ProductDetail = ({ params }) => {
     const products = useProducts();
@@ -39,7 +39,12 @@ const ProductDetail = ({ params }) => {
                     name={product.isSubscription ? "Lowest price" : "Price"}
                     value={priceOf(product)}
                 />
-                <Field name="Sales" value={formatNumber(product.salesCount)} />
+                <Field
+                    name="Sales"
+                    value={
+                        isCounted(product) ? formatNumber(product.countedSales) : "Not known yet"
+                    }
+                />
                 <Field name="Revenue" value={formatMoney(product.revenueCents)} />
                 {product.isSubscription && (
                     <Field

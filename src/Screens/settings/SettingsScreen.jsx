@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { version } from "../../../package.json";
 import Card from "../../Components/Card.jsx";
 import IconRow from "../../Components/IconRow.jsx";
+import Label from "../../Components/Label.jsx";
 import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
 import Segmented from "../../Components/Segmented.jsx";
@@ -20,10 +22,7 @@ import ToggleRow from "./ToggleRow.jsx";
 
 const THEMES = { system: "System", light: "Light", dark: "Dark" };
 
-const save = reportingFailure(
-    "The setting couldn't be saved, and will last only until the app closes.",
-    saveSettings,
-);
+const save = reportingFailure("The setting couldn't be saved, so it is as it was.", saveSettings);
 
 const SettingsScreen = ({ navigation }) => {
     const { theme, biometricLock, haptics, saleAlerts } = useSettings();
@@ -104,7 +103,7 @@ const SettingsScreen = ({ navigation }) => {
                         icon="restore"
                         tone="green"
                         title="Restore purchases"
-                        caption="Bring back a plan after a reinstall"
+                        caption="Looks for your plan in this device's test store"
                         onPress={restorePurchases}
                     />
                 </Card>
@@ -118,6 +117,9 @@ const SettingsScreen = ({ navigation }) => {
                         onPress={() => setIsConfirming(true)}
                     />
                 </Card>
+                <Label variant="caption" tone="muted" style={styles.version}>
+                    Version {version}
+                </Label>
             </Page>
             {isConfirming && <SignOutDialog onDismiss={() => setIsConfirming(false)} />}
         </Screen>
@@ -127,5 +129,6 @@ const SettingsScreen = ({ navigation }) => {
 export default SettingsScreen;
 
 const styles = StyleSheet.create({
+    version: { textAlign: "center" },
     themes: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -1,18 +1,21 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { Pressable, StyleSheet, View } from "react-native";
 import Field from "../../Components/Field.jsx";
 import IconButton from "../../Components/IconButton.jsx";
 import { SPACE } from "../../Config/sizes.js";
+import { copyText } from "../../Device/clipboard";
 import { haptic } from "../../stores/settings.js";
-import { showToast } from "../../stores/toasts.js";
+import { reportingFailure, showToast } from "../../stores/toasts.js";
 
 /** A long press copies it. The button does the same for a keyboard or a screen reader. */
 const BuyerEmail = ({ email }) => {
-    const copy = () => {
-        Clipboard.setString(email);
-        haptic("light");
-        showToast("E-mail copied.");
-    };
+    const copy = reportingFailure(
+        "Couldn't copy. Allow this site to use the clipboard.",
+        async () => {
+            await copyText(email);
+            haptic("light");
+            showToast("E-mail copied.");
+        },
+    );
     return (
         <View style={styles.row}>
             <Pressable

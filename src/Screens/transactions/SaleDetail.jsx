@@ -6,7 +6,7 @@ import Headline from "../../Components/Headline.jsx";
 import Page from "../../Components/Page.jsx";
 import { formatDateTime } from "../../Config/dates.js";
 import { formatMoney } from "../../Config/money.js";
-import { formatNumber } from "../../Config/wording.js";
+import { chargeName, formatNumber } from "../../Config/wording.js";
 import { worthOf } from "../../Revenue/worth.js";
 import { useProductNames, useSale } from "../../stores/records.js";
 import Buyer from "./Buyer.jsx";
@@ -62,10 +62,7 @@ const SaleDetail = ({ params }) => {
                 {sale.subscriptionId &&
                     sale.kind === "sale" &&
                     sale.isRecurringCharge !== undefined && (
-                        <Field
-                            name="Subscription"
-                            value={sale.isRecurringCharge ? "Renewal" : "First charge"}
-                        />
+                        <Field name="Subscription" value={chargeName(sale) ?? "First charge"} />
                     )}
                 <Field name="Refunded" value={refundOf(sale)} />
                 {worthOf(sale) !== sale.priceCents && (

@@ -1,16 +1,22 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import EmptyState from "../../Components/EmptyState.jsx";
 import Label from "../../Components/Label.jsx";
+import ListRow from "../../Components/ListRow.jsx";
 import NoSales from "../../Components/NoSales.jsx";
-import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
+import RowList from "../../Components/RowList.jsx";
+import SectionTitle from "../../Components/SectionTitle.jsx";
 import { SPACE } from "../../Config/sizes.js";
-import { useFigures, useProductNames } from "../../stores/records.js";
+import { usePlaces } from "../../stores/places.js";
+import { useFigures, useProductNames, useSalesAround } from "../../stores/records.js";
+import { chunkOrderAt, NEWEST } from "../../Sync/browse.js";
+import { LISTS } from "../../Sync/lists.js";
 import SaleRow from "./SaleRow.jsx";
-import { itemAt, itemCountOf, itemOfPeriod, sectionsOf } from "./sections.js";
+import { indexOfPosition, itemsOf, keyOf, sectionsOf } from "./sections.js";
 
 const ITEMS_PER_STEP = 500;
+const BLANK = "\u00a0";
+const { orderOf } = LISTS.sales;
 
 /**
  * At the top, a new sale should push the others down rather than arrive out of sight. iOS keeps a stale
@@ -19,72 +25,89 @@ const ITEMS_PER_STEP = 500;
 const anchoringOf = isAtTop =>
     Platform.OS === "ios" ? { autoscrollToTopThreshold: SPACE.md } : { disabled: isAtTop };
 
-const ScrolledList = ({ figures, names, period, selectedId, onSelect }) => {
-    const sections = sectionsOf(figures);
-    const [firstItem] = useState(() => itemOfPeriod(sections, period));
-    // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
-    const [reach, setReach] = useState(firstItem + ITEMS_PER_STEP);
-    const [isAtTop, setIsAtTop] = useState(firstItem === 0);
-    const itemCount = itemCountOf(sections);
-    const length = Math.min(reach, itemCount);
-    // FlashList redraws a recycled cell only when its item changes, so no two items are the same.
-    const items = useMemo(() => Array.from({ length }, () => ({ itemCount })), [length, itemCount]);
+const sectionFor = (figures, period) =>
+    sectionsOf(figures).find(section => section.period === period);
 
-    // Counted from the oldest, a sale keeps its key as new ones arrive, so the list holds its place.
-    // During the first sync it is the old end that grows.
-    const keyOf = (_, index) => {
-        const { title, position } = itemAt(sections, index);
-        return (
-            title ??
-            (figures.all.isRead ? `up ${figures.all.rowCount - position}` : `down ${position}`)
-        );
+const orderAt = (place, figures) => {
+    const position = sectionFor(figures, place?.period)?.from;
+    return place?.key ?? (position ? chunkOrderAt(figures.salesIndex, position) : NEWEST);
+};
+
+const startAt = (place, { figures, start, sales }) => {
+    const found = place?.key ? sales.findIndex(sale => orderOf(sale) <= place.key) : -1;
+    if (found === -1) return { index: sectionFor(figures, place?.period)?.index ?? 0, offset: 0 };
+    return { index: indexOfPosition(sectionsOf(figures), start + found), offset: place.offset };
+};
+
+const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) => {
+    const { figures } = around;
+    const [start] = useState(() => startAt(place, around));
+    const [isAtTop, setIsAtTop] = useState(start.index === 0);
+    // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
+    const [reach, setReach] = useState(0);
+    const length = Math.max(
+        reach,
+        start.index + ITEMS_PER_STEP,
+        around.start + around.sales.length,
+    );
+    const items = useMemo(
+        () => itemsOf(sectionsOf(around.figures), around, length),
+        [around, length],
+    );
+
+    const noteMove = move => {
+        const item = items[move.index] ?? {};
+        // A heading stands for the section that it begins.
+        const section = sectionsOf(figures)
+            .filter(({ index }) => index <= move.index)
+            .pop();
+        const top = item.sale
+            ? { key: orderOf(item.sale), offset: move.offset }
+            : { period: section?.period };
+        usePlaces.setState({ sales: move.isAtTop ? null : top });
+        setIsAtTop(move.isAtTop);
+        const position = item.position ?? section?.from ?? 0;
+        onNeed(move.isAtTop ? NEWEST : chunkOrderAt(figures.salesIndex, position));
     };
 
-    const renderItem = ({ index }) => {
-        const { title, position } = itemAt(sections, index);
-        if (!title) {
+    const renderItem = ({ item: { title, note, position, sale } }) => {
+        if (title) return <SectionTitle style={styles.words}>{title}</SectionTitle>;
+        if (note) {
             return (
-                <SaleRow
-                    index={figures.salesIndex}
-                    position={position}
-                    names={names}
-                    selectedId={selectedId}
-                    onSelect={onSelect}
-                />
+                <Label variant="small" tone="muted" style={styles.note}>
+                    {note}
+                </Label>
             );
         }
+        if (!sale) return <ListRow title={BLANK} subtitle={BLANK} aria-hidden />;
         return (
-            <Label
-                role="heading"
-                aria-level={2}
-                variant="label"
-                tone="muted"
-                style={styles.heading}
-            >
-                {title}
-            </Label>
+            <SaleRow
+                testID="sale-row"
+                sale={sale}
+                position={position}
+                names={names}
+                isSelected={sale.id === selectedId}
+                onSelect={onSelect}
+            />
         );
     };
 
+    const isImporting = !figures.all.isRead;
     return (
-        <FlashList
+        <RowList
             testID="sale-list"
             data={items}
             renderItem={renderItem}
             keyExtractor={keyOf}
+            getItemType={({ position }) => (position === undefined ? "words" : "sale")}
             maintainVisibleContentPosition={anchoringOf(isAtTop)}
-            onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= SPACE.md)}
-            getItemType={(_, index) =>
-                sections.some(({ item }) => item === index) ? "heading" : "sale"
-            }
-            initialScrollIndex={firstItem || undefined}
-            onEndReached={() => setReach(length + ITEMS_PER_STEP)}
+            start={start}
+            onMove={noteMove}
+            onEndReached={() => setReach(items.length + ITEMS_PER_STEP)}
             onEndReachedThreshold={4}
-            refreshControl={usePullToRefresh()}
-            contentContainerStyle={styles.content}
-            ListEmptyComponent={figures.all.isRead ? <NoSales /> : null}
+            ListEmptyComponent={isImporting ? null : <NoSales />}
             ListFooterComponent={
-                !figures.all.isRead && length === itemCount ? (
+                isImporting && items.length < length ? (
                     <EmptyState title="Importing older sales…" />
                 ) : null
             }
@@ -92,27 +115,27 @@ const ScrolledList = ({ figures, names, period, selectedId, onSelect }) => {
     );
 };
 
-/** `params.jump` changes with each tap on a revenue card, and starts the list again at `params.period`. */
-const SaleList = ({ params, ...selection }) => {
+/** Opens where the seller last was, or at the period that they have jumped to. */
+const PlacedList = ({ figures, ...props }) => {
+    const [place] = useState(() => usePlaces.getState().sales);
+    const [order, setOrder] = useState(() => orderAt(place, figures));
+    const around = useSalesAround(order);
+    return around && <ScrolledList around={around} onNeed={setOrder} place={place} {...props} />;
+};
+
+const SaleList = selection => {
+    const jumpCount = usePlaces(places => places.jumpCount);
     const figures = useFigures();
     const names = useProductNames();
     return (
         figures &&
-        names && (
-            <ScrolledList
-                key={params?.jump}
-                figures={figures}
-                names={names}
-                period={params?.period}
-                {...selection}
-            />
-        )
+        names && <PlacedList key={jumpCount} figures={figures} names={names} {...selection} />
     );
 };
 
 export default SaleList;
 
 const styles = StyleSheet.create({
-    content: { paddingBottom: SPACE.md },
-    heading: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+    words: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+    note: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });

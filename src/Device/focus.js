@@ -1,0 +1,5 @@
+// A phone's own focus follows the screen, so only the web has work to do here.
+
+export const useRowFocus = () => undefined;
+
+export const useFocusMemory = () => undefined;
