@@ -51,7 +51,7 @@ test("after a denial the seller can go back and approve, and approving once more
     await app.showsFiguresOf(shop);
 
     await approveAgain();
-    await app.sees("You are already signed in as Paper Lantern Studio.");
+    await app.sees("You are already signed in. To use another account, sign out first.");
     await app.showsFiguresOf(shop);
     assert.equal(stack.sandbox.grants.tokensOf(shop).length, 1);
 });
@@ -67,6 +67,21 @@ test("case 30: consent can be given in another window of the same browser", asyn
     await other.page.goto(consentUrl);
     await other.page.getByRole("button", { name: "Approve" }).click();
     for (const tab of [other, app]) await tab.showsFiguresOf(shop);
+});
+
+test("two tabs that are signed out fall quiet", async t => {
+    const { app } = await signedIn(t, smallShop());
+    const other = await app.anotherTab();
+    await app.signOut();
+    await other.byId("sign-in").waitFor();
+    await app.page.waitForTimeout(500);
+    const heard = await app.page.evaluate(async () => {
+        const words = [];
+        new BroadcastChannel("sales-dashboard").onmessage = ({ data }) => words.push(data);
+        await new Promise(resolve => setTimeout(resolve, 500));
+        return words;
+    });
+    assert.deepEqual(heard, []);
 });
 
 test("a private server says so", async t => {

@@ -3,7 +3,6 @@ import { onConnectionChange } from "../Device/network";
 import { takeReturnedGrant } from "../Device/signInBrowser";
 import { watchEntitlement } from "./entitlement.js";
 import { offerSignIn, restoreSession, signInWith, watchSession } from "./session.js";
-import { loadSettings } from "./settings.js";
 import { sendSignOuts } from "./signOuts.js";
 
 const RETRY_START_MS = 2000;
@@ -20,7 +19,6 @@ export const launch = () => {
 
     const start = async () => {
         try {
-            await loadSettings();
             await restoreSession();
         } catch (error) {
             if (error instanceof KeychainIsLocked || ++failures < MOST_FAILURES) {

@@ -114,12 +114,14 @@ const end = reportingFailure(
 
 export const signOut = () => end({});
 
-/** Takes up whatever session is stored. Rejects, and changes nothing, while the keychain cannot be read. */
+/** Takes up the stored session and settings. Rejects, and changes nothing, while the keychain cannot be read. */
 export const restoreSession = () =>
     exclusive(KEY, async () => {
         const [record, token] = await Promise.all([readRecord(), readSecret(KEY)]);
-        if (record && token && token === runningToken()) return;
-        if (runningToken()) stopRunning(null);
+        if (runningToken() && !(record && token === runningToken())) stopRunning(null);
+        // Only now, as a sign-out elsewhere turns the lock off, which must not show this tab's figures.
+        await loadSettings();
+        if (runningToken()) return;
         if (record && token) return run(record, token);
         await erase(token);
         useSession.setState({ status: "signedOut" });
@@ -131,7 +133,8 @@ export const offerSignIn = () => stopRunning(SIGN_IN_PROBLEMS.unreadable);
 const tellOfFailedSignIn = ({ kind }) => {
     const { session } = useSession.getState();
     // A browser's Back button leads to the consent page even after a sign-in.
-    if (session) return showToast(`You are already signed in as ${session.sellerName}.`);
+    if (session)
+        return showToast("You are already signed in. To use another account, sign out first.");
     haptic("warning");
     useSession.setState({ notice: SIGN_IN_PROBLEMS[kind] ?? "Sign-in failed, try again." });
 };
@@ -166,8 +169,7 @@ export const signIn = () =>
 
 /** Follows the session and the settings in other tabs. Returns the function that stops that, and the session. */
 export const watchSession = () => {
-    // The session comes first, as a sign-out turns the lock off, which must not show this tab's figures.
-    const follow = () => restoreSession().then(loadSettings).catch(offerSignIn);
+    const follow = () => restoreSession().catch(offerSignIn);
     const stops = [KEY, SETTINGS_KEY].map(subject => onWordFromOtherTabs(subject, follow));
     return () => {
         for (const stop of stops) stop();

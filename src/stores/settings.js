@@ -21,6 +21,8 @@ export const loadSettings = async () =>
 /** A change shows at once, and is taken back if it cannot be stored. */
 export const saveSettings = async changes => {
     const before = useSettings.getState();
+    // Each save is told to the other tabs, so one that changes nothing could go back and forth for ever.
+    if (Object.keys(changes).every(name => changes[name] === before[name])) return;
     useSettings.setState(changes);
     try {
         await appStorage.setItem(SETTINGS_KEY, JSON.stringify(useSettings.getState()));
