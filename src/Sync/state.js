@@ -35,32 +35,15 @@ export const emptyState = owner => ({
 });
 
 /** Its rows and indexes are as format 2 has them. A first sync that it left unfinished is replayed. */
-const fromFormat1 = ({ history, catchUp, since, ...old }) => {
-    const {
-        owner,
-        generation,
-        revision,
-        nextChunk,
-        unreadableAt,
-        lastSyncAt,
-        products,
-        subscribers,
-    } = old;
-    return {
-        ...emptyState(owner),
-        generation,
-        revision,
-        nextChunk,
-        unreadableAt,
-        lastSyncAt,
-        products,
-        subscribers,
-        since: history ? LEDGER_START : since,
-        isBehind: Boolean(catchUp),
-        completeFrom: history ? history.completeFrom : BEGINNING_OF_TIME,
-        membersReadAt: subscribers.isRead ? lastSyncAt : null,
-    };
-};
+const fromFormat1 = ({ history, catchUp, replayFrom: _unused, knownId: _alsoUnused, ...kept }) => ({
+    ...emptyState(kept.owner),
+    ...kept,
+    version: FORMAT_VERSION,
+    since: history ? LEDGER_START : kept.since,
+    isBehind: Boolean(catchUp),
+    completeFrom: history ? history.completeFrom : BEGINNING_OF_TIME,
+    membersReadAt: kept.subscribers.isRead ? kept.lastSyncAt : null,
+});
 
 /** The state in stored text of any released format, or null if it is damaged or from a later one. */
 export const readState = text => {
