@@ -205,3 +205,21 @@ test("two tabs tell of a sale once between them, and an app that was closed tell
     for (const tab of tabs) await tab.refresh();
     assert.deepEqual(alerts, [sale.id]);
 });
+
+test("sales still alert after the server has restarted with its clock set back", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    passTime(30 * DAY_MS);
+    await registerPush(device.request, "device-token");
+    const sellAndLook = async () => {
+        const { id } = shop.sell(shop.book);
+        await stack.settled();
+        await device.refresh();
+        return id;
+    };
+    const ids = [await sellAndLook()];
+    passTime(-30 * DAY_MS);
+    await stack.restartBackend();
+    ids.push(await sellAndLook(), await sellAndLook());
+    assert.deepEqual(device.alerts, ids);
+});

@@ -72,7 +72,7 @@ export const sellerRoutes = async (
         if (query.wait) sync.pollIfDue(syncs.openApps.slowdownWith(session.sellerId));
         const refresh = query.audit && sync.latestRefresh;
         const { pushToken } = session;
-        mailboxes.drop(pushToken, query.lastAlert ?? 0);
+        mailboxes.confirm(pushToken, query.lastAlert ?? 0);
         await holdRequest({ sync, sessions, mailboxes, timings }, request, { number, refresh });
         if (request.raw.socket.destroyed) return {};
         const isAuditing = Boolean(refresh) && !refresh.isDone;
@@ -80,7 +80,7 @@ export const sellerRoutes = async (
         const waiting = mailboxes.peek(pushToken);
         const page = await sync.feed.readSales(number);
         const alerts = page.hasMore ? [] : waiting;
-        if (query.lastAlert === undefined) mailboxes.drop(pushToken, alerts.at(-1)?.number ?? 0);
+        if (query.lastAlert === undefined) mailboxes.confirm(pushToken, alerts.at(-1)?.number ?? 0);
         return { isAuditing, ...page, alerts };
     });
 
@@ -99,7 +99,7 @@ export const sellerRoutes = async (
     }
 
     app.post("/push/register", { schema: PUSH }, async ({ session, body }, reply) => {
-        if (session.pushToken !== body.token) mailboxes.drop(body.token);
+        if (session.pushToken !== body.token) mailboxes.clear(body.token);
         await relay.register(session, body.token);
         sessions.noteChanged(session);
         return reply.code(204).send();

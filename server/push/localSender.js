@@ -12,31 +12,39 @@ const MOST_WAITING = 2000;
 export const createLocalSender = () => {
     const mailboxes = new QuickLRU({ maxSize: MOST_TOKENS, maxAge: DAY_MS });
     const events = new EventEmitter().setMaxListeners(0);
-    let lastNumber = 0;
-    const waitingFor = token => mailboxes.get(token) ?? [];
+    // Starting from the clock keeps the numbers rising across a restart.
+    const mailboxOf = token => mailboxes.get(token) ?? { alerts: [], lastNumber: Date.now() };
     return {
         /** Emits `alert ${token}` when one is waiting for that token. */
         events,
         async send(token, payload) {
-            // Following the clock keeps the numbers rising across a restart.
-            lastNumber = Math.max(lastNumber + 1, Date.now());
-            const alert = { ...payload, number: lastNumber, sentAt: Date.now() };
-            mailboxes.set(token, [...waitingFor(token).slice(1 - MOST_WAITING), alert]);
+            const { alerts, lastNumber } = mailboxOf(token);
+            const alert = { ...payload, number: lastNumber + 1, sentAt: Date.now() };
+            mailboxes.set(token, {
+                alerts: [...alerts.slice(1 - MOST_WAITING), alert],
+                lastNumber: alert.number,
+            });
             events.emit(`alert ${token}`);
         },
-        has: token => waitingFor(token).length > 0,
+        has: token => mailboxOf(token).alerts.length > 0,
         peek: token =>
-            waitingFor(token).map(({ sentAt, ...alert }) => ({
+            mailboxOf(token).alerts.map(({ sentAt, ...alert }) => ({
                 ...alert,
                 ageMs: Date.now() - sentAt,
             })),
-        /** Drops the alerts up to `number`, or all of them. */
-        drop(token, number = Infinity) {
-            if (!mailboxes.has(token)) return;
-            mailboxes.set(
-                token,
-                waitingFor(token).filter(alert => alert.number > number),
-            );
+        clear: token => mailboxes.delete(token),
+        /** Drops the alerts up to `number`, which the app has shown. */
+        confirm(token, number) {
+            if (!token) return;
+            const { alerts, lastNumber } = mailboxOf(token);
+            // A number that is still to come was given out before the clock was set back.
+            const step = number > lastNumber ? number - lastNumber + alerts.length : 0;
+            mailboxes.set(token, {
+                alerts: alerts
+                    .map(alert => ({ ...alert, number: alert.number + step }))
+                    .filter(alert => alert.number > number),
+                lastNumber: lastNumber + step,
+            });
         },
     };
 };

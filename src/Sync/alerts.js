@@ -17,10 +17,11 @@ export class Alerts {
 
     /** `state` is the cache's from before these alerts were stored in it. */
     tell(alerts, state) {
+        const runningMs = Math.max(0, Date.now() - this.#startedAt);
         for (const { number, ageMs, ...payload } of alerts) {
             if (number <= this.lastToldOf(state)) continue;
             this.#lastTold = number;
-            if (ageMs < Date.now() - this.#startedAt + RECENT_MS) this.onAlert(payload);
+            if (ageMs < runningMs + RECENT_MS) this.onAlert(payload);
         }
     }
 }
