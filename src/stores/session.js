@@ -133,8 +133,9 @@ export const offerSignIn = () => stopRunning(SIGN_IN_PROBLEMS.unreadable);
 const tellOfFailedSignIn = ({ kind }) => {
     const { session } = useSession.getState();
     // A browser's Back button leads to the consent page even after a sign-in.
-    if (session)
+    if (session) {
         return showToast("You are already signed in. To use another account, sign out first.");
+    }
     haptic("warning");
     useSession.setState({ notice: SIGN_IN_PROBLEMS[kind] ?? "Sign-in failed, try again." });
 };
