@@ -45,6 +45,16 @@ test("a seller alone bursts to 90% of the minute, and watched reads get the rest
     assert.equal(sent.length, 100);
 });
 
+test("an import that began with watched reads leaves room for its own seller's sales, and a sign-in", async t => {
+    const { countOf, ask } = budgetOf(t, 300);
+    await ask("importer", 40, WATCHED);
+    await ask("importer", 900, BACKGROUND);
+    assert.equal(countOf("importer"), 270);
+    await ask("importer", 100, WATCHED);
+    await ask("sign-ins", 2, WATCHED);
+    assert.deepEqual(["importer", "sign-ins"].map(countOf), [285, 2]);
+});
+
 test("an import leaves room for each active seller's refresh and sales", async t => {
     const { countOf, ask, wait } = budgetOf(t, 300);
     const others = [..."abcdefghij"];
@@ -56,7 +66,7 @@ test("an import leaves room for each active seller's refresh and sales", async t
     assert.deepEqual([...others, "sign-ins", "importer"].map(countOf), [
         ...Array(10).fill(11),
         2,
-        180,
+        150,
     ]);
 });
 

@@ -6,7 +6,7 @@ const WINDOW_MS = 60_500;
 const SMALLEST_RESERVE = 0.1;
 const LARGEST_RESERVE = 0.5;
 // Enough for a refresh and a few sales.
-const RESERVED_PER_ACTIVE_SELLER = 12;
+const RESERVED_PER_ACTIVE_SELLER = 15;
 const SPARE_PART_OF_SHARE = 0.6;
 const LONGEST_THROTTLE_STEP = 8;
 const LONGEST_RETRY_AFTER_MS = 5 * 60_000;
@@ -18,7 +18,7 @@ const LONGEST_SILENT_PAUSE_MS = 3000;
  *
  * Part of the minute is a reserve, which grows with the number of active sellers. Each seller may
  * draw a few watched requests from it. All other requests come from the pool, which the busy
- * sellers share equally.
+ * sellers share equally. A seller who has used up their share still has their part of the reserve.
  */
 export class Budget {
     #shares = new Map();
@@ -30,6 +30,7 @@ export class Budget {
     constructor(perMinute, firstThrottleMs) {
         Object.assign(this, { perMinute, firstThrottleMs });
         this.smallestReserve = Math.ceil(perMinute * SMALLEST_RESERVE);
+        this.reservedPerSeller = Math.min(RESERVED_PER_ACTIVE_SELLER, this.smallestReserve);
     }
 
     get #pauseLeftMs() {
@@ -82,7 +83,7 @@ export class Budget {
     minutesFor(owner, requests) {
         const share = this.#shares.get(owner) ?? new Share();
         const { perSeller } = this.#poolFor(share, this.#census(performance.now()));
-        const unspent = Math.max(0, perSeller - share.sent.pool);
+        const unspent = Math.max(0, perSeller - share.sentCount);
         return Math.ceil(Math.max(0, requests - unspent) / perSeller);
     }
 
@@ -96,9 +97,9 @@ export class Budget {
     }
 
     #poolFor(share, { active, busyCount }) {
-        const others = active.size - Number(active.has(share));
+        const sellerCount = active.size + Number(!active.has(share));
         const wanted = Math.min(
-            others * RESERVED_PER_ACTIVE_SELLER,
+            sellerCount * this.reservedPerSeller,
             this.perMinute * LARGEST_RESERVE,
         );
         const size = this.perMinute - Math.max(this.smallestReserve, wanted);
@@ -108,15 +109,14 @@ export class Budget {
     /** "reserve" or "pool" if the share's next request may go now, or else null. */
     #sourceFor(share, census) {
         const { priority } = share.next;
-        if (priority === Priority.WATCHED && share.sent.reserve < this.smallestReserve) {
-            return "reserve";
-        }
+        const mostFromReserve = share.sent.pool > 0 ? this.reservedPerSeller : this.smallestReserve;
+        if (priority === Priority.WATCHED && share.sent.reserve < mostFromReserve) return "reserve";
         const { size, perSeller } = this.#poolFor(share, census);
         const ownLimit = priority === Priority.SPARE ? perSeller * SPARE_PART_OF_SHARE : perSeller;
         const hasRoom =
             this.#sent.length < this.perMinute - this.smallestReserve &&
-            census.pooledCount < size &&
-            share.sent.pool < ownLimit;
+            census.pooledCount + share.sent.reserve < size &&
+            share.sentCount < ownLimit;
         return hasRoom ? "pool" : null;
     }
 
@@ -129,7 +129,7 @@ export class Budget {
             const source = this.#sourceFor(share, census);
             if (!source) continue;
             share.noteSent(source, now);
-            this.#sent.push({ at: now, share, source });
+            this.#sent.push({ at: now, share });
             share.next.settle();
             return true;
         }
@@ -137,10 +137,7 @@ export class Budget {
     }
 
     #forgetTheOld(now) {
-        while (this.#sent[0]?.at <= now - WINDOW_MS) {
-            const { share, source } = this.#sent.shift();
-            share.sent[source]--;
-        }
+        while (this.#sent[0]?.at <= now - WINDOW_MS) this.#sent.shift().share.forgetOldest();
         for (const [owner, share] of this.#shares) {
             if (!share.next && share.sentCount === 0 && !share.isActive(now)) {
                 this.#shares.delete(owner);

@@ -47,8 +47,15 @@ export class Share {
         this.#queues[request.priority].delete(request);
     }
 
+    /** A request from the pool moves the earlier ones there too, which frees the seller's reserve. */
     noteSent(source, now) {
         this.sent[source]++;
-        if (source === "pool") this.#pooledAt = now;
+        if (source === "reserve") return;
+        this.sent = { reserve: 0, pool: this.sentCount };
+        this.#pooledAt = now;
+    }
+
+    forgetOldest() {
+        this.sent[this.sent.pool > 0 ? "pool" : "reserve"]--;
     }
 }
