@@ -137,6 +137,25 @@ for (const isFollowed of [true, false]) {
     });
 }
 
+test("an upgrade that reads as the list price with a credit, and as the old discount without, is an estimate", async t => {
+    const tiers = { Basic: { monthly: 999 }, Pro: { monthly: 2076 } };
+    const { shop, club, mrr, passDays } = await clubWith(t, false, tiers);
+    const member = shop.subscribe(club, { percentOff: 25, quantity: 4 });
+    await passDays(8);
+    shop.refund(member.firstCharge);
+    member.changePlan({ tier: "Pro" });
+    assert.match(await mrr(), /^≈/);
+});
+
+test("a discounted price is not divided by the recurrence that came with a move to a free tier", async t => {
+    const tiers = { Pro: everyRecurrence(800), Free: everyRecurrence(0) };
+    const { shop, club, mrr, passDays } = await clubWith(t, false, tiers);
+    const member = shop.subscribe(club, { recurrence: "biannually", percentOff: 10 });
+    await passDays(15);
+    member.changePlan({ tier: "Free", recurrence: "quarterly" });
+    assert.match(await mrr(), /^≈/);
+});
+
 test("case 25: a change of plan by a member who began with a trial is no new trial", async t => {
     const shop = emptyShop();
     const member = shop.subscribe(shop.club, { type: "trial" });

@@ -1,6 +1,10 @@
 import { minorUnitsPerMajor } from "../../src/Revenue/currency.js";
 import { leastChargeIn } from "../gumroad/currencies.js";
 
+/** Gumroad takes a whole percentage off each seat, and rounds what it takes. */
+export const afterDiscount = (seatPrice, percentOff) =>
+    seatPrice - Math.round((seatPrice * percentOff) / 100);
+
 /**
  * A membership's prices today. They are evidence of what a member pays, and never the answer.
  * Amounts are in the minor units of the product's currency, in which Gumroad prorates.

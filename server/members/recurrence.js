@@ -6,11 +6,13 @@ import {
     isJustAfterPeriod,
     LATEST_RENEWAL_SECONDS,
 } from "./periods.js";
+import { afterDiscount } from "./priceList.js";
 
 // Gumroad says only which recurrence a member has now. It changes before the charge for it is listed,
 // and with no charge at all on a move to a free tier. A `plan` here is a charge with its full `amount`.
 
 const ALL = Object.keys(MONTHS_BY_RECURRENCE);
+const USUAL_PERCENTS_OFF = [5, 10, 15, 20, 25, 30, 40, 50];
 
 const unique = lists => [...new Set(lists.flat())];
 
@@ -36,6 +38,16 @@ const nearestInPrice = ({ charge, amount }, prices) =>
         .slice(0, 1)
         .map(({ recurrence }) => recurrence);
 
+/** The recurrences whose list price comes to the plan's with a usual discount code. */
+const discountedTo = ({ charge, amount }, prices) =>
+    Object.entries(prices.pricesFor(charge))
+        .filter(([, price]) =>
+            USUAL_PERCENTS_OFF.some(percent =>
+                prices.isSame(charge, amount, afterDiscount(price, percent) * charge.quantity),
+            ),
+        )
+        .map(([recurrence]) => recurrence);
+
 /** What `plan` can have been for, when the member was seen to have `recurrence` at the time `at`. */
 const givenSighting = (plan, shown, prices, { recurrence, at }) => {
     const { charge } = plan;
@@ -49,7 +61,9 @@ const givenSighting = (plan, shown, prices, { recurrence, at }) => {
     const hinted = nearestInPrice(plan, prices).filter(
         other => MONTHS_BY_RECURRENCE[other] < MONTHS_BY_RECURRENCE[recurrence],
     );
-    const leftForFree = prices.hasFreeTier ? [...shown, ...hinted] : [];
+    const leftForFree = prices.hasFreeTier
+        ? [...shown, ...hinted, ...discountedTo(plan, prices)]
+        : [];
     const rivals = unique([beingRenewed, leftForFree]);
     const backed = rivals.filter(other => shown.includes(other));
     return seemsLapsed && backed.length > 0 ? backed : unique([backed, recurrence, rivals]);

@@ -1,5 +1,6 @@
 import { DAY_SECONDS, startOf } from "../days.js";
 import { endOfPeriod, HOUR_SECONDS, isJustAfterPeriod, SLOWEST_CHARGE_SECONDS } from "./periods.js";
+import { afterDiscount } from "./priceList.js";
 
 // Until then, Gumroad could credit a second upgrade on the smaller amount that the first was charged.
 const SMALL_CREDITS = { from: startOf("2026-01-01"), until: startOf("2026-08-01") };
@@ -64,8 +65,9 @@ const recognise = ({ recurrence, amount }, charge, old, prices) => {
         return { amount, fit: FIT.listPrice };
     }
     const oldListPrice = prices.pricesFor(old.charge)[recurrence];
+    const percentOff = Math.round(100 * (1 - oldSeatPrice / oldListPrice));
     const discounted = listPrices.flatMap(price => [
-        Math.round((price * oldSeatPrice) / oldListPrice),
+        afterDiscount(price, percentOff),
         price - (oldListPrice - oldSeatPrice),
     ]);
     if (oldSeatPrice < oldListPrice && discounted.some(comesTo)) {
