@@ -41,6 +41,7 @@ test("a member whose price cannot be settled makes MRR read as an estimate, and 
     await app.holds("total-mrr", /^≈ \$1\d$/);
     await app.tap("card-mrr");
     await app.holds("mrr-asides", /^Estimated\n1 member.*\n≈ \$1\d$/);
+    await app.holds("mrr-groups", /^Monthly\n1 active subscriber\n≈ \$1\d\nQuarterly\n.*\n\$0.00/);
 });
 
 test("a membership sale shows what the buyer was charged, and where the member stands now", async t => {

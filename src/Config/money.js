@@ -17,8 +17,10 @@ const wholeDollars = new Intl.NumberFormat("en-US", {
 
 export const formatDollars = cents => wholeDollars.format(cents / 100);
 
-/** An estimate has no cents, so that it is never taken for exact. Null for a figure that is not known. */
-export const formatFigure = ({ totalCents, certainty }) => {
-    if (certainty === "unknown") return null;
-    return certainty === "exact" ? formatMoney(totalCents) : `≈ ${formatDollars(totalCents)}`;
-};
+/** An estimate has no cents, so that it is never taken for exact. */
+export const formatAmount = (cents, isEstimate) =>
+    isEstimate ? `≈ ${formatDollars(cents)}` : formatMoney(cents);
+
+/** Null for a figure that is not known. */
+export const formatFigure = ({ totalCents, certainty }) =>
+    certainty === "unknown" ? null : formatAmount(totalCents, certainty === "estimate");

@@ -9,16 +9,17 @@ export const MONTHS_BY_RECURRENCE = {
 /** The members whom the MRR screen lists under its groups, to explain the total. */
 const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged"];
 
-const oneMember = (cents, recurrence) => ({
+const groupOfOne = ({ recurrence, isEstimate }, cents) => ({
     count: 1,
     mrrCents: Math.round((cents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]),
+    ...(isEstimate && { isEstimate }),
 });
 
 const mrrOfOne = member => {
     const { status, standing, amountCents, lastAmountCents, recurrence, productId } = member;
     const isAlive = status === "alive";
     const isCounted = isAlive && standing !== "notCharged";
-    const share = oneMember(amountCents, recurrence);
+    const share = groupOfOne(member, amountCents);
     return {
         totalCents: isCounted ? share.mrrCents : 0,
         unpricedCount: Number(isAlive && amountCents === null),
@@ -26,7 +27,7 @@ const mrrOfOne = member => {
         activeByProduct: isAlive ? { [productId]: 1 } : {},
         asides: {
             ...(ASIDES.includes(standing) && {
-                [standing]: oneMember(lastAmountCents, recurrence),
+                [standing]: groupOfOne(member, lastAmountCents),
             }),
             ...(isAlive && member.isEstimate && { estimated: share }),
         },
@@ -34,10 +35,11 @@ const mrrOfOne = member => {
 };
 
 const addGroups = (sum, groups = {}) => {
-    for (const [name, { count, mrrCents }] of Object.entries(groups)) {
+    for (const [name, { count, mrrCents, isEstimate }] of Object.entries(groups)) {
         sum[name] ??= { count: 0, mrrCents: 0 };
         sum[name].count += count;
         sum[name].mrrCents += mrrCents;
+        if (isEstimate) sum[name].isEstimate = true;
     }
 };
 

@@ -49,5 +49,5 @@ const fromFormat1 = ({ history, catchUp, replayFrom: _unused, knownId: _alsoUnus
 export const readState = text => {
     const state = parseJson(text);
     if (state?.version === 1 && state.subscribers) return fromFormat1(state);
-    return state?.version === FORMAT_VERSION ? { lastAlert: 0, ...state } : null;
+    return state?.version === FORMAT_VERSION ? state : null;
 };

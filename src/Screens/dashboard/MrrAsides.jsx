@@ -1,7 +1,7 @@
 import Card from "../../Components/Card.jsx";
 import Field from "../../Components/Field.jsx";
 import SectionTitle from "../../Components/SectionTitle.jsx";
-import { formatFigure } from "../../Config/money.js";
+import { formatAmount } from "../../Config/money.js";
 import { formatCount, standingName } from "../../Config/wording.js";
 import { mrrAsidesOf } from "../../Revenue/mrr.js";
 
@@ -21,15 +21,12 @@ const MrrAsides = ({ mrr }) => {
         <>
             <SectionTitle>Behind the figure, per month</SectionTitle>
             <Card testID="mrr-asides" isGroup>
-                {asides.map(({ name, count, mrrCents }) => (
+                {asides.map(({ name, count, mrrCents, isEstimate }) => (
                     <Field
                         key={name}
                         name={name === "estimated" ? "Estimated" : standingName(name)}
                         caption={`${formatCount(count, "member")}, ${NOTES[name]}`}
-                        value={formatFigure({
-                            totalCents: mrrCents,
-                            certainty: name === "estimated" ? "estimate" : "exact",
-                        })}
+                        value={formatAmount(mrrCents, isEstimate)}
                     />
                 ))}
             </Card>

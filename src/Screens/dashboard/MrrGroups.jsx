@@ -1,17 +1,17 @@
 import Card from "../../Components/Card.jsx";
 import Field from "../../Components/Field.jsx";
-import { formatMoney } from "../../Config/money.js";
+import { formatAmount } from "../../Config/money.js";
 import { formatCount, recurrenceName } from "../../Config/wording.js";
 import { mrrGroupsOf } from "../../Revenue/mrr.js";
 
 const MrrGroups = ({ mrr }) => (
-    <Card isGroup>
-        {mrrGroupsOf(mrr).map(({ recurrence, count, mrrCents }) => (
+    <Card testID="mrr-groups" isGroup>
+        {mrrGroupsOf(mrr).map(({ recurrence, count, mrrCents, isEstimate }) => (
             <Field
                 key={recurrence}
                 name={recurrenceName(recurrence)}
                 caption={formatCount(count, "active subscriber")}
-                value={formatMoney(mrrCents)}
+                value={formatAmount(mrrCents, isEstimate)}
             />
         ))}
     </Card>

@@ -1,13 +1,11 @@
 import Card from "../../Components/Card.jsx";
 import Field from "../../Components/Field.jsx";
-import { formatFigure } from "../../Config/money.js";
+import { formatAmount } from "../../Config/money.js";
 import { recurrencePeriod, standingName } from "../../Config/wording.js";
 import { useFigures, useMemberOf, useProducts } from "../../stores/records.js";
 
-const priceOf = ({ amountCents, isEstimate, recurrence }) => {
-    const certainty = isEstimate ? "estimate" : "exact";
-    return `${formatFigure({ totalCents: amountCents, certainty })} ${recurrencePeriod(recurrence)}`;
-};
+const priceOf = ({ amountCents, isEstimate, recurrence }) =>
+    `${formatAmount(amountCents, isEstimate)} ${recurrencePeriod(recurrence)}`;
 
 /** Where the member behind a sale stands today. An instalment plan has a subscription too, but no member. */
 const Membership = ({ sale }) => {
@@ -20,7 +18,7 @@ const Membership = ({ sale }) => {
         <Card testID="membership" isGroup>
             <Field name="Member now" value={standingName(standing)} />
             {member?.status === "alive" && member.amountCents > 0 && (
-                <Field name="Pays" value={priceOf(member)} />
+                <Field name={standing === "trial" ? "Will pay" : "Pays"} value={priceOf(member)} />
             )}
         </Card>
     );
