@@ -6,7 +6,7 @@ import { forEachAtOnce } from "../jobs.js";
 export const RANGES_AT_ONCE = 16;
 // Each range ends on a part-filled page, so smaller ones would waste more than they gain.
 const FEWEST_SALES_PER_RANGE = 30;
-const MOST_SALES_PER_RANGE = 60;
+const MOST_SALES_PER_RANGE = 120;
 
 /**
  * Cuts a range into ranges that can be read side by side, newest first. `salesOn(day)` only guides
@@ -18,9 +18,10 @@ export const cutRange = ({ after, before }, salesOn) => {
         days.push({ day, count: salesOn(day) ?? 0 });
     }
     const total = days.reduce((sum, { count }) => sum + count, 0);
+    // Cuts fall between days, which leaves a remainder, so one place in flight is kept for that.
     const size = Math.min(
         MOST_SALES_PER_RANGE,
-        Math.max(FEWEST_SALES_PER_RANGE, total / RANGES_AT_ONCE),
+        Math.max(FEWEST_SALES_PER_RANGE, total / (RANGES_AT_ONCE - 1)),
     );
     const ranges = [{ after, before }];
     let held = 0;
