@@ -1,4 +1,5 @@
 import { Accounts } from "./accounts/accounts.js";
+import { Admission } from "./accounts/admission.js";
 import { Sessions } from "./accounts/sessions.js";
 import { openDataDir } from "./dataDir.js";
 import { lastReadNoIn } from "./db/database.js";
@@ -26,23 +27,25 @@ export const startBackend = async (settings, { timings = TIMINGS, logger } = {})
     const { log } = app;
     const transport = new Transport({ ...settings, timings, lastReadNo: await lastReadNoIn(db) });
     const sender = createLocalSender();
-    const relay = createRelay({ db, sender, log });
     const sessions = new Sessions(db, vault);
+    const admission = new Admission({ sessions, transport, settings, timings });
+    const relay = createRelay({ db, sessions, admission, sender, log });
     const syncs = new Syncs({ db, vault, sessions, transport, relay, settings, timings, log });
     const accounts = new Accounts({
         db,
         vault,
         sessions,
+        admission,
         syncs,
         transport,
         settings,
-        timings,
         log,
     });
     addRoutes(app, {
         db,
         accounts,
         sessions,
+        admission,
         syncs,
         relay,
         mailboxes: sender,

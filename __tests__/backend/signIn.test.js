@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { afterEach, test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
 import { smallShop } from "../../sandbox/sampleShops.js";
+import { registerPush } from "../../src/Api/push.js";
 import { DAY_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced } from "../support/shops.js";
@@ -240,6 +241,27 @@ test("after the app is revoked on Gumroad, a new sign-in leaves the old device n
 
     await eventually(() => assert.equal(device.sync.problem?.cause, "sessionEnded"));
     assert.deepEqual(await device.rows("sales"), []);
+});
+
+test("a revoked device that makes no request is sent no alert, and a failed check loses no other's", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await synced(t, shop);
+    await registerPush(device.request, "old device");
+    stack.sandbox.revokeApp(shop);
+    const second = await Device.signedIn(stack, shop);
+    await registerPush(second.request, "second device");
+    await stack.signInAndImport(shop);
+    let faultsLeft = 10;
+    stack.behaviour.fault = ({ url }) => url === "/v2/user" && faultsLeft-- > 0 && "500";
+    const sale = shop.sell(shop.book);
+
+    const registered = () => stack.backend.db("sessions").whereNotNull("pushToken");
+    await eventually(async () =>
+        assert.deepEqual(await registered().pluck("pushToken"), ["second device"]),
+    );
+    await stack.settled();
+    await second.pull();
+    assert.deepEqual(second.alerts, [sale.id]);
 });
 
 test("a ledger is erased a little at a time, across a restart, and its seller can sign in meanwhile", async t => {

@@ -1,7 +1,7 @@
 import { mergeRuns } from "../../common/mergeRuns.js";
 import { DAY_MS } from "../days.js";
-import { privateServer, Refusal, sessionEnded } from "../errors.js";
-import { exchangeCode, getSeller, revokeToken } from "../gumroad/oauth.js";
+import { Refusal } from "../errors.js";
+import { revokeToken } from "../gumroad/oauth.js";
 import { Priority } from "../gumroad/share.js";
 import { Jobs } from "../jobs.js";
 import { finishErasing } from "../ledger/erase.js";
@@ -12,11 +12,9 @@ const RETRY_REVOKING_FOR_MS = 7 * DAY_MS;
 /** Sellers from sign-in to erasure. */
 export class Accounts {
     #stoppings = new Set();
-    // The sellers who have been held against ALLOWED_SELLERS since the server started.
-    #admitted = new Set();
 
-    constructor({ db, vault, sessions, syncs, transport, settings, timings, log }) {
-        Object.assign(this, { db, vault, sessions, syncs, transport, settings, timings, log });
+    constructor({ db, vault, sessions, admission, syncs, transport, settings, log }) {
+        Object.assign(this, { db, vault, sessions, admission, syncs, transport, settings, log });
         this.jobs = new Jobs(log);
         sessions.on("ended", (session, ending) => this.#afterSessionEnded(session, ending));
     }
@@ -25,25 +23,9 @@ export class Accounts {
         return request => this.transport.send({ ...options, ...request });
     }
 
-    /** For a caller who is waiting, and would rather be refused than wait long for the budget. */
-    #impatientSender(options) {
-        const signal = AbortSignal.timeout(this.timings.resendWindowMs);
-        return this.#sender({ owner: "sign-ins", priority: Priority.WATCHED, signal, ...options });
-    }
-
-    #isAllowed({ email }) {
-        return this.settings.allowedSellers?.includes(email) ?? true;
-    }
-
-    async #admit(token) {
-        const seller = await getSeller(this.#impatientSender({ token }));
-        if (!this.#isAllowed(seller)) throw privateServer(seller.gumroadId);
-        return seller;
-    }
-
     async signIn(grant) {
-        const token = await exchangeCode(this.#impatientSender(), this.settings, grant);
-        const seller = await this.#admit(token).catch(async error => {
+        const token = await this.admission.tokenFor(grant);
+        const seller = await this.admission.sellerOf(token).catch(async error => {
             await this.db("revocations").insert({
                 gumroadToken: this.vault.seal(token),
                 endedAt: Date.now(),
@@ -54,42 +36,10 @@ export class Accounts {
                 : error;
         });
         const { accessToken, sellerId } = await this.sessions.begin(seller, token);
-        this.#admitted.add(sellerId);
         this.log.info({ seller: seller.gumroadId }, "Signed in");
         (await this.syncs.of(sellerId)).webhooks.run();
         return { accessToken, sellerId: seller.gumroadId, sellerName: seller.name };
     }
-
-    /** Asks Gumroad about a session that is in doubt, and rejects unless it may go on. */
-    async check(session) {
-        if (!session.needsCheck) return;
-        await this.#verify(session);
-    }
-
-    async #verify(session) {
-        const token = this.sessions.gumroadTokenOf(session);
-        const send = this.#impatientSender({ token, owner: session.sellerId });
-        const seller = await getSeller(send).catch(error => {
-            if (error.kind !== "deadToken") throw error;
-        });
-        if (!seller || !this.#isAllowed(seller)) {
-            await this.sessions.end(session, { isRevoked: !seller });
-            throw sessionEnded();
-        }
-        this.#admitted.add(session.sellerId);
-        await this.sessions.markChecked(session);
-    }
-
-    /** Ends the sessions of sellers who signed in before ALLOWED_SELLERS left them out. */
-    #endUnwelcome = mergeRuns(async () => {
-        if (!this.settings.allowedSellers) return;
-        for (const session of await this.sessions.live()) {
-            if (this.#admitted.has(session.sellerId)) continue;
-            await this.#verify(session).catch(error => {
-                if (!(error instanceof Refusal)) throw error;
-            });
-        }
-    });
 
     #afterSessionEnded({ sellerId, gumroadId }, { isLast, isRevoked }) {
         this.log.info(
@@ -144,7 +94,7 @@ export class Accounts {
             await this.syncs.startWhatIsDue();
         };
         this.jobs.start("Upkeep", keepUp());
-        this.jobs.start("Checking who may sign in", this.#endUnwelcome());
+        this.jobs.start("Checking who may sign in", this.admission.endUnwelcome());
     }
 
     /** Resolves when no background work is running. Failed work may still be waiting to be tried again. */

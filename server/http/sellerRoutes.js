@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sessionEnded } from "../errors.js";
 import { Priority } from "../gumroad/share.js";
 import { endsWithin } from "../jobs.js";
 import { LONGEST_CURSOR } from "../sync/cursor.js";
@@ -35,7 +36,7 @@ const PUSH = { body: z.object({ token: z.string().min(1).max(4096) }) };
 /** Every route here acts for the seller whose session the bearer token names, and for no other. */
 export const sellerRoutes = async (
     app,
-    { accounts, sessions, syncs, relay, mailboxes, timings },
+    { sessions, admission, syncs, relay, mailboxes, timings },
 ) => {
     const tokenOf = ({ headers }) => headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     app.decorateRequest("session", null);
@@ -43,13 +44,17 @@ export const sellerRoutes = async (
         request.session = await sessions.require(tokenOf(request));
     });
 
+    const check = async session => {
+        if (!(await admission.mayGoOn(session))) throw sessionEnded();
+    };
+
     /** A route that sends the seller's data. A session that ends while it works is sent none. */
     const dataRoute = (path, schema, read) =>
         app.get(path, { schema }, async request => {
-            await accounts.check(request.session);
+            await check(request.session);
             const sync = await syncs.of(request.session.sellerId);
             return read(sync, request).finally(async () =>
-                accounts.check(await sessions.require(tokenOf(request))),
+                check(await sessions.require(tokenOf(request))),
             );
         });
 

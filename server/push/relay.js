@@ -1,7 +1,8 @@
 import { isoOf } from "../../common/iso.js";
+import { allEnded } from "../jobs.js";
 
 /** Tells a seller's devices of new sales. `sender` is anything with `send(token, payload)`. */
-export const createRelay = ({ db, sender, log }) => ({
+export const createRelay = ({ db, sessions, admission, sender, log }) => ({
     async register(session, pushToken) {
         if (session.pushToken === pushToken) return;
         await db.transaction(async trx => {
@@ -16,10 +17,11 @@ export const createRelay = ({ db, sender, log }) => ({
         db("sessions").where({ tokenHash, pushToken }).update({ pushToken: null }),
 
     async announce(sellerId, sales) {
-        if (sales.length === 0) return;
-        const devices = await db("sessions").where({ sellerId }).whereNotNull("pushToken");
+        const devices = await sessions.live().where({ sellerId }).whereNotNull("pushToken");
+        // All are checked before any is sent to, so that a retry tells nobody twice.
+        const verdicts = await allEnded(devices.map(session => admission.mayGoOn(session)));
         const oldestFirst = sales.toSorted((a, b) => a.createdAt - b.createdAt);
-        for (const { pushToken, pushSince } of devices) {
+        for (const { pushToken, pushSince } of devices.filter((_, place) => verdicts[place])) {
             // A time still to come was stored by a clock that has since been set right.
             const since = pushSince > Date.now() ? 0 : Math.floor(pushSince / 1000);
             for (const { id, createdAt, kind } of oldestFirst) {

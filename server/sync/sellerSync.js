@@ -11,6 +11,7 @@ import { runDailyPass } from "./dailyPass.js";
 import { Feed } from "./feed.js";
 import { Hints } from "./hints.js";
 import { Import } from "./import.js";
+import { Inbox } from "./inbox.js";
 import { NewSales } from "./newSales.js";
 import { SalesReader } from "./reader.js";
 import { RecentChanges } from "./recentChanges.js";
@@ -37,6 +38,9 @@ export class SellerSync {
         const newSales = new NewSales(parts);
         const catalog = new Catalog({ ...parts, restMs: timings.catalogRestMs });
         const reread = new RollingReread(parts);
+        const alerts = new Inbox(tasks, { name: "An alert" }, sales =>
+            relay.announce(sellerId, sales),
+        );
         Object.assign(this, { ...parts, jobs, newSales, catalog, reread, timings });
 
         this.audit = tasks.add({ name: "An audit", checks: "refunds" }, () =>
@@ -54,7 +58,7 @@ export class SellerSync {
             ...parts,
             newSales,
             restMs: timings.hintRestMs,
-            onTestPurchase: sale => relay.announce(sellerId, [{ ...sale, kind: "test" }]),
+            onTestPurchase: sale => alerts.add([{ ...sale, kind: "test" }]),
         });
         this.webhooks = tasks.add({ name: "Registering webhooks" }, async () => {
             if (await ensureWebhooks(gumroad.sender(Priority.BACKGROUND), webhookUrl)) return;
@@ -89,7 +93,7 @@ export class SellerSync {
             catalog.noteSales(live);
             // Only the summary can say how much was refunded.
             if (live.some(({ row }) => row.isRefundUnstated)) this.audit.run();
-            if (arrivals.length > 0) jobs.start("An alert", relay.announce(sellerId, arrivals));
+            alerts.add(arrivals);
         });
     }
 
