@@ -3,9 +3,11 @@ import dotenv from "dotenv";
 import { SetupError } from "./errors.js";
 
 /** Why dotenv would pass over this line, or misread its value. Null if it would not. */
-const faultIn = (line, name) => {
+const faultIn = (line, name, nextLine = "") => {
     const value = dotenv.parse(line)[name];
     if (value === undefined) return `write it as ${name}=value`;
+    const isContinued = /^\s*[^\s#=][^=]*$/.test(nextLine) && /^$|[,;]$/.test(value);
+    if (isContinued) return `write all of ${name}'s value on that line`;
     if (/[“”‘’„]/.test(value)) return `write ${name} with straight quotes, or with none`;
     if (/[\n\r]/.test(value)) {
         return `put ${name} in single quotes, as \\n and \\r are line breaks in double ones`;
@@ -24,9 +26,10 @@ export const readEnvFile = (path, names) => {
     if (text.includes("\0")) throw new SetupError(`${path} is not UTF-8 text. Save it as UTF-8.`);
     // The name may follow a shell's own words, as in `set`, `setx` or `$env:`, or an opening quote.
     const start = new RegExp(`^[^#=]*?\\b(${names.join("|")})\\b`, "i");
-    for (const [place, line] of text.split(/\r\n?|\n/).entries()) {
+    const lines = text.split(/\r\n?|\n/);
+    for (const [place, line] of lines.entries()) {
         const name = line.match(start)?.[1].toUpperCase();
-        const fault = name && faultIn(line, name);
+        const fault = name && faultIn(line, name, lines[place + 1]);
         if (fault) throw new SetupError(`${path}, line ${place + 1}: ${fault}.`);
     }
     return dotenv.parse(text);

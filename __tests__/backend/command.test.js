@@ -171,6 +171,8 @@ test("a setting that cannot be read is named, with its cause", t => {
         ['DATA_DIR="/srv/data', /line 1: the quotes around DATA_DIR's value do not match/],
         ["ALLOWED_SELLERS=me", /ALLOWED_SELLERS must be e-mail addresses/],
         ["ALLOWED_SELLERS=,", /ALLOWED_SELLERS must be e-mail addresses/],
+        ["ALLOWED_SELLERS=a@example.com,\n  b@example.com", /line 1: write all of ALLOWED_SELLERS/],
+        ["ALLOWED_SELLERS=\na@example.com", /line 1: write all of ALLOWED_SELLERS/],
         ["TRUST_PROXY=true", /TRUST_PROXY must be your proxy's address/],
         [Buffer.from("\uFEFFPORT=8080", "utf16le"), /not UTF-8/],
     ];
