@@ -19,6 +19,25 @@ test("a refresh with nothing new costs one page and one summary a year", async t
     assert.equal(salesReads(urls).length, 4);
 });
 
+test("neither a sale nor a refund has the backend go through all of the seller's sales", async t => {
+    const shop = generateShop({ sales: 100 });
+    const { stack, device } = await synced(t, shop);
+    const { db } = stack.backend;
+    const queries = [];
+    db.on("query", query => /^select .* from `sales`/.test(query.sql) && queries.push(query));
+    shop.subscribe(shop.products[1]);
+    shop.refund(shop.listed.sales[0]);
+    await stack.settled();
+    await device.pull();
+    await device.assertEquals(shop);
+
+    assert.ok(queries.length > 0);
+    for (const { sql, bindings } of queries) {
+        const [{ detail }] = await db.raw(`EXPLAIN QUERY PLAN ${sql}`, bindings);
+        assert.match(detail, /INDEX \w+ \(sellerId=\? AND/, `${sql}: ${detail}`);
+    }
+});
+
 test("case 9: one refresh finds a late sale and an old refund, with every webhook lost", async t => {
     const shop = emptyShop();
     const old = Array.from({ length: 120 }, (_, days) =>

@@ -9,7 +9,7 @@ export const up = async db => {
             table.boolean("isPlanChange");
             // Part was refunded, and Gumroad's row does not say how much. 0 is stored until that is known.
             table.boolean("isRefundUnstated").notNullable().defaultTo(0);
-            table.index(["sellerId", "day"], "unstated_refunds", {
+            table.index(["sellerId", "refundedCents", "createdAt"], "unstated_refunds", {
                 predicate: db.whereRaw("isRefundUnstated"),
             });
         })
