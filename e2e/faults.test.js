@@ -95,6 +95,16 @@ test("on a second device the figures come with Gumroad down, and the buyers foll
     await app.holds("sale-row", /Icon Pack[^]*@example\.com/);
 });
 
+test("a second device says how much it has copied, and not that it may be closed meanwhile", async t => {
+    const shop = generateShop({ sales: 2100 });
+    const { app, stack } = await openApp(t, shop, { serviceWorkers: "block" });
+    await stack.signInAndImport(shop);
+    await app.page.route(/\/sales\/changes.*since=(?!0&)/, () => {});
+    await app.answerConsent("Approve");
+    await app.holds("import-progress", "Importing your sales\n2,000 sales on this device so far");
+    await app.holds("card-all", /Not known yet|Upgrade to see/);
+});
+
 test("a product that is renamed has one name in the list", async t => {
     const shop = emptyShop();
     shop.sell(shop.book, ago(90 * DAY_MS));

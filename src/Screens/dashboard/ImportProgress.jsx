@@ -3,6 +3,7 @@ import Card from "../../Components/Card.jsx";
 import Label from "../../Components/Label.jsx";
 import { useColors } from "../../Components/useColors.js";
 import { RADIUS, SPACE } from "../../Config/sizes.js";
+import { formatCount } from "../../Config/wording.js";
 import { useSync } from "../../stores/sync.js";
 
 const timeLeft = minutes => (minutes > 0 ? `About ${minutes} min left` : "Less than a minute left");
@@ -12,6 +13,9 @@ const describe = ({ all, progress }, hasProblem) => {
     const { readCount, total, minutesLeft, isWaiting } = progress ?? {};
     const percent = total ? Math.min(99, Math.floor((100 * readCount) / total)) : null;
     if (hasProblem) return { percent, words: "It will go on from where it stopped" };
+    // The backend has no import to report while a new device copies what it already holds.
+    if (!progress)
+        return { percent, words: `${formatCount(all.rowCount, "sale")} on this device so far` };
     const parts = [
         percent === null ? "Newest first, so recent figures are ready soonest" : `${percent}%`,
         isWaiting && "Waiting for Gumroad's request limit",
@@ -47,9 +51,11 @@ const ImportProgress = ({ figures }) => {
             <Label variant="caption" tone="muted">
                 {words}
             </Label>
-            <Label variant="caption" tone="muted">
-                You can close the app. The import goes on without it.
-            </Label>
+            {figures.progress && (
+                <Label variant="caption" tone="muted">
+                    You can close the app. The import goes on without it.
+                </Label>
+            )}
         </Card>
     );
 };
