@@ -3,7 +3,7 @@ import { forEachAtOnce } from "../jobs.js";
 
 // A range is the UTC days from `after` up to `before`, or up to now when that is null.
 
-export const RANGES_AT_ONCE = 16;
+export const RANGES_AT_ONCE = 24;
 // Each range ends on a part-filled page, so smaller ones would waste more than they gain.
 const FEWEST_SALES_PER_RANGE = 30;
 const MOST_SALES_PER_RANGE = 120;

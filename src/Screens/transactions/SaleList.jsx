@@ -120,17 +120,15 @@ const PlacedList = ({ figures, ...props }) => {
     const [place] = useState(() => usePlaces.getState().sales);
     const [order, setOrder] = useState(() => orderAt(place, figures));
     const around = useSalesAround(order);
-    return around && <ScrolledList around={around} onNeed={setOrder} place={place} {...props} />;
+    const names = useProductNames();
+    if (!around || !names) return null;
+    return <ScrolledList {...{ around, names, place }} onNeed={setOrder} {...props} />;
 };
 
 const SaleList = selection => {
     const jumpCount = usePlaces(places => places.jumpCount);
     const figures = useFigures();
-    const names = useProductNames();
-    return (
-        figures &&
-        names && <PlacedList key={jumpCount} figures={figures} names={names} {...selection} />
-    );
+    return figures && <PlacedList key={jumpCount} figures={figures} {...selection} />;
 };
 
 export default SaleList;
