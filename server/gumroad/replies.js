@@ -11,7 +11,7 @@ export const seconds = z.iso
     .transform(iso => Math.floor(Date.parse(iso) / 1000));
 
 /** Text that Gumroad may omit, null or leave empty. */
-export const optionalText = z.string().trim().min(1).nullable().catch(null);
+export const optionalText = z.string().trim().min(1).nullable().default(null).catch(null);
 
 export const expect = (schema, value, subject) => {
     const { success, data } = schema.safeParse(value);
@@ -19,10 +19,13 @@ export const expect = (schema, value, subject) => {
     return data;
 };
 
+const rawRows = z.array(z.unknown());
+const pageKey = z.string().max(200).nullish();
+
 /** A page's raw rows under `name`, and the key of the next page or null. */
 export const pageOf = (json, name) => ({
-    rows: expect(z.array(z.unknown()), json[name], `list of ${name}`),
-    nextKey: expect(z.string().max(200).nullish(), json.next_page_key, "page key") || null,
+    rows: expect(rawRows, json[name], `list of ${name}`),
+    nextKey: expect(pageKey, json.next_page_key, "page key") || null,
 });
 
 /** Rows that cannot be read are counted, so that they hold up none of the others. */
