@@ -38,6 +38,18 @@ for (const [fault, cause] of Object.entries({ 500: "gumroadFailing", 429: "gumro
     });
 }
 
+test("an app that is reopened shows a standing notice before its own refresh has ended", async t => {
+    const shop = emptyShop();
+    const timings = { ...NO_RETRIES, answerWithinMs: 25_000 };
+    const { stack, device } = await synced(t, shop, { timings });
+    stack.behaviour.fault = "500";
+    await device.refresh();
+    stack.behaviour.fault = "timeout";
+    device.problems = [];
+    device.open();
+    await eventually(() => assert.equal(device.problems[0]?.cause, "gumroadFailing"));
+});
+
 test("only a backend that cannot be reached is offline, and the app catches up by itself", async t => {
     const shop = emptyShop();
     const { stack, device } = await synced(t, shop);

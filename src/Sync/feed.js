@@ -1,5 +1,6 @@
 import { fetchCatalog } from "../Api/catalog.js";
 import { fetchChanges } from "../Api/sales.js";
+import { NO_PROBLEM_KEY } from "./state.js";
 
 /** What a reply says of the ledger holds for the cache only once its last page is stored. */
 const statusIn = (reply, before) =>
@@ -17,7 +18,9 @@ const statusIn = (reply, before) =>
 /** Stores one page of the ledger's changes with its position, and resolves with the reply. */
 export const pullChanges = async ({ cache, request, alerts }, query) => {
     const asked = await cache.read();
-    const { since, problemKey } = asked;
+    const { since } = asked;
+    // A refresh names no problem, so that an app that has just opened hears at once of one that stands.
+    const problemKey = query.audit === "start" ? NO_PROBLEM_KEY : asked.problemKey;
     const lastAlert = String(alerts.lastToldOf(asked));
     const reply = await fetchChanges(request, { ...query, since, problemKey, lastAlert });
     let stored = asked;

@@ -5,6 +5,7 @@ const FORMAT_VERSION = 2;
 const UNREAD_LIST = { since: null, isRead: false, hasUnreadable: false };
 
 export const LEDGER_START = "0";
+export const NO_PROBLEM_KEY = "none";
 export const BEGINNING_OF_TIME = isoOf(0);
 
 /** What the cache knows besides its rows. */
@@ -25,7 +26,7 @@ export const emptyState = owner => ({
     lastSyncAt: null,
     // What the backend last said it could not check.
     problem: null,
-    problemKey: "none",
+    problemKey: NO_PROBLEM_KEY,
     // The number of the last alert that any tab has shown.
     lastAlert: 0,
     catalogVersion: null,
