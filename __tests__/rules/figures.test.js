@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { formatDateTime } from "../../src/Config/dates.js";
+import { formatAgo, formatDateTime } from "../../src/Config/dates.js";
 import { mrrGroupsOf, mrrOf } from "../../src/Revenue/mrr.js";
 import { periodStarts } from "../../src/Revenue/periods.js";
 import { readFigures } from "../../src/Sync/figures.js";
@@ -159,4 +159,11 @@ test("case 1: a sale made late on the 16th in UTC is today's, and dated the 17th
 
     process.env.TZ = "Europe/London";
     assert.equal((await readFigures(cache, periodStarts(now))).today.totalCents, 0);
+});
+
+test("a sale is given its date from the moment that it leaves the past 30 days", t => {
+    process.env.TZ = "UTC";
+    t.mock.timers.enable({ apis: ["Date"], now: Date.parse("2026-03-30T04:00Z") });
+    assert.equal(formatAgo("2026-03-01T00:00:00Z"), "29 days ago");
+    assert.match(formatAgo("2026-02-28T23:59:59Z"), /\b28\b.*2026/);
 });

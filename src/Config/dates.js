@@ -29,7 +29,8 @@ export const formatDateTime = formatterOf({ ...DATE, ...TIME });
 
 /** A device's clock can run behind Gumroad's, and a sale is never "in a minute". */
 export const formatAgo = time => {
-    const days = dayjs().diff(time, "day");
+    // Calendar days, so that dates begin where the past 30 days end.
+    const days = dayjs().diff(dayjs(time).startOf("day"), "day");
     if (days >= MOST_RELATIVE_DAYS) return formatShortDate(time);
     // dayjs would call the last few of those days "a month".
     if (days > 1) return `${days} days ago`;
