@@ -10,6 +10,7 @@ export const TIMINGS = {
     taskRetry: { firstMs: FIRST_RETRY_MS, longestMs: 5 * 60_000 },
     // How long a route waits for the budget, or for background work, before it answers anyway.
     answerWithinMs: 2500,
+    memberListWaitMs: 30_000,
     longPollMs: 25_000,
     // The rests between rounds, during which a burst of webhooks merges.
     hintRestMs: 1000,

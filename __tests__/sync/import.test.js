@@ -81,6 +81,22 @@ test("a shop too large for one minute has an estimate for each period that is un
     );
 });
 
+test("older history waits for the members' charges, however long those take", async t => {
+    const shop = generateShop({ sales: 3000, subscribers: 150 });
+    const stack = await stackFor(t, [shop], { timings: { memberListWaitMs: 3000 } });
+    const isForMembers = ({ url }) => url.includes("product_id");
+    let release;
+    const held = new Promise(resolve => (release = resolve));
+    stack.behaviour.onReply = request => (isForMembers(request) ? held : null);
+    const device = await openedAtSignIn(stack, shop);
+    await eventually(() => assert.ok(stack.requests.some(isForMembers)), 30_000);
+    await sleep(3500);
+    const sincePricing = stack.requests.slice(stack.requests.findIndex(isForMembers));
+    release();
+    assert.ok(sincePricing.filter(({ url }) => url.includes("before=")).every(isForMembers));
+    await device.comesToEqual(shop, 30_000);
+});
+
 test("an open app gets every buyer from the import's own pages", async t => {
     const shop = generateShop({ sales: 2000 });
     const stack = await stackFor(t, [shop]);

@@ -69,7 +69,7 @@ export class Hints {
             const { sales, isOwnPurchase } = await getSale(send, id, ledger.seller.buyerId);
             if (!isOwnPurchase || sales.length === 0) continue;
             await ledger.transact(transaction => transaction.put("alertedTests", [{ id }]));
-            await this.onTestPurchase(sales[0]);
+            this.onTestPurchase(sales[0]);
         }
     }
 }

@@ -12,7 +12,6 @@ import { cutRange, RangeQueue } from "./ranges.js";
 
 // A history this short is read in one burst, which prices the members too.
 const SHORT_HISTORY = 2000;
-const LONGEST_WAIT_FOR_MEMBERS_MS = 30_000;
 // A summary that fails this often, while the list of sales answers, is as good as absent.
 const MOST_SUMMARY_FAILURES = 5;
 
@@ -25,8 +24,27 @@ const cutBy = (range, days) => {
 export class Import {
     #summaryFailures = 0;
 
-    constructor({ gumroad, ledger, reader, tasks, log, newSales, subscribers, onFinished }) {
-        Object.assign(this, { gumroad, ledger, reader, log, newSales, subscribers, onFinished });
+    constructor({
+        gumroad,
+        ledger,
+        reader,
+        tasks,
+        log,
+        timings,
+        newSales,
+        subscribers,
+        onFinished,
+    }) {
+        Object.assign(this, {
+            gumroad,
+            ledger,
+            reader,
+            log,
+            timings,
+            newSales,
+            subscribers,
+            onFinished,
+        });
         this.queue = new RangeQueue("import", { ledger, reader });
         this.task = tasks.add({ name: "The import", checks: "history" }, () => this.#run());
         this.members = tasks.add({ name: "Pricing members", checks: "members" }, () =>
@@ -50,7 +68,7 @@ export class Import {
         ]);
 
         const pricing = this.members.run().catch(() => {});
-        if (!(await this.#isHistoryShort())) await endsWithin(LONGEST_WAIT_FOR_MEMBERS_MS, pricing);
+        if (!(await this.#isHistoryShort()) && (await this.#areMembersListedSoon())) await pricing;
         await this.#read(Priority.BACKGROUND);
         this.log.info({ sales: await countOf(this.ledger.from("sales")) }, "Imported");
         this.onFinished();
@@ -122,6 +140,13 @@ export class Import {
     async #isHistoryShort() {
         return (
             ((await unreadCountIn(this.ledger, this.ledger.seller)) ?? Infinity) <= SHORT_HISTORY
+        );
+    }
+
+    /** Older history gives way to the members' charges, but not to a list of members that hangs. */
+    #areMembersListedSoon() {
+        return endsWithin(this.timings.memberListWaitMs, this.subscribers.readOnce()).catch(
+            () => false,
         );
     }
 

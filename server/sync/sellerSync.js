@@ -49,6 +49,7 @@ export class SellerSync {
         this.import = new Import({
             ...parts,
             log,
+            timings,
             newSales,
             subscribers: catalog.subscribers,
             // Gumroad can skip a row at a page's edge, which the audit finds.

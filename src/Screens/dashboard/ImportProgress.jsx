@@ -14,8 +14,9 @@ const describe = ({ all, progress }, hasProblem) => {
     const percent = total ? Math.min(99, Math.floor((100 * readCount) / total)) : null;
     if (hasProblem) return { percent, words: "It will go on from where it stopped" };
     // The backend has no import to report while a new device copies what it already holds.
-    if (!progress)
+    if (!progress) {
         return { percent, words: `${formatCount(all.rowCount, "sale")} on this device so far` };
+    }
     const parts = [
         percent === null ? "Newest first, so recent figures are ready soonest" : `${percent}%`,
         isWaiting && "Waiting for Gumroad's request limit",
