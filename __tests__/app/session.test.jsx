@@ -141,8 +141,9 @@ test("case 15: an error page from Gumroad keeps the session, and a dead token en
     await screen.findByText(/Retrying in 2 s/);
     await showsTotal(TOTAL);
 
-    await backend("behave", { fault: "" });
     await backend("revokeApp");
+    await showsTotal(TOTAL);
+    await backend("behave", { fault: "" });
     await screen.findByText("Session ended.");
     await waitFor(() => expect(databases.cache.values.size).toBe(0));
 });
