@@ -4,6 +4,19 @@ import { dollars, truthOf } from "../../__tests__/support/truth.js";
 import { PHONE } from "./browser.js";
 
 const WAIT_MS = 20_000;
+const NOTIFICATIONS_LOCK = "the test's view of notifications";
+
+/** Chromium drops a notification from its list if that is read while it is being shown, so the two take turns. */
+const lockWhileShowing = lock => {
+    if (!window.isSecureContext) return;
+    const { prototype } = window.ServiceWorkerRegistration;
+    const { showNotification } = prototype;
+    prototype.showNotification = function (...details) {
+        return navigator.locks.request(lock, { mode: "shared" }, () =>
+            showNotification.apply(this, details),
+        );
+    };
+};
 
 /** The web app in one tab, used as a seller would use it. */
 export class App {
@@ -12,6 +25,7 @@ export class App {
     static async open(browser, url, options) {
         const context = await browser.newContext({ viewport: PHONE, ...options });
         context.setDefaultTimeout(WAIT_MS);
+        await context.addInitScript(lockWhileShowing, NOTIFICATIONS_LOCK);
         const app = new App(context, await context.newPage(), url);
         app.timeZone = options?.timezoneId;
         await app.page.goto(url);
@@ -176,12 +190,12 @@ export class App {
 
     async notifications() {
         const [worker] = this.context.serviceWorkers();
-        return worker.evaluate(async () =>
-            (await self.registration.getNotifications()).map(({ title, body }) => ({
-                title,
-                body,
-            })),
-        );
+        return worker.evaluate(async lock => {
+            const shown = await navigator.locks.request(lock, () =>
+                self.registration.getNotifications(),
+            );
+            return shown.map(({ title, body }) => ({ title, body }));
+        }, NOTIFICATIONS_LOCK);
     }
 
     /** Closes the app, and waits until its service worker knows. */
