@@ -63,7 +63,8 @@ const WAYS = {
         },
     },
     "only at the end": {
-        members: 600,
+        // With a few hundred, chance alone moves the estimated share by half a percent.
+        members: 2000,
         async play(t, lives, tally) {
             while (lives.step());
             await check((await synced(t, lives.shop)).device, lives.shop, tally);

@@ -156,6 +156,55 @@ test("a discounted price is not divided by the recurrence that came with a move 
     assert.match(await mrr(), /^≈/);
 });
 
+test("a list price that is also another recurrence's at half off is an estimate after a move to a free tier", async t => {
+    const tiers = {
+        Pro: { monthly: 800, biannually: 4000, yearly: 8000 },
+        Free: everyRecurrence(0),
+    };
+    const { shop, club, mrr, passDays } = await clubWith(t, false, tiers);
+    const member = shop.subscribe(club, { recurrence: "yearly", percentOff: 50 });
+    await passDays(100);
+    member.changePlan({ tier: "Free", recurrence: "monthly" });
+    assert.match(await mrr(), /^≈/);
+});
+
+test("a named price is not divided by the recurrence that a free tier's own row came with", async t => {
+    const tiers = { Pro: everyRecurrence(800), Free: everyRecurrence(0) };
+    const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(t, false, tiers);
+    const member = shop.subscribe(club, { type: "trial", recurrence: "yearly", pays: 12_000 });
+    await passToRenewalOf(member);
+    member.renew();
+    await passDays(15);
+    member.changePlan({ tier: "Free", recurrence: "quarterly" });
+    assert.match(await mrr(), /^≈/);
+});
+
+test("an upgrade after a slow renewal is not taken for the round price that a quick one would give", async t => {
+    const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(t, false, {
+        Pro: { quarterly: 8500 },
+    });
+    const member = shop.subscribe(club, { recurrence: "quarterly" });
+    await passToRenewalOf(member);
+    const renewal = member.renew({ isPending: true });
+    passTime(26 * HOUR_MS);
+    shop.settle(renewal);
+    await passDays(30);
+    member.changePlan({ quantity: 2 });
+    assert.match(await mrr(), /^≈ \$5[67]$/);
+});
+
+test("a named price of $10.00 is not taken for the list's $9.99", async t => {
+    const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(t, false, {
+        Pro: { monthly: 999, yearly: 9990 },
+    });
+    const member = shop.subscribe(club, { pays: 1400 });
+    await passDays(5);
+    member.changePlan({ pays: 1000 });
+    await passToRenewalOf(member);
+    member.renew();
+    assert.equal(await mrr(), "$10.00");
+});
+
 test("case 25: a change of plan by a member who began with a trial is no new trial", async t => {
     const shop = emptyShop();
     const member = shop.subscribe(shop.club, { type: "trial" });

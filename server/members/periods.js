@@ -6,10 +6,10 @@ import { DAY_SECONDS } from "../days.js";
 dayjs.extend(utc);
 
 export const HOUR_SECONDS = 3600;
-/** The renewal of an Indian card stays in progress for 26 hours, and its period runs from the end of that. */
-export const SLOWEST_CHARGE_SECONDS = 27 * HOUR_SECONDS;
+/** The renewal of an Indian card stays in progress for about 26 hours, and its period runs from the end of that. */
+export const SLOW_CHARGE_SECONDS = { shortest: 25 * HOUR_SECONDS, longest: 27 * HOUR_SECONDS };
 /** So a renewal can be listed twice that long after the period of the last one seems to end. */
-export const LATEST_RENEWAL_SECONDS = 2 * SLOWEST_CHARGE_SECONDS;
+export const LATEST_RENEWAL_SECONDS = 2 * SLOW_CHARGE_SECONDS.longest;
 /** A member who is alive, and longer past due than this, is not being charged. */
 export const GRACE_SECONDS = 10 * DAY_SECONDS;
 

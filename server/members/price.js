@@ -25,9 +25,13 @@ const amountOf = (charge, previous, trialRows, prices) => {
 const planAfter = (member, charges, { trialRows, prices, now }) => {
     let plan;
     for (const [place, charge] of charges.entries()) {
-        const next = charges[place + 1];
         const priced = { charge, ...amountOf(charge, plan, trialRows, prices) };
         const shown = recurrencesShownBy(priced, plan, prices);
+        // A move to a free tier can bring another recurrence, which matters if nothing shows the old one.
+        const moveToFree =
+            shown.length === 0 &&
+            trialRows.find(row => row.priceCents === 0 && row.createdAt > charge.createdAt);
+        const next = charges[place + 1] ?? moveToFree;
         const sightings = [
             { recurrence: charge.seenRecurrence, at: charge.seenAt },
             { recurrence: member.recurrence, at: now },

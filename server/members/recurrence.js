@@ -66,7 +66,9 @@ const givenSighting = (plan, shown, prices, { recurrence, at }) => {
         : [];
     const rivals = unique([beingRenewed, leftForFree]);
     const backed = rivals.filter(other => shown.includes(other));
-    return seemsLapsed && backed.length > 0 ? backed : unique([backed, recurrence, rivals]);
+    // Only a member on a free tier stays alive after their paid time has run out.
+    const isRuledOut = seemsLapsed && backed.length > 0 && !prices.hasFreeTier;
+    return isRuledOut ? backed : unique([backed, recurrence, rivals]);
 };
 
 /**

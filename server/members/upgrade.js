@@ -1,5 +1,5 @@
 import { DAY_SECONDS, startOf } from "../days.js";
-import { endOfPeriod, HOUR_SECONDS, isJustAfterPeriod, SLOWEST_CHARGE_SECONDS } from "./periods.js";
+import { endOfPeriod, HOUR_SECONDS, isJustAfterPeriod, SLOW_CHARGE_SECONDS } from "./periods.js";
 import { afterDiscount } from "./priceList.js";
 
 // Until then, Gumroad could credit a second upgrade on the smaller amount that the first was charged.
@@ -14,69 +14,97 @@ const creditFor = (amount, paidAt, recurrence, upgradedAt) => {
 
 // Several credits can be possible, so each reading of a charge is weighed: how likely it was
 // beforehand, times how much likelier it is to have given the price that it gives than an odd one.
-const CHANCE = { likeliest: 1, otherRecurrence: 0.3, againstEvidence: 0.01, noCredit: 0.3 };
+const CHANCE = {
+    likeliest: 1,
+    otherRecurrence: 0.3,
+    againstEvidence: 0.03,
+    noCredit: 0.3,
+    slowCharge: 0.1,
+};
 const FIT = { listPrice: 1500, sameDiscount: 150, roundAgain: 150, round: 10, onTime: 100 };
 // The weight of all prices that no reading gives, when the old one is itself an estimate.
 const DOUBTFUL_OLD_PRICE = 20;
 const SURE_SHARE = 0.98;
 
-/** Each way in which the charge can have come about: the full `amount`, or up to `most`. */
+const rounded = price => 100 * Math.round(price / 100);
+
+/** How long after its time the `old` plan's charge can have succeeded, which is when its period began. */
+const delaysOf = (old, prices) => {
+    const { createdAt, seenAt, isRecurringCharge } = old.charge;
+    const none = { shortest: 0, longest: 0, chance: CHANCE.likeliest };
+    // Only a renewal can be slow. The member is there for a first charge, and for one with a credit.
+    const isRenewal = isRecurringCharge !== 0 && prices.amountOf(old.charge) === old.amount;
+    const wasSeenAtOnce = seenAt && seenAt < createdAt + HOUR_SECONDS;
+    if (!isRenewal || wasSeenAtOnce) return [none];
+    return [none, { ...SLOW_CHARGE_SECONDS, chance: CHANCE.slowCharge }];
+};
+
+/** Each way in which the charge can have come about, with the `least` and `most` that its full price then is. */
 const readingsOf = (charge, old, prices) => {
     const paid = prices.amountOf(charge);
-    const { createdAt, seenAt, isRecurringCharge, isRefunded, isChargedBack } = old.charge;
-    const mayHaveBeenSlow =
-        isRecurringCharge !== 0 && !(seenAt && seenAt < createdAt + HOUR_SECONDS);
-    const latestPaidAt = createdAt + (mayHaveBeenSlow ? SLOWEST_CHARGE_SECONDS : 0);
+    const { createdAt, isRefunded, isChargedBack } = old.charge;
     const mayBeSmall =
         charge.createdAt >= SMALL_CREDITS.from && charge.createdAt < SMALL_CREDITS.until;
     const credited = new Set([old.amount, mayBeSmall ? prices.amountOf(old.charge) : old.amount]);
     const otherChance = old.shown.length > 0 ? CHANCE.againstEvidence : CHANCE.otherRecurrence;
+    const readingOf = (amount, recurrence, delay) => {
+        const isLikeliest = recurrence === old.recurrences[0] || old.shown.includes(recurrence);
+        // At a month's end, a later start can give an earlier end.
+        const credits = [delay.shortest, delay.longest].map(seconds =>
+            creditFor(amount, createdAt + seconds, recurrence, charge.createdAt),
+        );
+        return {
+            recurrence,
+            chance: (isLikeliest ? CHANCE.likeliest : otherChance) * delay.chance,
+            least: paid + Math.min(...credits),
+            most: paid + Math.max(...credits),
+        };
+    };
     const readings = [...credited]
         .flatMap(amount =>
-            old.recurrences.map((recurrence, place) => ({
-                recurrence,
-                chance:
-                    place === 0 || old.shown.includes(recurrence) ? CHANCE.likeliest : otherChance,
-                amount: paid + creditFor(amount, createdAt, recurrence, charge.createdAt),
-                most: paid + creditFor(amount, latestPaidAt, recurrence, charge.createdAt),
-            })),
+            old.recurrences.flatMap(recurrence =>
+                delaysOf(old, prices).map(delay => readingOf(amount, recurrence, delay)),
+            ),
         )
         // A cheaper plan waits for the renewal, so it is never charged with a credit.
         .filter(
-            ({ amount, most }) =>
-                amount === paid || most >= old.amount || prices.isSame(charge, most, old.amount),
+            ({ least, most }) =>
+                least === paid || most >= old.amount || prices.isSame(charge, most, old.amount),
         );
     // No credit is given for a charge that was given back, or to a member on a free tier.
     if (isRefunded || isChargedBack || prices.hasFreeTier || readings.length === 0) {
         const [recurrence] = old.recurrences;
-        readings.push({ recurrence, chance: CHANCE.noCredit, amount: paid, most: paid });
+        readings.push({ recurrence, chance: CHANCE.noCredit, least: paid, most: paid });
     }
     return readings;
 };
 
 /** The price that a reading comes to, and its `fit` with the prices that the member could be expected to have. */
-const recognise = ({ recurrence, amount }, charge, old, prices) => {
-    const comesTo = seatPrice => prices.isSame(charge, amount, seatPrice * charge.quantity);
+const recognise = ({ recurrence, least, most }, charge, old, prices) => {
+    const nearestTo = price => Math.min(Math.max(Math.round(price), least), most);
+    const reachedOf = seatPrices =>
+        seatPrices
+            .map(seatPrice => seatPrice * charge.quantity)
+            .find(price => prices.isSame(charge, nearestTo(price), price));
     const listPrices = Object.values(prices.pricesFor(charge));
-    const listPrice = listPrices.find(comesTo);
-    if (listPrice) return { amount: listPrice * charge.quantity, fit: FIT.listPrice };
+    const listPrice = reachedOf(listPrices);
+    if (listPrice) return { amount: listPrice, fit: FIT.listPrice };
     const oldSeatPrice = old.amount / old.charge.quantity;
-    if (charge.quantity !== old.charge.quantity && comesTo(oldSeatPrice)) {
-        return { amount, fit: FIT.listPrice };
-    }
+    const sameEachSeat = charge.quantity !== old.charge.quantity && reachedOf([oldSeatPrice]);
+    if (sameEachSeat) return { amount: nearestTo(sameEachSeat), fit: FIT.listPrice };
     const oldListPrice = prices.pricesFor(old.charge)[recurrence];
     const percentOff = Math.round(100 * (1 - oldSeatPrice / oldListPrice));
     const discounted = listPrices.flatMap(price => [
         afterDiscount(price, percentOff),
         price - (oldListPrice - oldSeatPrice),
     ]);
-    if (oldSeatPrice < oldListPrice && discounted.some(comesTo)) {
-        return { amount, fit: FIT.sameDiscount };
-    }
+    const sameDiscount = oldSeatPrice < oldListPrice && reachedOf(discounted);
+    if (sameDiscount) return { amount: nearestTo(sameDiscount), fit: FIT.sameDiscount };
     const rounding = prices.roundingOf(charge);
-    const isRound = price => Math.abs(price - 100 * Math.round(price / 100)) <= rounding;
+    const isRound = price => Math.abs(price - rounded(price)) <= rounding;
     const roundFit = (isRound(old.amount) ? FIT.roundAgain : FIT.round) / (1 + 2 * rounding);
-    return { amount, fit: isRound(amount) ? Math.max(1, roundFit) : 1 };
+    const amount = nearestTo(rounded((least + most) / 2));
+    return { amount, fit: isRound(amount) ? roundFit : 1 };
 };
 
 /** The full price behind a charge that is flagged as an upgrade: what was charged, plus the credit for the `old` plan. */
@@ -88,16 +116,16 @@ export const amountAfterUpgrade = (charge, old, prices) => {
     const weights = new Map();
     let total = old.isSure ? 0 : DOUBTFUL_OLD_PRICE;
     for (const reading of readings) {
-        const { amount, fit } = recognise(reading, charge, old, prices);
-        const isOnTime = isJustAfterPeriod(
-            old.charge,
-            reading.recurrence,
-            charge.createdAt,
-            HOUR_SECONDS,
-        );
-        const weight = reading.chance * fit * (isOnTime ? FIT.onTime : 1);
+        const { recurrence, chance, least, most } = reading;
+        const recognised = recognise(reading, charge, old, prices);
+        // With no credit there is nothing to round, so $10.00 is not taken for a list price of $9.99.
+        const amount = most === paid ? paid : recognised.amount;
+        // The wider a reading, the likelier it is to hold an expected price by chance.
+        const fit = Math.max(1, recognised.fit / (1 + most - least));
+        const isOnTime = isJustAfterPeriod(old.charge, recurrence, charge.createdAt, HOUR_SECONDS);
+        const weight = chance * fit * (isOnTime ? FIT.onTime : 1);
         weights.set(amount, (weights.get(amount) ?? 0) + weight);
-        total += weight + (reading.most > reading.amount ? reading.chance : 0);
+        total += weight;
     }
     const [[amount, weight]] = [...weights].sort(([, a], [, b]) => b - a);
     // Gumroad charges its minimum however little is owed, which hides the price.
