@@ -205,6 +205,14 @@ test("a named price of $10.00 is not taken for the list's $9.99", async t => {
     assert.equal(await mrr(), "$10.00");
 });
 
+test("an upgrade whose charge is round by chance is not taken for a full price", async t => {
+    const { shop, club, mrr, passDays } = await clubWith(t, false, { Fan: everyRecurrence(300) });
+    const member = shop.subscribe(club, { recurrence: "yearly", pays: 25_800 });
+    await passDays(190);
+    assert.equal(member.changePlan({ pays: 84_627 }).price, 72_300);
+    assert.match(await mrr(), /^≈/);
+});
+
 test("case 25: a change of plan by a member who began with a trial is no new trial", async t => {
     const shop = emptyShop();
     const member = shop.subscribe(shop.club, { type: "trial" });

@@ -79,7 +79,10 @@ const readingsOf = (charge, old, prices) => {
     return readings;
 };
 
-/** The price that a reading comes to, and its `fit` with the prices that the member could be expected to have. */
+/**
+ * The price that a reading comes to, and its `fit` with the prices that the member could be expected to have.
+ * It `isNamed` if the member seems to choose their own, as they could then have chosen any.
+ */
 const recognise = ({ recurrence, least, most }, charge, old, prices) => {
     const nearestTo = price => Math.min(Math.max(Math.round(price), least), most);
     const reachedOf = seatPrices =>
@@ -87,12 +90,15 @@ const recognise = ({ recurrence, least, most }, charge, old, prices) => {
             .map(seatPrice => seatPrice * charge.quantity)
             .find(price => prices.isSame(charge, nearestTo(price), price));
     const listPrices = Object.values(prices.pricesFor(charge));
-    const listPrice = reachedOf(listPrices);
-    if (listPrice) return { amount: listPrice, fit: FIT.listPrice };
     const oldSeatPrice = old.amount / old.charge.quantity;
+    const oldListPrice = prices.pricesFor(old.charge)[recurrence];
+    const listPrice = reachedOf(listPrices);
+    if (listPrice) {
+        const isNamed = oldSeatPrice > oldListPrice + prices.roundingOf(old.charge);
+        return { amount: listPrice, fit: FIT.listPrice, isNamed };
+    }
     const sameEachSeat = charge.quantity !== old.charge.quantity && reachedOf([oldSeatPrice]);
     if (sameEachSeat) return { amount: nearestTo(sameEachSeat), fit: FIT.listPrice };
-    const oldListPrice = prices.pricesFor(old.charge)[recurrence];
     const percentOff = Math.round(100 * (1 - oldSeatPrice / oldListPrice));
     const discounted = listPrices.flatMap(price => [
         afterDiscount(price, percentOff),
@@ -104,8 +110,26 @@ const recognise = ({ recurrence, least, most }, charge, old, prices) => {
     const isRound = price => Math.abs(price - rounded(price)) <= rounding;
     const roundFit = (isRound(old.amount) ? FIT.roundAgain : FIT.round) / (1 + 2 * rounding);
     const amount = nearestTo(rounded((least + most) / 2));
-    return { amount, fit: isRound(amount) ? roundFit : 1 };
+    return { amount, fit: isRound(amount) ? roundFit : 1, isNamed: true };
 };
+
+const weigh = (reading, charge, old, prices) => {
+    const { recurrence, chance, least, most } = reading;
+    const paid = prices.amountOf(charge);
+    const { amount, fit, isNamed } = recognise(reading, charge, old, prices);
+    // The wider a reading, the likelier it is to hold an expected price by chance.
+    const fitForWidth = Math.max(1, fit / (1 + most - least));
+    const isOnTime = isJustAfterPeriod(old.charge, recurrence, charge.createdAt, HOUR_SECONDS);
+    return {
+        // With no credit there is nothing to round, so $10.00 is not taken for a list price of $9.99.
+        amount: most === paid ? paid : amount,
+        weight: chance * fitForWidth * (isOnTime ? FIT.onTime : 1),
+        // A named price can bear out the likeliest reading, but not overrule it.
+        canSettle: !isNamed || isOnTime || chance === CHANCE.likeliest,
+    };
+};
+
+const weightOf = weighed => weighed.reduce((total, { weight }) => total + weight, 0);
 
 /** The full price behind a charge that is flagged as an upgrade: what was charged, plus the credit for the `old` plan. */
 export const amountAfterUpgrade = (charge, old, prices) => {
@@ -113,22 +137,14 @@ export const amountAfterUpgrade = (charge, old, prices) => {
     const readings = readingsOf(charge, old, prices);
     if (readings.every(({ most }) => most === paid)) return { amount: paid, isSure: true };
 
-    const weights = new Map();
-    let total = old.isSure ? 0 : DOUBTFUL_OLD_PRICE;
-    for (const reading of readings) {
-        const { recurrence, chance, least, most } = reading;
-        const recognised = recognise(reading, charge, old, prices);
-        // With no credit there is nothing to round, so $10.00 is not taken for a list price of $9.99.
-        const amount = most === paid ? paid : recognised.amount;
-        // The wider a reading, the likelier it is to hold an expected price by chance.
-        const fit = Math.max(1, recognised.fit / (1 + most - least));
-        const isOnTime = isJustAfterPeriod(old.charge, recurrence, charge.createdAt, HOUR_SECONDS);
-        const weight = chance * fit * (isOnTime ? FIT.onTime : 1);
-        weights.set(amount, (weights.get(amount) ?? 0) + weight);
-        total += weight;
-    }
-    const [[amount, weight]] = [...weights].sort(([, a], [, b]) => b - a);
+    const weighed = readings.map(reading => weigh(reading, charge, old, prices));
+    const [best] = weighed
+        .map(({ amount }) => weighed.filter(other => other.amount === amount))
+        .sort((a, b) => weightOf(b) - weightOf(a));
+    const total = weightOf(weighed) + (old.isSure ? 0 : DOUBTFUL_OLD_PRICE);
+    const standsOut =
+        weightOf(best) >= SURE_SHARE * total && best.some(({ canSettle }) => canSettle);
     // Gumroad charges its minimum however little is owed, which hides the price.
     const isHidden = paid <= prices.leastCharge + prices.roundingOf(charge);
-    return { amount, isSure: !isHidden && weight >= SURE_SHARE * total };
+    return { amount: best[0].amount, isSure: standsOut && !isHidden };
 };
