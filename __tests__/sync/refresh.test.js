@@ -12,11 +12,13 @@ const salesReads = urls => urls.filter(url => url.startsWith("/v2/sales"));
 
 const pageReads = urls => urls.filter(url => /^\/v2\/sales(\?|$)/.test(url));
 
-test("a refresh with nothing new costs one page and one summary a year", async t => {
-    const { stack, device } = await synced(t, generateShop({ sales: 600 }));
+test("a refresh with nothing new costs one page and one summary for each year begun", async t => {
+    const shop = generateShop({ sales: 600 });
+    shop.sell(shop.products[0], ago(3 * 365 * DAY_MS));
+    const { stack, device } = await synced(t, shop);
     const urls = await stack.requestsDuring(() => device.refresh());
     assert.equal(pageReads(urls).length, 1);
-    assert.equal(salesReads(urls).length, 4);
+    assert.equal(salesReads(urls).length, 5);
 });
 
 test("neither a sale nor a refund has the backend go through all of the seller's sales", async t => {
