@@ -51,12 +51,14 @@ const EXAMPLES = [0, 1].map(webhookCopies => [
 
 const assertHoldsWhatTheSummaryShows = async (device, shop) => {
     const held = new Map((await device.rows("sales")).map(sale => [sale.id, sale.refundedCents]));
-    // The summary leaves out a commission's second payment, so its day's sums can hide a late sale.
-    const unsummed = listedSales(shop).filter(({ type }) => type === "commissionCompletion");
-    const isHidden = ({ day, price }) =>
-        unsummed.some(other => other.day === day && other.price === price);
-    for (const sale of listedSales(shop)) {
-        if (sale.type !== "trial" && !isHidden(sale)) {
+    const sales = listedSales(shop).filter(({ type }) => type !== "trial");
+    // The summary leaves out a commission's second payment, and lacks the newest sales while it lags.
+    // Either cancels out a late sale of the same day and price.
+    const unsummed = sales.filter(({ indexed }) => !indexed);
+    const isCancelledOut = ({ indexed, day, price }) =>
+        indexed && unsummed.some(other => other.day === day && other.price === price);
+    for (const sale of sales.filter(({ type }) => type !== "commissionCompletion")) {
+        if (held.has(sale.id) || !isCancelledOut(sale)) {
             assert.equal(held.get(sale.id), sale.refundedCents);
         }
     }

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { registerPush } from "../../src/Api/push.js";
 import { formatMoney } from "../../src/Config/money.js";
 import { tagOf } from "../../src/Revenue/worth.js";
-import { ago, DAY_MS, HOUR_MS } from "../support/clock.js";
+import { ago, DAY_MS, HOUR_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
 import { isSalesPage } from "../support/stack.js";
 
@@ -125,6 +125,23 @@ test("case 27: a refund that its row does not state is settled by that day's sum
     await device.assertEquals(shop);
     await stack.letADayPass();
     assert.equal(await pagesOfARefresh(), 1);
+    await device.assertEquals(shop);
+});
+
+test("such a refund stays an estimate while the summary may lack another of its day", async t => {
+    t.after(restoreClock);
+    const { shop, old, stack, device } = await withOldSales(t, 1);
+    const other = shop.sell(shop.book, { at: old[0].at });
+    await stack.settled();
+    stack.behaviour.webhookCopies = 0;
+    shop.refund(old[0], 700);
+    shop.search.lagMs = 2 * MINUTE_MS;
+    shop.refund(other, 500);
+    await device.refresh();
+    assert.deepEqual(await device.certainties(), ["exact", "exact", "estimate", "exact"]);
+
+    passTime(6 * MINUTE_MS);
+    await device.refresh();
     await device.assertEquals(shop);
 });
 

@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
-import { ago, DAY_MS, HOUR_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
+import {
+    ago,
+    DAY_MS,
+    HOUR_MS,
+    MINUTE_MS,
+    passTime,
+    restoreClock,
+    setClock,
+} from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced, withoutWebhooks } from "../support/shops.js";
 import { NO_RETRIES, stackFor } from "../support/stack.js";
@@ -87,6 +95,46 @@ test("a summary that lags behind a busy day causes no re-read of it", async t =>
     for (let sold = 0; sold < 60; sold++) shop.sell(shop.book);
     await device.refresh();
     assert.equal(pageReads(await stack.requestsDuring(() => device.refresh())).length, 1);
+    await device.assertEquals(shop);
+});
+
+/** A shop whose summary lags, and whose `first` sale of today is behind the newest page. */
+const withLaggingSummary = async t => {
+    setClock("2027-01-06T20:00:00Z");
+    const shop = emptyShop();
+    const first = shop.sell(shop.book, ago(3 * HOUR_MS));
+    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    const { device } = await withoutWebhooks(t, shop);
+    shop.search.lagMs = 2 * MINUTE_MS;
+    return { shop, first, device };
+};
+
+test("a sale that the summary lacks so far hides no late sale of another price", async t => {
+    const { shop, device } = await withLaggingSummary(t);
+    shop.sell(shop.book, { price: 700, ...ago(2 * HOUR_MS) });
+    passTime(3 * MINUTE_MS);
+    shop.sell(shop.book);
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
+test("a refund that the summary lacks so far hides no smaller one", async t => {
+    const { shop, first, device } = await withLaggingSummary(t);
+    shop.refund(first, 400);
+    passTime(3 * MINUTE_MS);
+    shop.refund(shop.sales.at(-1));
+    await device.refresh();
+    await device.assertEquals(shop);
+});
+
+test("a late sale that a new one cancels out in the sums is found once the summary has both", async t => {
+    const { shop, device } = await withLaggingSummary(t);
+    shop.sell(shop.book, ago(2 * HOUR_MS));
+    passTime(3 * MINUTE_MS);
+    shop.sell(shop.book);
+    await device.refresh();
+    passTime(3 * MINUTE_MS);
+    await device.refresh();
     await device.assertEquals(shop);
 });
 

@@ -65,7 +65,7 @@ export const audit = async ({ ledger, reader, recent }, send) => {
                     ours: ours.get(day),
                     readOurs: () => daySums(ledger).where({ day }).first(),
                     accepted,
-                    isLag: (name, move) => recent.couldExplain(day, name, move),
+                    isLag: moves => recent.couldExplain(day, moves),
                 }),
         );
     await forEachAtOnce(

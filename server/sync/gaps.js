@@ -6,7 +6,7 @@
 export class Gap {
     /**
      * `theirs` and `ours` are sums by name, and `readOurs` gives the ledger's anew.
-     * `isLag(name, move)` says whether Gumroad's sum may be that far off only because it lags.
+     * `isLag(moves)` says whether Gumroad's sums may have moved that far only because they lag.
      */
     constructor({ id, names, theirs, ours, readOurs, accepted, isLag = () => false }) {
         Object.assign(this, { id, names, theirs, ours, readOurs, isLag });
@@ -18,10 +18,11 @@ export class Gap {
     }
 
     get isExplained() {
-        return this.#sizes.every((size, place) => {
-            const move = size - this.accepted[place];
-            return move === 0 || this.isLag(this.names[place], move);
-        });
+        const moves = this.#sizes.map((size, place) => [
+            this.names[place],
+            size - this.accepted[place],
+        ]);
+        return moves.every(([, move]) => move === 0) || this.isLag(Object.fromEntries(moves));
     }
 
     /** Reads from `pages` only until the gap is explained. If they run out first, it is accepted. */

@@ -2,7 +2,8 @@ import { daySums, unstatedRefundsIn } from "../ledger/sales.js";
 
 /**
  * Gives an amount to each refund that Gumroad's row does not state, from `theirs`, the summary by day.
- * That takes a day with only one such row, whose sales the ledger and the summary agree on.
+ * That takes a day with only one such row, whose sales the ledger and the summary agree on,
+ * and with no other refund that the summary may still lack.
  */
 export const settleUnstatedRefunds = ({ ledger, recent }, theirs) =>
     ledger.transact(async transaction => {
@@ -17,10 +18,10 @@ export const settleUnstatedRefunds = ({ ledger, recent }, theirs) =>
             const isSettled =
                 summary.units === ours.units &&
                 summary.grossCents === ours.grossCents &&
-                !recent.couldExplain(day, "refundedCents", gap) &&
+                !recent.hasRefundOn(day) &&
                 refundedCents > 0 &&
                 refundedCents < row.priceCents;
-            if (!isSettled) continue;
+            if (!isSettled || gap === 0) continue;
             await transaction.record("sales", [{ id, refundedCents }], row.readNo);
             await transaction.from("acceptedGaps").where({ id: day }).delete();
         }
