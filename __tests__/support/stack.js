@@ -118,14 +118,14 @@ export class Stack {
     async startBackend() {
         const logger = { stream: { write: line => this.logged.push(line) } };
         this.backend = await startBackend(this.settings, { timings: this.timings, logger });
+        // Unlike a browser's, Node's fetch fails on a connection that the last backend has just closed.
+        await eventually(() => this.call("/health"));
     }
 
     async stopBackend() {
         const { backend } = this;
         this.backend = null;
         await backend?.close();
-        // Lets this process's own fetch notice that its kept-alive connections have closed.
-        await sleep(10);
     }
 
     async restartBackend(variables) {
