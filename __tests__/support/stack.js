@@ -94,12 +94,14 @@ export class Stack {
         stack.variables = {
             ...variablesFor(stack.sandbox),
             HOST: "127.0.0.1",
-            PORT: String(await freePort()),
             DATA_DIR: mkdtempSync(join(tmpdir(), "sales-dashboard-test-")),
             GUMROAD_REQUESTS_PER_MINUTE: "1000000",
         };
-        stack.configure(variables);
-        await stack.startBackend();
+        // A test in another process can take a free port before the backend listens on it.
+        await eventually(async () => {
+            stack.configure({ PORT: String(await freePort()), ...variables });
+            await stack.startBackend();
+        });
         return stack;
     }
 
