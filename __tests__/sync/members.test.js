@@ -46,6 +46,18 @@ const clubWith = async (t, isFollowed, tiers, details) => {
 
 for (const isFollowed of [true, false]) {
     describe(isFollowed ? "synced as it happens" : "synced only afterwards", () => {
+        test("an upgrade during a dispute got no credit, though the dispute is later won", async t => {
+            const tiers = { Basic: { monthly: 1000 }, Pro: { monthly: 2500 } };
+            const { shop, club, mrr, passDays } = await clubWith(t, isFollowed, tiers);
+            const member = shop.subscribe(club);
+            await passDays(8);
+            shop.dispute(member.firstCharge);
+            member.changePlan({ tier: "Pro" });
+            await passDays(8);
+            shop.dispute(member.firstCharge, { isWon: true });
+            assert.equal(await mrr(), "$25.00");
+        });
+
         test("case 20: a member who has moved to a free tier stops counting", async t => {
             const tiers = { Pro: everyRecurrence(2500), Free: everyRecurrence(0) };
             const { shop, club, mrr, passDays } = await clubWith(t, isFollowed, tiers);

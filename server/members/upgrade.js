@@ -42,7 +42,7 @@ const delaysOf = (old, prices) => {
 /** Each way in which the charge can have come about, with the `least` and `most` that its full price then is. */
 const readingsOf = (charge, old, prices) => {
     const paid = prices.amountOf(charge);
-    const { createdAt, isRefunded, isChargedBack } = old.charge;
+    const { createdAt, isRefunded, isChargedBack, isDisputeWon } = old.charge;
     const mayBeSmall =
         charge.createdAt >= SMALL_CREDITS.from && charge.createdAt < SMALL_CREDITS.until;
     const credited = new Set([old.amount, mayBeSmall ? prices.amountOf(old.charge) : old.amount]);
@@ -71,8 +71,10 @@ const readingsOf = (charge, old, prices) => {
             ({ least, most }) =>
                 least === paid || most >= old.amount || prices.isSame(charge, most, old.amount),
         );
+    // A dispute that has since been won may have been open at the time of the upgrade.
+    const mayBeGivenBack = isRefunded || isChargedBack || isDisputeWon;
     // No credit is given for a charge that was given back, or to a member on a free tier.
-    if (isRefunded || isChargedBack || prices.hasFreeTier || readings.length === 0) {
+    if (mayBeGivenBack || prices.hasFreeTier || readings.length === 0) {
         const [recurrence] = old.recurrences;
         readings.push({ recurrence, chance: CHANCE.noCredit, least: paid, most: paid });
     }

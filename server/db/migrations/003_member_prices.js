@@ -7,6 +7,7 @@ export const up = async db => {
             table.text("seenRecurrence");
             table.bigInteger("seenAt");
             table.boolean("isPlanChange");
+            table.boolean("isDisputeWon").notNullable().defaultTo(0);
             // Part was refunded, and Gumroad's row does not say how much. 0 is stored until that is known.
             table.boolean("isRefundUnstated").notNullable().defaultTo(0);
             table.index(["sellerId", "refundedCents", "createdAt"], "unstated_refunds", {
