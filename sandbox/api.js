@@ -2,6 +2,9 @@ import { DAY_SECONDS, nowInSeconds } from "./clock.js";
 import { addSums, noSums } from "./searchIndex.js";
 import { isActive, pageKeyOf, productJson, saleJson, subscriberJson, userJson } from "./wire.js";
 
+const PRODUCTS_PER_PAGE = 10;
+const MOST_DAYS_BY_HOUR = 7;
+
 const notFound = name => ({ success: false, message: `The ${name} was not found.` });
 
 const badRequest = error => Object.assign(new Error(error), { body: { status: 400, error } });
@@ -37,7 +40,7 @@ const pageOf = (request, records, size, isShown) => {
 
 const productOf = (shop, id) => shop.products.find(product => product.id === id);
 
-const listSales = request => {
+const listSales = (request, size) => {
     const { shop, query } = request;
     if (query.order_id) {
         const sale = shop.salesByOrderId.get(Number(query.order_id));
@@ -51,6 +54,7 @@ const listSales = request => {
         from: secondsOf(query, "after"),
         until: secondsOf(query, "before"),
         last,
+        size,
     });
     return {
         success: true,
@@ -65,22 +69,21 @@ const summarize = ({ shop, query }) => {
         secondsOf(query, "to") ?? Date.parse(shop.search.localTime(nowInSeconds()).day) / 1000;
     const from = secondsOf(query, "from") ?? to - 29 * DAY_SECONDS;
     if (from > to) throw badRequest("'from' must be on or before 'to'.");
-    if (to - from >= 366 * DAY_SECONDS) throw badRequest("Date range cannot exceed 366 days.");
-    const days = shop.search.daysBetween(dayOf(from), dayOf(to));
-    const breakdowns = {
-        day: () => days.map(([key, sums]) => ({ key, label: key, ...sums })),
-        product: () =>
-            shop.search
-                .productsBetween(dayOf(from), dayOf(to))
-                .map(([{ id, name }, sums]) => ({ key: id, label: name, ...sums })),
-    };
+    if (query.group_by === "hour" && to - from > MOST_DAYS_BY_HOUR * DAY_SECONDS) {
+        throw badRequest(
+            `Date range cannot exceed ${MOST_DAYS_BY_HOUR} days when grouping by hour.`,
+        );
+    }
+    const sumsBy = unit => shop.search.sumsBetween(unit, dayOf(from), dayOf(to));
     return {
         success: true,
-        ...days.reduce((total, [, sums]) => addSums(total, sums), noSums()),
+        ...sumsBy("day").reduce((total, [, sums]) => addSums(total, sums), noSums()),
         currency: "usd",
         from: dayOf(from),
         to: dayOf(to),
-        breakdown: breakdowns[query.group_by]?.(),
+        breakdown:
+            query.group_by &&
+            sumsBy(query.group_by).map(([key, sums]) => ({ key, label: key, ...sums })),
     };
 };
 
@@ -88,7 +91,7 @@ const summarize = ({ shop, query }) => {
 export const apiRoutes = async (app, { behaviour }) => {
     app.get("/user", async ({ shop }) => ({ success: true, user: userJson(shop) }));
 
-    app.get("/sales", async request => listSales(request));
+    app.get("/sales", async request => listSales(request, behaviour.pageSize));
 
     // Where the summary is not deployed, its path reads as the id of a sale.
     app.get("/sales/summary", async request =>
@@ -102,7 +105,12 @@ export const apiRoutes = async (app, { behaviour }) => {
 
     app.get("/products", async request => {
         const { shop } = request;
-        const { records, more } = pageOf(request, shop.products, 10, product => !product.isDeleted);
+        const { records, more } = pageOf(
+            request,
+            shop.products,
+            PRODUCTS_PER_PAGE,
+            product => !product.isDeleted,
+        );
         return { success: true, ...more, products: records.map(one => productJson(shop, one)) };
     });
 
@@ -115,7 +123,7 @@ export const apiRoutes = async (app, { behaviour }) => {
     app.get("/products/:id/subscribers", async request => {
         const product = productOf(request.shop, request.params.id);
         if (!product || product.isDeleted) return notFound("product");
-        const size = request.query.paginated === "true" ? 100 : Infinity;
+        const size = request.query.paginated === "true" ? behaviour.pageSize : Infinity;
         const { records, more } = pageOf(request, product.subscriptions, size, isActive);
         return { success: true, ...more, subscribers: records.map(subscriberJson) };
     });

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { startBackend } from "../server/backend.js";
 import { settingsFrom } from "../server/settings.js";
 import { largeShop, newShop, smallShop } from "./sampleShops.js";
-import { startSandbox } from "./server.js";
+import { REAL_PACE, startSandbox } from "./server.js";
 
 const RENEW_EVERY_MS = 10_000;
 
@@ -20,6 +20,7 @@ export const variablesFor = ({ url, grants: { application } }) => ({
 export const startDemo = async port => {
     const shops = [smallShop(), largeShop(), newShop()];
     const sandbox = await startSandbox(shops);
+    Object.assign(sandbox.behaviour, REAL_PACE);
     const renewing = setInterval(() => shops.forEach(shop => shop.renewDue()), RENEW_EVERY_MS);
     const dataDir = mkdtempSync(join(tmpdir(), "sales-dashboard-demo-"));
     let backend;

@@ -9,13 +9,21 @@ export const answerDeadToken = reply =>
         .header("WWW-Authenticate", 'Bearer realm="Doorkeeper", error="invalid_token"')
         .send();
 
+export const answerRateLimited = (reply, seconds) =>
+    reply
+        .code(429)
+        .header("Retry-After", seconds)
+        .send({ success: false, message: `Rate limited. Retry after ${seconds} seconds.` });
+
 /** The ways in which Gumroad, or Cloudflare in front of it, fails a request. */
 export const FAULTS = {
     401: answerDeadToken,
-    429: reply => reply.code(429).type("text/plain").send("Retry later\n"),
+    403: reply => reply.code(403).send(),
+    429: (reply, { retryAfterSeconds }) => answerRateLimited(reply, retryAfterSeconds),
     500: reply => html(reply, 500, "Something went wrong"),
     502: reply => html(reply, 502, "Bad gateway"),
     "HTML 401": reply => html(reply, 401, "Authorization required"),
+    "HTML 429": reply => html(reply, 429, "Error 1015"),
     "HTML 200": reply => html(reply, 200, "Down for maintenance"),
     redirect: reply => reply.redirect("/no-such-page"),
     timeout: reply => reply.hijack(),

@@ -1,5 +1,3 @@
-const PAGE_SIZE = 10;
-
 /** Sales held oldest first, and paged newest first as Gumroad pages them. */
 export class SaleIndex {
     sales = [];
@@ -23,15 +21,15 @@ export class SaleIndex {
     }
 
     /** `from` is included and `until` is not. `last` is the row that ended the page before. */
-    page({ from = -Infinity, until = Infinity, last }) {
+    page({ from = -Infinity, until = Infinity, last, size }) {
         const found = [];
         const end = this.#countWhile(sale => sale.at < until && (!last || sale.at <= last.at));
-        for (let place = end - 1; place >= 0 && found.length <= PAGE_SIZE; place--) {
+        for (let place = end - 1; place >= 0 && found.length <= size; place--) {
             const sale = this.sales[place];
             if (sale.at < from) break;
             // Gumroad compares ids apart from times, and so can skip a row at a page's edge.
             if (!last || sale.rowId < last.rowId) found.push(sale);
         }
-        return { sales: found.slice(0, PAGE_SIZE), hasMore: found.length > PAGE_SIZE };
+        return { sales: found.slice(0, size), hasMore: found.length > size };
     }
 }

@@ -50,9 +50,8 @@ export const largeShop = () =>
     generateShop({
         key: "large",
         name: "Northlight Type",
-        about: "1,500 sales over nearly three years, above the Free limit.",
-        // Few enough to import within one minute's budget, after a look at the small shop.
-        sales: 1500,
+        about: "12,000 sales over nearly three years, above the Free limit.",
+        sales: 12_000,
         products: 14,
     });
 

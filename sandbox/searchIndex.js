@@ -24,7 +24,7 @@ const entryFor = sale => {
     const net = sale.price - sale.refundedCents;
     const isRefunded = sale.price > 0 && net === 0;
     return {
-        day: {
+        summary: {
             gross_cents: sale.price,
             net_cents: net,
             units: 1,
@@ -38,25 +38,37 @@ const entryFor = sale => {
 /** The index behind Gumroad's summary and product figures, which can lag behind the sales list. */
 export class SearchIndex {
     lagMs = 0;
-    #days = new Map();
+    #sumsBy = { day: new Map(), hour: new Map() };
     #products = new Map();
-    #productsByDay = new Map();
     #waiting = [];
     #format;
 
     constructor(timeZone) {
+        this.setTimeZone(timeZone, []);
+    }
+
+    /** Files all of the shop's `sales` under their times in the seller's new zone. */
+    setTimeZone(timeZone, sales) {
         this.#format = new Intl.DateTimeFormat("en-US", {
             timeZone,
             dateStyle: "medium",
             timeStyle: "short",
         });
+        for (const sale of sales) {
+            if (sale.indexed) this.#book(sale, -1);
+            Object.assign(sale, this.localTime(sale.at));
+            if (sale.indexed) this.#book(sale, 1);
+        }
     }
 
-    /** The seller's own date of a moment, as a key and as Gumroad's `daystamp`. */
+    /** The seller's own time of a moment: as the summary's keys, and as Gumroad's `daystamp`. */
     localTime(at) {
         const [month, date, year, time, half] = this.#format.format(at * 1000).split(/[,\s]+/);
+        const day = new Date(`${date} ${month} ${year} UTC`).toISOString().slice(0, 10);
+        const hours = (parseInt(time, 10) % 12) + (half === "PM" ? 12 : 0);
         return {
-            day: new Date(`${date} ${month} ${year} UTC`).toISOString().slice(0, 10),
+            day,
+            hour: `${day}T${String(hours).padStart(2, "0")}:00`,
             daystamp: `${date.padStart(2)} ${month} ${year} ${time.padStart(5)} ${half}`,
         };
     }
@@ -76,30 +88,21 @@ export class SearchIndex {
         }
     }
 
-    #book({ day, product, indexed }, sign) {
-        this.#days.set(day, addSums(this.#days.get(day) ?? noSums(), indexed.day, sign));
-        if (!this.#productsByDay.has(day)) this.#productsByDay.set(day, new Map());
-        const products = this.#productsByDay.get(day);
-        products.set(product, addSums(products.get(product) ?? noSums(), indexed.day, sign));
+    #book(sale, sign) {
+        const { product, indexed } = sale;
+        for (const [unit, sums] of Object.entries(this.#sumsBy)) {
+            sums.set(sale[unit], addSums(sums.get(sale[unit]) ?? noSums(), indexed.summary, sign));
+        }
         const sums = this.#products.get(product) ?? { cents: 0, count: 0 };
         this.#products.set(product, addSums(sums, indexed.product, sign));
     }
 
-    daysBetween(from, to) {
+    /** The sums of each "day" or "hour" that has sales, in the days `from` to `to`. */
+    sumsBetween(unit, from, to) {
         this.#catchUp();
-        return [...this.#days]
-            .filter(([day]) => day >= from && day <= to)
-            .sort(([a], [b]) => a.localeCompare(b));
-    }
-
-    productsBetween(from, to) {
-        const products = new Map();
-        for (const [day] of this.daysBetween(from, to)) {
-            for (const [product, sums] of this.#productsByDay.get(day)) {
-                products.set(product, addSums(products.get(product) ?? noSums(), sums));
-            }
-        }
-        return [...products];
+        return [...this.#sumsBy[unit]]
+            .filter(([key, { units }]) => units > 0 && key >= from && key.slice(0, 10) <= to)
+            .sort(([a], [b]) => (a < b ? -1 : 1));
     }
 
     productSums(product) {

@@ -3,17 +3,27 @@ import formbody from "@fastify/formbody";
 import Fastify from "fastify";
 import { apiRoutes } from "./api.js";
 import { controlRoutes } from "./control.js";
-import { answerDeadToken, FAULTS } from "./faults.js";
+import { answerDeadToken, answerRateLimited, FAULTS } from "./faults.js";
 import { Grants, oauthRoutes } from "./oauth.js";
+import { RateLimits } from "./rateLimits.js";
 import { Webhooks } from "./webhooks.js";
 
 const isApiCall = ({ url }) => /^\/(v2\/|oauth\/(token|revoke))/.test(url);
 
+/** The pace that Gumroad is assumed to have. */
+export const REAL_PACE = { latencyMs: 150, msPerRow: 5 };
+
 /** A stand-in for gumroad.com and api.gumroad.com, on loopback. */
 export const startSandbox = async shops => {
     const behaviour = {
+        // A reply takes `latencyMs`, and a page of a list `msPerRow` more for each of its rows.
         latencyMs: 0,
+        msPerRow: 0,
+        // Of sales and of subscribers.
+        pageSize: 100,
+        hasRateLimits: true,
         queryTimeoutMs: 15_000,
+        retryAfterSeconds: 5,
         hasSummary: true,
         refusesLoopbackHooks: false,
         webhookCopies: 1,
@@ -25,6 +35,7 @@ export const startSandbox = async shops => {
         onReply: null,
     };
     const grants = new Grants();
+    const rateLimits = new RateLimits();
     const webhooks = new Webhooks(behaviour, grants);
     for (const shop of shops) shop.on("ping", (...ping) => webhooks.ping(shop, ...ping));
 
@@ -38,6 +49,8 @@ export const startSandbox = async shops => {
     app.addHook("onRequest", async (request, reply) => {
         if (!isApiCall(request)) return;
         behaviour.onRequest?.(request);
+        const waitSeconds = behaviour.hasRateLimits && rateLimits.count(request);
+        if (waitSeconds) return answerRateLimited(reply, waitSeconds);
         if (behaviour.latencyMs) await sleep(behaviour.latencyMs);
         const { fault } = behaviour;
         const name = typeof fault === "function" ? fault(request) : fault;
@@ -46,10 +59,11 @@ export const startSandbox = async shops => {
             return reply;
         }
     });
-    app.addHook(
-        "preSerialization",
-        async (request, reply, json) => (await behaviour.onReply?.(request, json)) ?? json,
-    );
+    app.addHook("preSerialization", async (request, reply, json) => {
+        const rows = json.sales ?? json.subscribers ?? json.products ?? [];
+        if (behaviour.msPerRow) await sleep(behaviour.msPerRow * rows.length);
+        return (await behaviour.onReply?.(request, json)) ?? json;
+    });
     app.setErrorHandler((error, request, reply) =>
         error.body ? reply.code(error.body.status).send(error.body) : reply.send(error),
     );
@@ -70,5 +84,5 @@ export const startSandbox = async shops => {
     );
 
     const url = await app.listen({ host: "127.0.0.1", port: 0 });
-    return { url, behaviour, grants, webhooks, revokeApp, close: () => app.close() };
+    return { url, behaviour, grants, webhooks, rateLimits, revokeApp, close: () => app.close() };
 };

@@ -43,6 +43,10 @@ export class Shop extends EventEmitter {
         return `${this.#digest().toString("base64url")}==`;
     }
 
+    setTimeZone(timeZone) {
+        this.search.setTimeZone(timeZone, this.sales);
+    }
+
     /** `tiers` makes a membership: { Pro: { monthly: 1200 } }. `usdRate` is USD cents per minor unit. */
     addProduct(details) {
         const product = {
