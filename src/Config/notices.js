@@ -2,6 +2,7 @@
 export const DOUBTS = {
     importing: "Still importing",
     catchingUp: "Reading new sales",
+    rechecking: "Checking a change",
     unreadableSale: "A sale can't be read",
     unpricedMembers: "Some amounts unknown",
     estimatedMembers: "Some amounts estimated",
@@ -12,6 +13,7 @@ const CAUSES = {
     gumroadBusy: "Gumroad is busy",
     serverStorage: "The server can't store new data",
     deviceStorage: "This device can't store new data. Free some space",
+    app: "Something went wrong in the app",
 };
 
 const UNCHECKED = {

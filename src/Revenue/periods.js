@@ -34,3 +34,16 @@ export const periodStarts = now => {
         tomorrow: startOf(today + DAY_MS),
     };
 };
+
+// An open app's sales are read more often than this, so it rolls over at midnight with no gap.
+const LIVE_FOR_MS = 2 * 60_000;
+
+/**
+ * The periods that sales last read at `readAt` can speak for. If that was on an earlier day, nothing
+ * is known of today, and the past 30 days are still those that ended on that day.
+ */
+export const periodsAsRead = (now, readAt) => {
+    const { today, month } = periodStarts(now);
+    const isTodayRead = readAt === null || readAt >= today || now - readAt < LIVE_FOR_MS;
+    return { today, month: isTodayRead ? month : periodStarts(readAt).month, isTodayRead };
+};

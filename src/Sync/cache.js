@@ -2,7 +2,8 @@ import QuickLRU from "quick-lru";
 import { parseJson } from "../../common/json.js";
 import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
 import { LISTS } from "./lists.js";
-import { emptyState, readState } from "./state.js";
+import { emptyState, readRows, readState } from "./state.js";
+import { withStorageErrors } from "./storageError.js";
 
 const CHUNKS_IN_MEMORY = 24;
 const LIST_NAMES = Object.keys(LISTS);
@@ -26,7 +27,8 @@ export class Cache {
     #chunks = new QuickLRU({ maxSize: CHUNKS_IN_MEMORY });
 
     constructor({ storage, exclusive, owner, isOwnerSignedIn, onChange, onReset }) {
-        Object.assign(this, { storage, exclusive, owner, isOwnerSignedIn, onChange, onReset });
+        Object.assign(this, { exclusive, owner, isOwnerSignedIn, onChange, onReset });
+        this.storage = withStorageErrors(storage);
     }
 
     /** Runs `work` while nothing can write, with `state` and `indexes` as they are in storage. */
@@ -80,12 +82,20 @@ export class Cache {
         return `${this.state.generation} ${key} ${revision}`;
     }
 
+    async #loadRows({ key }) {
+        const read = () => this.storage.getItem(`chunk ${key}`);
+        const text = await read().catch(async () => {
+            // If the storage answers for another value and again not for this one, this one is damaged.
+            await this.storage.getItem("state");
+            return read().catch(() => null);
+        });
+        return readRows(text);
+    }
+
     /** A chunk's rows. Only for use inside `read`. */
     async rowsOf(entry) {
-        const rows =
-            this.#chunks.get(this.#memoryKeyOf(entry)) ??
-            parseJson(await this.storage.getItem(`chunk ${entry.key}`));
-        if (!Array.isArray(rows) || rows.length !== entry.size) {
+        const rows = this.#chunks.get(this.#memoryKeyOf(entry)) ?? (await this.#loadRows(entry));
+        if (rows?.length !== entry.size) {
             await this.#beginAfresh();
             throw new CacheWasReset();
         }
@@ -128,7 +138,7 @@ export class Cache {
             )) {
                 const before = index[place];
                 const stored = before ? await this.rowsOf(before) : [];
-                const merged = mergeRows(stored, group, orderOf);
+                const merged = mergeRows(stored, group, LISTS[list]);
                 if (merged === stored) continue;
                 const pieces = splitEvenly(merged, mostRows).map((piece, number) => ({
                     rows: piece,

@@ -26,22 +26,17 @@ export const groupByChunk = (index, rows, orderOf) => {
     return groups;
 };
 
-/** The higher change number wins. Either copy can have fields that the other lacks, such as the buyer. */
-const combine = (stored, row) => {
-    if (row.change > stored.change) return { ...stored, ...row };
-    return Object.keys(row).every(field => field in stored) ? stored : { ...row, ...stored };
-};
-
 /** `stored` with `rows` merged in by id, or `stored` itself if none of them is news. */
-export const mergeRows = (stored, rows, orderOf) => {
+export const mergeRows = (stored, rows, { orderOf, merge }) => {
     const merged = [...stored];
     const places = new Map(stored.map((row, place) => [row.id, place]));
     let hasNews = false;
     for (const row of rows) {
         const place = places.get(row.id) ?? merged.length;
-        const combined = place < merged.length ? combine(merged[place], row) : row;
-        if (combined === merged[place]) continue;
-        merged[place] = combined;
+        const before = merged[place];
+        const after = before ? merge(before, row) : row;
+        if (before && !hasNews && JSON.stringify(after) === JSON.stringify(before)) continue;
+        merged[place] = after;
         places.set(row.id, place);
         hasNews = true;
     }

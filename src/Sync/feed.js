@@ -1,5 +1,6 @@
 import { fetchCatalog } from "../Api/catalog.js";
 import { fetchChanges } from "../Api/sales.js";
+import { inRound } from "./buyers.js";
 import { NO_PROBLEM_KEY } from "./state.js";
 
 /** What a reply says of the ledger holds for the cache only once its last page is stored. */
@@ -12,7 +13,12 @@ const statusIn = (reply, before) =>
               estimate: reply.estimate,
               progress: reply.progress,
               unreadableAt: reply.unreadableAt,
-              lastSyncAt: reply.readAt ?? before.lastSyncAt,
+              staleBefore: reply.staleBefore,
+              ...(reply.readAt &&
+                  reply.readAt !== before.lastSyncAt && {
+                      lastSyncAt: reply.readAt,
+                      salesReadAt: Date.now() - reply.readAgeMs,
+                  }),
           };
 
 /** Stores one page of the ledger's changes with its position, and resolves with the reply. */
@@ -40,14 +46,19 @@ export const pullChanges = async ({ cache, request, alerts }, query) => {
         };
     };
     try {
-        await cache.commit(asked, "sales", [...reply.sales, ...reply.changes], patchOf);
+        await cache.commit(
+            asked,
+            "sales",
+            [...reply.changes, ...inRound(asked, reply.sales)],
+            patchOf,
+        );
     } finally {
         alerts.tell(reply.alerts, stored);
     }
     return { ...reply, hasMore: reply.hasMore || stored.since !== since };
 };
 
-const pullList = async ({ cache, request }, list) => {
+const pullList = async (cache, request, list) => {
     for (let hasMore = true; hasMore;) {
         const asked = await cache.read();
         const reply = await fetchCatalog(request, list, asked[list].since);
@@ -61,15 +72,15 @@ const pullList = async ({ cache, request }, list) => {
 };
 
 /** Brings products and subscribers level with what a reply of `pullChanges` says of them. */
-export const pullCatalog = async (parts, { catalogVersion, membersReadAt }) => {
-    const state = await parts.cache.read();
+export const pullCatalog = async (cache, request, { catalogVersion, membersReadAt }) => {
+    const state = await cache.read();
     const isNewlyPriced = membersReadAt !== null && state.membersReadAt === null;
     if (catalogVersion !== state.catalogVersion || isNewlyPriced) {
-        await pullList(parts, "products");
+        await pullList(cache, request, "products");
         // Subscribers have no amounts until the backend has read the charges that price them.
-        if (membersReadAt) await pullList(parts, "subscribers");
+        if (membersReadAt) await pullList(cache, request, "subscribers");
     }
-    await parts.cache.commit(state, "subscribers", [], before => ({
+    await cache.commit(state, "subscribers", [], before => ({
         catalogVersion,
         membersReadAt: membersReadAt ?? before.membersReadAt,
     }));

@@ -1,6 +1,7 @@
 import { isoOf } from "../../common/iso.js";
-import { estimateBetween } from "../Revenue/estimate.js";
+import { estimateBetween, isCloseEnough } from "../Revenue/estimate.js";
 import { addMrr } from "../Revenue/mrr.js";
+import { periodsAsRead } from "../Revenue/periods.js";
 import { addTotals, totalOf } from "../Revenue/worth.js";
 import { chunkFor, sizeOf } from "./chunks.js";
 import { BEGINNING_OF_TIME } from "./state.js";
@@ -26,43 +27,41 @@ const heldFrom = async (cache, start) => {
     };
 };
 
-const doubtAbout = ({ isBehind, unreadableAt }, start) => {
+const doubtAbout = ({ isBehind, staleBefore, unreadableAt }, start) => {
     if (isBehind) return "catchingUp";
-    return unreadableAt !== null && unreadableAt >= start ? "unreadableSale" : null;
+    if (staleBefore && staleBefore > start) return "rechecking";
+    return unreadableAt && unreadableAt >= start ? "unreadableSale" : null;
+};
+
+/** Gumroad's summary up to the time that it was read, and the sales since. `held` is a lower bound. */
+const estimateFrom = async (cache, start, held) => {
+    const { estimate } = cache.state;
+    if (!estimate || estimate.from > start) {
+        return { ...held, leastCents: held.totalCents, mostCents: Infinity, ...UNKNOWN };
+    }
+    const summed = estimateBetween(estimate.spans, start, estimate.to);
+    const since = await heldFrom(cache, estimate.to > start ? estimate.to : start);
+    const inAll = cents => Math.max(held.totalCents, cents + since.totalCents);
+    const totalCents = inAll(summed.totalCents);
+    return {
+        totalCents,
+        count: Math.max(held.count, summed.count + since.count),
+        leastCents: inAll(summed.leastCents),
+        mostCents: inAll(summed.mostCents),
+        ...(isCloseEnough(totalCents, summed) ? sureBut("importing") : UNKNOWN),
+    };
 };
 
 /** `rowCount` leaves out the rows that the import has read ahead, so that the list has no holes. */
 const periodFrom = async (cache, start) => {
-    const { completeFrom, estimate } = cache.state;
+    const { completeFrom } = cache.state;
     const held = await heldFrom(cache, start);
     if (completeFrom !== null && completeFrom <= start) {
         const bounds = { leastCents: held.totalCents, mostCents: held.totalCents };
         return { ...held, ...bounds, ...sureBut(doubtAbout(cache.state, start)), isRead: true };
     }
-    const read =
-        completeFrom === null
-            ? { ...addTotals([]), rowCount: held.rowCount }
-            : await heldFrom(cache, completeFrom);
-    if (!estimate || estimate.from > start) {
-        return {
-            ...read,
-            leastCents: held.totalCents,
-            mostCents: Infinity,
-            ...UNKNOWN,
-            isRead: false,
-        };
-    }
-    const unread = estimateBetween(estimate.spans, start, completeFrom);
-    const withRead = cents => Math.max(held.totalCents, read.totalCents + cents);
-    return {
-        totalCents: withRead(unread.totalCents),
-        count: Math.max(held.count, read.count + unread.count),
-        rowCount: read.rowCount,
-        leastCents: withRead(unread.leastCents),
-        mostCents: withRead(unread.mostCents),
-        ...sureBut("importing"),
-        isRead: false,
-    };
+    const { rowCount } = completeFrom === null ? held : await heldFrom(cache, completeFrom);
+    return { ...(await estimateFrom(cache, start, held)), rowCount, isRead: false };
 };
 
 const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
@@ -73,12 +72,16 @@ const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     return { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
 };
 
-/** All that the Dashboard shows, for periods that begin at `starts`. Only for use inside `cache.read`. */
-export const figuresIn = async (cache, starts) => {
+/** All that the Dashboard shows, for `periods` as `periodsAsRead` gives them. Only for use inside `cache.read`. */
+export const figuresIn = async (
+    cache,
+    periods = periodsAsRead(Date.now(), cache.state.salesReadAt),
+) => {
     const { progress, lastSyncAt, products } = cache.state;
+    const today = await periodFrom(cache, isoOf(periods.today / 1000));
     return {
-        today: await periodFrom(cache, isoOf(starts.today / 1000)),
-        month: await periodFrom(cache, isoOf(starts.month / 1000)),
+        today: periods.isTodayRead ? today : { ...today, ...UNKNOWN, isRead: false },
+        month: await periodFrom(cache, isoOf(periods.month / 1000)),
         all: await periodFrom(cache, BEGINNING_OF_TIME),
         mrr: mrrIn(cache),
         salesIndex: cache.indexes.sales,
@@ -88,4 +91,4 @@ export const figuresIn = async (cache, starts) => {
     };
 };
 
-export const readFigures = (cache, starts) => cache.read(() => figuresIn(cache, starts));
+export const readFigures = (cache, periods) => cache.read(() => figuresIn(cache, periods));

@@ -25,7 +25,7 @@ export class Loop {
             } catch (error) {
                 Object.assign(this, { error, failures: this.failures + 1 });
             }
-            this.afterStep();
+            this.afterStep(this.error);
             if (this.error) await this.sleep(retryDelayMs(this.failures, this.retry));
         }
         await Promise.allSettled([this.#slowWork]);

@@ -1,7 +1,8 @@
 import { isoOf } from "../../common/iso.js";
 import { parseJson } from "../../common/json.js";
+import { withBuyerApart } from "../Api/sales.js";
 
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 const UNREAD_LIST = { since: null, isRead: false, hasUnreadable: false };
 
 export const LEDGER_START = "0";
@@ -23,7 +24,12 @@ export const emptyState = owner => ({
     estimate: null,
     progress: null,
     unreadableAt: null,
+    // Sales before this time are known to differ from Gumroad's, and are being read again.
+    staleBefore: null,
+    // When the backend last read new sales: by its own clock, and in milliseconds by this device's.
     lastSyncAt: null,
+    salesReadAt: null,
+    buyerRound: { number: 0, startedAt: Date.now() },
     // What the backend last said it could not check.
     problem: null,
     problemKey: NO_PROBLEM_KEY,
@@ -35,20 +41,38 @@ export const emptyState = owner => ({
     subscribers: UNREAD_LIST,
 });
 
-/** Its rows and indexes are as format 2 has them. A first sync that it left unfinished is replayed. */
+/** A first sync that format 1 left unfinished is replayed. */
 const fromFormat1 = ({ history, catchUp, replayFrom: _unused, knownId: _alsoUnused, ...kept }) => ({
-    ...emptyState(kept.owner),
     ...kept,
-    version: FORMAT_VERSION,
     since: history ? LEDGER_START : kept.since,
     isBehind: Boolean(catchUp),
     completeFrom: history ? history.completeFrom : BEGINNING_OF_TIME,
     membersReadAt: kept.subscribers.isRead ? kept.lastSyncAt : null,
 });
 
+/** Format 2's estimate ended where the sales that had been read began. */
+const fromFormat2 = ({ estimate = null, ...kept }) => ({
+    ...emptyState(kept.owner),
+    ...kept,
+    version: FORMAT_VERSION,
+    estimate: estimate && {
+        ...estimate,
+        to: kept.completeFrom ?? estimate.spans[estimate.spans.length - 1].to,
+    },
+    salesReadAt: kept.lastSyncAt ? Date.parse(kept.lastSyncAt) : null,
+});
+
 /** The state in stored text of any released format, or null if it is damaged or from a later one. */
 export const readState = text => {
     const state = parseJson(text);
-    if (state?.version === 1 && state.subscribers) return fromFormat1(state);
+    if (state?.version === 1 && state.subscribers) return fromFormat2(fromFormat1(state));
+    if (state?.version === 2) return fromFormat2(state);
     return state?.version === FORMAT_VERSION ? state : null;
+};
+
+/** The rows in a stored chunk, or null if it is damaged. Formats 1 and 2 kept a buyer's fields among the sale's. */
+export const readRows = text => {
+    const rows = parseJson(text);
+    if (!Array.isArray(rows)) return null;
+    return rows.map(row => (row.buyerEmail === undefined ? row : withBuyerApart(row)));
 };

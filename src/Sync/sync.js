@@ -1,19 +1,23 @@
 import { ApiError, kindOfCode } from "../Api/request.js";
 import { Alerts } from "./alerts.js";
-import { nextWithoutBuyers, pullBuyers, runsOnScreen } from "./buyers.js";
-import { Cache, CacheWasReset } from "./cache.js";
+import { pullBuyers, runsOnScreen } from "./buyers.js";
+import { BuyerSweep } from "./buyerSweep.js";
+import { Cache, CacheIsClosed, CacheWasReset } from "./cache.js";
 import { pullCatalog, pullChanges } from "./feed.js";
 import { Loop } from "./loop.js";
+import { StorageError } from "./storageError.js";
 
 // Rows that only fly past in a scroll cost no request.
 const SCROLL_REST_MS = 120;
 
+const causeOf = error => {
+    if (error instanceof ApiError) return error.kind;
+    if (error instanceof CacheIsClosed) return "sessionEnded";
+    return error instanceof StorageError ? "deviceStorage" : "app";
+};
+
 const problemOf = ({ error, failures }, unchecked) =>
-    error && {
-        cause: error instanceof ApiError ? error.kind : "deviceStorage",
-        unchecked,
-        failures,
-    };
+    error && { cause: causeOf(error), unchecked, failures };
 
 /**
  * Mirrors the backend's ledger into the device's cache, from `start` until `stop`. One loop follows
@@ -27,6 +31,10 @@ export class Sync {
     #refreshStage = null;
     #refreshWaiters = [];
     #onScreen = new Set();
+    #buyerSweep;
+    #moneyLoop;
+    #buyersLoop;
+    #alerts;
 
     constructor({ request, retry, takeTurnToListen, onChange, onAlert, onProblem, ...cacheParts }) {
         const { signal } = this.#stop;
@@ -39,32 +47,34 @@ export class Sync {
             },
             onReset: () => this.refresh(),
         });
-        Object.assign(this, { takeTurnToListen, alerts: new Alerts(onAlert), onProblem });
-        const loopOf = step =>
-            new Loop(() => this.#surviveReset(step), { retry, afterStep: () => this.#afterStep() });
-        this.moneyLoop = loopOf(() => this.#followMoney());
-        this.buyersLoop = loopOf(() => this.#followBuyers());
+        Object.assign(this, { takeTurnToListen, onProblem });
+        this.#alerts = new Alerts(onAlert);
+        this.#buyerSweep = new BuyerSweep(this.cache, this.request);
+        const afterStep = error => this.#afterStep(error);
+        const loopOf = step => new Loop(() => this.#surviveReset(step), { retry, afterStep });
+        this.#moneyLoop = loopOf(() => this.#followMoney());
+        this.#buyersLoop = loopOf(() => this.#followBuyers());
     }
 
     /** Begins with a refresh, and resolves as that does. */
     start() {
         const refreshed = this.refresh();
-        this.running = Promise.all([this.moneyLoop.run(), this.buyersLoop.run()]);
+        this.running = Promise.all([this.#moneyLoop.run(), this.#buyersLoop.run()]);
         return refreshed;
     }
 
     /** Resolves when nothing of it runs any more. */
     stop() {
         this.#stop.abort();
-        this.moneyLoop.stop();
-        this.buyersLoop.stop();
+        this.#moneyLoop.stop();
+        this.#buyersLoop.stop();
         return this.running;
     }
 
     /** Has the backend check Gumroad now. Resolves when that has ended, with `problem`. */
     refresh() {
         this.#refreshStage = "start";
-        this.moneyLoop.wake();
+        this.#moneyLoop.wake();
         return new Promise(resolve => this.#refreshWaiters.push(resolve));
     }
 
@@ -72,7 +82,7 @@ export class Sync {
     wantBuyerOf(sale, position) {
         const row = { sale, position };
         this.#onScreen.add(row);
-        if (!this.buyersLoop.error) this.buyersLoop.wake();
+        if (!this.#buyersLoop.error) this.#buyersLoop.wake();
         return () => void this.#onScreen.delete(row);
     }
 
@@ -92,20 +102,21 @@ export class Sync {
     get problem() {
         const reported = this.cache.state?.problem;
         return (
-            problemOf(this.moneyLoop, []) ??
+            problemOf(this.#moneyLoop, []) ??
             (reported && { ...reported, cause: kindOfCode(reported.cause) }) ??
-            problemOf(this.buyersLoop, ["buyers"])
+            problemOf(this.#buyersLoop, ["buyers"])
         );
     }
 
     #noteChange() {
-        this.buyersLoop.wake();
+        this.#buyersLoop.wake();
         if (!this.#stop.signal.aborted) this.onProblem(this.problem);
     }
 
-    #afterStep() {
+    #afterStep(error) {
+        if (error && causeOf(error) === "app") console.error(error);
         if (!this.#stop.signal.aborted) this.onProblem(this.problem);
-        if (this.#refreshStage && !this.moneyLoop.error && !this.#stop.signal.aborted) return;
+        if (this.#refreshStage && !this.#moneyLoop.error && !this.#stop.signal.aborted) return;
         for (const resolve of this.#refreshWaiters.splice(0)) resolve(this.problem);
     }
 
@@ -121,17 +132,17 @@ export class Sync {
     }
 
     async #followMoney() {
-        const { error } = this.moneyLoop;
+        const { error } = this.#moneyLoop;
         if (error?.kind === "offline") this.#refreshStage = "start";
         if (this.#refreshStage) return this.#stepRefresh();
-        if (error) return this.#pull({});
-        await this.moneyLoop.unlessWoken(() => this.takeTurnToListen(() => this.#listen()));
+        if (error) return this.pull();
+        await this.#moneyLoop.unlessWoken(() => this.takeTurnToListen(() => this.#listen()));
     }
 
     async #stepRefresh() {
         const audit = this.#refreshStage;
         this.#refreshStage = "finish";
-        const { isAuditing, hasMore } = await this.#pull({ audit, wait: true }).catch(error => {
+        const { isAuditing, hasMore } = await this.pull({ audit, wait: true }).catch(error => {
             if (audit === "start") this.#refreshStage = audit;
             throw error;
         });
@@ -140,27 +151,31 @@ export class Sync {
 
     #listen() {
         // A phone drops its connections while it sleeps, so a wait that breaks proves nothing.
-        return this.#pull({ wait: true }).catch(error =>
-            error.kind === "offline" ? this.#pull({}) : Promise.reject(error),
+        return this.pull({ wait: true }).catch(error =>
+            error.kind === "offline" ? this.pull() : Promise.reject(error),
         );
     }
 
-    async #pull(query) {
-        const reply = await pullChanges(this, query);
-        if (!reply.hasMore) await pullCatalog(this, reply);
+    /** Stores one page of the ledger's changes, and after the last its products and subscribers. */
+    async pull(query = {}) {
+        const { cache, request } = this;
+        const reply = await pullChanges({ cache, request, alerts: this.#alerts }, query);
+        if (!reply.hasMore) await pullCatalog(cache, request, reply);
         return reply;
     }
 
     async #followBuyers() {
+        const { cache, request } = this;
         if (this.#onScreen.size > 0) {
             await new Promise(resolve => setTimeout(resolve, SCROLL_REST_MS));
-            const runs = await runsOnScreen(this.cache, [...this.#onScreen]);
-            if (runs.length > 0) return Promise.all(runs.map(run => pullBuyers(this, run)));
+            const runs = await runsOnScreen(cache, [...this.#onScreen]);
+            if (runs.length > 0) {
+                return Promise.all(runs.map(run => pullBuyers(cache, request, run)));
+            }
         }
-        const others = await nextWithoutBuyers(this.cache);
-        if (others.length === 0 || this.cache.state.isBehind) {
-            return this.buyersLoop.error ? undefined : this.buyersLoop.sleep();
+        if (await this.#buyerSweep.hasWork()) {
+            return this.#buyersLoop.unlessWoken(() => this.#buyerSweep.step());
         }
-        await this.buyersLoop.unlessWoken(() => pullBuyers(this, others, { spare: true }));
+        if (!this.#buyersLoop.error) await this.#buyersLoop.sleep();
     }
 }

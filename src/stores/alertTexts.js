@@ -3,17 +3,17 @@ import { formatMoney } from "../Config/money.js";
 import { chargeName, formatCount } from "../Config/wording.js";
 import { totalOf } from "../Revenue/worth.js";
 import { findSale } from "../Sync/browse.js";
+import { readFigures } from "../Sync/figures.js";
 import { accessTo } from "./access.js";
 import { useEntitlement } from "./entitlement.js";
 import { isLockedNow } from "./lock.js";
-import { currentFigures } from "./records.js";
 
 const KIND_TITLES = { trial: "New free trial", test: "Test purchase" };
 
 const keyOf = ({ saleId, createdAt }) => ({ id: saleId, createdAt });
 
 const mayShowDetails = async cache =>
-    accessTo(await currentFigures(cache), useEntitlement.getState()) === "open" && !isLockedNow();
+    accessTo(await readFigures(cache), useEntitlement.getState()) === "open" && !isLockedNow();
 
 /** What an alert says when the app may not, or cannot, say what was sold. */
 export const plainTextOf = payloads => {

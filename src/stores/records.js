@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { retryDelayMs } from "../../common/retry.js";
 import { fetchSale } from "../Api/sales.js";
-import { periodStarts } from "../Revenue/periods.js";
 import { findSale, readProducts, salesAround } from "../Sync/browse.js";
 import { storeBuyers } from "../Sync/buyers.js";
 import { figuresIn, readFigures } from "../Sync/figures.js";
@@ -23,11 +22,9 @@ const useCached = (queryKey, read, options) => {
     }).data;
 };
 
-export const currentFigures = cache => readFigures(cache, periodStarts(Date.now()));
-
 /** Undefined until the cache has been read, as are the answers of the hooks below. */
 export const useFigures = select =>
-    useCached(["figures"], currentFigures, { select, gcTime: Infinity });
+    useCached(["figures"], readFigures, { select, gcTime: Infinity });
 
 const useAllProducts = select =>
     useCached(["products"], readProducts, { select, gcTime: Infinity });
@@ -52,7 +49,7 @@ export const useSalesAround = order =>
         ["figures", order],
         cache =>
             cache.read(async () => ({
-                figures: await figuresIn(cache, periodStarts(Date.now())),
+                figures: await figuresIn(cache),
                 ...(await salesAround(cache, order)),
             })),
         { placeholderData: keepPreviousData },
@@ -67,7 +64,7 @@ export const useBuyerFirst = (sale, position) => {
     );
 };
 
-/** A sale from the cache, or from the backend if it or its buyer is not there. Null if there is none. */
+/** A sale from the cache, which is also read again, as its buyer can be edited or erased. Null if there is none. */
 export const useSale = ({ id, createdAt }) => {
     const sync = useSync(state => state.sync);
     const cached = useCached(["sales", id], cache => findSale(cache, { id, createdAt }));
@@ -79,7 +76,7 @@ export const useSale = ({ id, createdAt }) => {
             if (sale) await storeBuyers(sync.cache, basis, [sale]);
             return sale;
         },
-        enabled: cached === null || (cached !== undefined && !hasBuyer(cached)),
+        enabled: sync !== null,
         retry: (failures, error) => error.kind !== "offline" && failures < MOST_RETRIES,
         retryDelay: failures => retryDelayMs(failures + 1, RETRY),
     });

@@ -18,15 +18,12 @@ const Buyer = ({ sale, hasFailed, onRetry }) => {
             </Card>
         );
     }
+    const { email, name, country } = sale.buyer;
     return (
         <Card isGroup>
-            {sale.buyerEmail ? (
-                <BuyerEmail email={sale.buyerEmail} />
-            ) : (
-                <Field name="E-mail" value="Not given" />
-            )}
-            {sale.buyerName && <Field name="Name" value={sale.buyerName} />}
-            <Field name="Country" value={sale.country ? countryName(sale.country) : "Not given"} />
+            {email ? <BuyerEmail email={email} /> : <Field name="E-mail" value="Not given" />}
+            {name && <Field name="Name" value={name} />}
+            <Field name="Country" value={country ? countryName(country) : "Not given"} />
         </Card>
     );
 };

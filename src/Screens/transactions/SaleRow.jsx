@@ -14,7 +14,7 @@ const SaleRow = ({ sale, position, names, onSelect, ...props }) => {
     const amount = formatMoney(isVoid ? sale.priceCents : worthOf(sale));
     const ago = formatAgo(sale.createdAt);
     const name = productNameOf(sale, names) + (sale.quantity ? ` × ${sale.quantity}` : "");
-    const buyer = sale.buyerEmail ?? "Loading buyer…";
+    const buyer = sale.buyer?.email ?? "Loading buyer…";
     const charge = chargeName(sale);
     return (
         <ListRow
