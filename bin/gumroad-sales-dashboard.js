@@ -27,7 +27,7 @@ Settings come from the environment, or from .env in the current folder:
   TRUST_PROXY                  The proxies whose X-Forwarded-For is believed (loopback)
   DATA_DIR                     Where it keeps its data (a per-user folder)
   TOKEN_KEY                    Encrypts stored tokens (made and kept in DATA_DIR)
-  GUMROAD_REQUESTS_PER_MINUTE  The budget that all sellers share (300)
+  GUMROAD_REQUESTS_PER_MINUTE  The rate limit that all sellers share (2280)
   GUMROAD_URL                  (https://gumroad.com)
   GUMROAD_API_URL              (https://api.gumroad.com)`;
 

@@ -12,7 +12,7 @@ const shopWith = (...prices) => {
     return shop;
 };
 
-test("check 1, sign in: the totals match the platform, or are zero for a new account", async t => {
+test("sign in: the totals match the platform, or are zero for a new account", async t => {
     const [small, fresh] = [smallShop(), newShop()];
     const { app } = await openApp(t, [small, fresh]);
     await app.signIn(small);
@@ -27,7 +27,7 @@ test("check 1, sign in: the totals match the platform, or are zero for a new acc
     await app.sees("No sales yet.");
 });
 
-test("check 2, today's total: two sales today and one yesterday", async t => {
+test("today's total: two sales today and one yesterday", async t => {
     const shop = shopWith(1200, 850);
     shop.sell(shop.book, ago(DAY_MS));
     const { app } = await signedIn(t, shop);
@@ -36,7 +36,7 @@ test("check 2, today's total: two sales today and one yesterday", async t => {
     await app.holds("last-updated", /Today starts at midnight, (Etc\/GMT\S*|UTC) time/);
 });
 
-test("check 3, refund excluded: a refresh finds it though no webhook came", async t => {
+test("refund excluded: a refresh finds it though no webhook came", async t => {
     const shop = emptyShop();
     const refunded = shop.sell(shop.book, { price: 2500, ...ago(3 * DAY_MS) });
     for (let sold = 0; sold < 11; sold++) shop.sell(shop.book, { price: 100, ...ago(HOUR_MS) });
@@ -55,7 +55,7 @@ test("check 3, refund excluded: a refresh finds it though no webhook came", asyn
         .waitFor();
 });
 
-test("check 4, MRR: yearly $120 and quarterly $30 are $20.00, and a cancelled member is nothing", async t => {
+test("MRR: yearly $120 and quarterly $30 are $20.00, and a cancelled member is nothing", async t => {
     const shop = emptyShop();
     shop.subscribe(shop.club, { recurrence: "yearly", ...ago(40 * DAY_MS) });
     shop.subscribe(shop.club, { recurrence: "quarterly" });
@@ -68,7 +68,7 @@ test("check 4, MRR: yearly $120 and quarterly $30 are $20.00, and a cancelled me
     assert.equal(await app.byText("1 active subscriber").count(), 2);
 });
 
-test("check 5, transaction detail: the buyer, product, price and date", async t => {
+test("transaction detail: the buyer, product, price and date", async t => {
     const shop = emptyShop();
     const buyer = {
         email: "reader@example.com",
@@ -104,7 +104,7 @@ test("check 5, transaction detail: the buyer, product, price and date", async t 
     assert.equal(await app.page.evaluate(() => navigator.clipboard.readText()), buyer.email);
 });
 
-test("check 6, products filter: Draft lists only the draft", async t => {
+test("products filter: Draft lists only the draft", async t => {
     const shop = emptyShop();
     shop.book.published = false;
     shop.subscribe(shop.club);
@@ -123,7 +123,7 @@ test("check 6, products filter: Draft lists only the draft", async t => {
     );
 });
 
-test("check 7, sale alert, but with the app running: a test purchase alerts, and the tap opens it from a cold start", async t => {
+test("sale alert, but with the app running: a test purchase alerts, and the tap opens it from a cold start", async t => {
     const shop = emptyShop();
     const { app } = await signedIn(t, shop, { permissions: ["notifications"] });
     await app.isInstalled();
@@ -143,7 +143,7 @@ test("check 7, sale alert, but with the app running: a test purchase alerts, and
     await reopened.sees("No sales yet.");
 });
 
-test("check 8, over the limit: a banner, and no figure or buyer on any screen", async t => {
+test("over the limit: a banner, and no figure or buyer on any screen", async t => {
     const shop = shopWith(12_345, 7655);
     shop.subscribe(shop.club, { recurrence: "yearly", price: 9996, ...ago(40 * DAY_MS) });
     const { app } = await signedIn(t, shop);
@@ -169,7 +169,7 @@ test("check 8, over the limit: a banner, and no figure or buyer on any screen", 
     await app.holds("mtr", "$200 of $150");
 });
 
-test("check 9, trial: Launch shows as a trial, and the figures come back", async t => {
+test("trial: Launch shows as a trial, and the figures come back", async t => {
     const shop = shopWith(20_000);
     const { app } = await signedIn(t, shop);
     await app.buy("launch");
@@ -179,7 +179,7 @@ test("check 9, trial: Launch shows as a trial, and the figures come back", async
     assert.equal(await app.byId("banner-over-limit").count(), 0);
 });
 
-test("check 10, restore: Lifetime comes back after the app's data is wiped", async t => {
+test("restore: Lifetime comes back after the app's data is wiped", async t => {
     const { app } = await signedIn(t, emptyShop());
     await app.tap("tab-settings");
     await app.tap("restore");
@@ -201,7 +201,7 @@ test("check 10, restore: Lifetime comes back after the app's data is wiped", asy
     await app.holds("current-plan", /Lifetime/);
 });
 
-test("check 11, biometric lock: two minutes away locks, and a cancel keeps the data hidden", async t => {
+test("biometric lock: two minutes away locks, and a cancel keeps the data hidden", async t => {
     const shop = shopWith(4321);
     const { app } = await openApp(t, shop);
     await app.page.clock.install();
@@ -223,7 +223,7 @@ test("check 11, biometric lock: two minutes away locks, and a cancel keeps the d
     await app.holds("sale-detail", /\$43\.21/);
 });
 
-test("check 12, offline: the app opens on its cached figures, under the banner", async t => {
+test("offline: the app opens on its cached figures, under the banner", async t => {
     const shop = smallShop();
     const { app, stack } = await signedIn(t, shop);
     await app.isInstalled();

@@ -15,7 +15,7 @@ const withAlerts = async (t, shop) => {
 const shows = (app, title, body) =>
     eventually(async () => assert.deepEqual(await app.notifications(), [{ title, body }]));
 
-test("case 11: an alert opens a sale with an awkward id and no name, and an unknown id is not found", async t => {
+test("an alert opens a sale with an awkward id and no name, and an unknown id is not found", async t => {
     const shop = emptyShop();
     const app = await withAlerts(t, shop);
     shop.sell(shop.book, {

@@ -7,7 +7,7 @@ import { openApp, signedIn } from "./support/fixture.js";
 const IPHONE =
     "Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Version/18.0 Mobile Safari/604.1";
 
-test("case 31: a device that names no time zone gets the Dashboard", async t => {
+test("a device that names no time zone gets the Dashboard", async t => {
     const shop = smallShop();
     const { app } = await openApp(t, shop);
     await app.page.addInitScript(() => {
@@ -21,7 +21,7 @@ test("case 31: a device that names no time zone gets the Dashboard", async t => 
     await app.holds("last-updated", /midnight, local time/);
 });
 
-test("case 31: any other error while drawing gets a screen that offers to reload", async t => {
+test("any other error while drawing gets a screen that offers to reload", async t => {
     const shop = smallShop();
     const { app } = await signedIn(t, shop);
     await app.page.evaluate(() =>
@@ -33,7 +33,7 @@ test("case 31: any other error while drawing gets a screen that offers to reload
     await app.showsFiguresOf(shop);
 });
 
-test("case 32: the first visit after a new release gets it, and the installed copy serves when the server cannot", async t => {
+test("the first visit after a new release gets it, and the installed copy serves when the server cannot", async t => {
     const shop = smallShop();
     const { app } = await signedIn(t, shop);
     await app.isInstalled();
@@ -48,7 +48,7 @@ test("case 32: the first visit after a new release gets it, and the installed co
     await app.showsFiguresOf(shop);
 });
 
-test("case 33: in dark mode the page is dark before its script has run", async t => {
+test("in dark mode the page is dark before its script has run", async t => {
     const { app } = await openApp(t, [], { colorScheme: "dark", serviceWorkers: "block" });
     await app.context.route("**/assets/*.js", route => route.abort());
     await app.page.reload();

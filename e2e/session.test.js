@@ -56,7 +56,7 @@ test("after a denial the seller can go back and approve, and approving once more
     assert.equal(stack.sandbox.grants.tokensOf(shop).length, 1);
 });
 
-test("case 30: consent can be given in another window of the same browser", async t => {
+test("consent can be given in another window of the same browser", async t => {
     const shop = smallShop();
     const { app } = await openApp(t, shop);
     await app.tap("sign-in");
@@ -92,7 +92,7 @@ test("a private server says so", async t => {
     await app.sees("This server is private. Ask its owner to let your Gumroad account in.");
 });
 
-test("case 29: after the browser closes its databases, a sale still shows and a sign-out holds", async t => {
+test("after the browser closes its databases, a sale still shows and a sign-out holds", async t => {
     const shop = smallShop();
     const { app, stack } = await openApp(t, shop);
     await app.page.addInitScript(() => {

@@ -2,13 +2,13 @@ import { Accounts } from "./accounts/accounts.js";
 import { Admission } from "./accounts/admission.js";
 import { Sessions } from "./accounts/sessions.js";
 import { openDataDir } from "./dataDir.js";
-import { lastReadNoIn } from "./db/database.js";
+import { lastReadSequenceIn } from "./db/database.js";
 import { SetupError } from "./errors.js";
 import { Transport } from "./gumroad/transport.js";
 import { addRoutes, createApp } from "./http/app.js";
 import { createLocalSender } from "./push/localSender.js";
 import { createRelay } from "./push/relay.js";
-import { Syncs } from "./sync/syncs.js";
+import { Sellers } from "./sellers.js";
 import { TIMINGS } from "./timings.js";
 
 const listen = (app, { host, port }) =>
@@ -25,20 +25,25 @@ export const startBackend = async (settings, { timings = TIMINGS, logger } = {})
     const { db, vault } = await openDataDir(settings);
     const app = createApp(settings, logger);
     const { log } = app;
-    const transport = new Transport({ ...settings, timings, lastReadNo: await lastReadNoIn(db) });
+    const transport = new Transport({
+        ...settings,
+        timings,
+        lastReadSequence: await lastReadSequenceIn(db),
+    });
     const sender = createLocalSender();
     const sessions = new Sessions(db, vault);
     const admission = new Admission({ sessions, transport, settings, timings });
     const relay = createRelay({ db, sessions, admission, sender, log });
-    const syncs = new Syncs({ db, vault, sessions, transport, relay, settings, timings, log });
+    const sellers = new Sellers({ db, vault, sessions, transport, relay, settings, timings, log });
     const accounts = new Accounts({
         db,
         vault,
         sessions,
         admission,
-        syncs,
+        sellers,
         transport,
         settings,
+        timings,
         log,
     });
     addRoutes(app, {
@@ -46,7 +51,7 @@ export const startBackend = async (settings, { timings = TIMINGS, logger } = {})
         accounts,
         sessions,
         admission,
-        syncs,
+        sellers,
         relay,
         mailboxes: sender,
         settings,

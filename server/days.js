@@ -2,6 +2,7 @@ import { isoOf } from "../common/iso.js";
 
 // Calendar days are "YYYY-MM-DD" strings, and times are whole epoch seconds.
 
+export const HOUR_SECONDS = 3600;
 export const DAY_SECONDS = 86_400;
 export const DAY_MS = DAY_SECONDS * 1000;
 

@@ -48,7 +48,7 @@ const VARIABLES = z.object({
     GUMROAD_CLIENT_SECRET: credential.optional(),
     GUMROAD_URL: origin.default("https://gumroad.com"),
     GUMROAD_API_URL: origin.default("https://api.gumroad.com"),
-    GUMROAD_REQUESTS_PER_MINUTE: wholeNumber(10, 10_000_000).default(300),
+    GUMROAD_REQUESTS_PER_MINUTE: wholeNumber(10, 10_000_000).default(2280),
     HOST: z
         .string()
         .regex(/^[\w.:%-]+$/, "must be a host name or an IP address")

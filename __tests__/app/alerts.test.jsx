@@ -45,7 +45,7 @@ test("an alert names the product as text, and a tap opens the sale", async () =>
     expect(screen.getByTestId("sale-detail")).toBeOnTheScreen();
 });
 
-test("case 34: an alert makes the default sound, on a phone that has 0.1.0's silent channel too", async () => {
+test("an alert makes the default sound, on a phone that has 0.1.0's silent channel too", async () => {
     await launchSignedIn();
     await switchOn(SETTING);
     await screen.findByText("Only while the app is on screen");
@@ -70,7 +70,7 @@ test("a push that starts the app with no screen shows an alert, unless alerts ar
     expect(tray.shown.size).toBe(1);
 });
 
-test("case 18: a tap with the app closed leads through the lock to an uncached sale, once, and Back to the list", async () => {
+test("a tap with the app closed leads through the lock to an uncached sale, once, and Back to the list", async () => {
     await launchSignedIn();
     await switchOn(SETTING);
     await switchOn("Biometric lock");

@@ -30,7 +30,7 @@ const leaveFor = async seconds => {
     await setAppState("active");
 };
 
-test("case 19: 61 seconds away prompts once, though the prompt itself makes the app inactive", async () => {
+test("61 seconds away prompts once, though the prompt itself makes the app inactive", async () => {
     await launchWithLock();
     await press("tab-transactions");
     await press("sale-row");
@@ -47,7 +47,7 @@ test("case 19: 61 seconds away prompts once, though the prompt itself makes the 
     expect(keychain.prompt).toHaveBeenCalledTimes(1);
 });
 
-test("case 19: 59 seconds away prompts for nothing, and the app switcher sees no figure", async () => {
+test("59 seconds away prompts for nothing, and the app switcher sees no figure", async () => {
     await launchWithLock();
     await setAppState("inactive");
     expect(screen.queryByTestId("total-all")).toBeNull();
@@ -56,7 +56,7 @@ test("case 19: 59 seconds away prompts for nothing, and the app switcher sees no
     expect(keychain.prompt).not.toHaveBeenCalled();
 });
 
-test("case 19: a false 'active' neither unlocks after a cancel nor restarts the minute", async () => {
+test("a false 'active' neither unlocks after a cancel nor restarts the minute", async () => {
     await launchWithLock();
     keychain.prompt.mockRejectedValue(cancelled());
     await leaveFor(40);

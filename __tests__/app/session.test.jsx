@@ -52,7 +52,7 @@ test("sign-in leaves the code to the backend, and keeps the token in this device
     await showsTotal(TOTAL);
 });
 
-test("case 17: a cancel changes nothing, a refusal and a missing browser are told, and the button works again", async () => {
+test("a cancel changes nothing, a refusal and a missing browser are told, and the button works again", async () => {
     launch();
     authorize.mockRejectedValueOnce(Object.assign(new Error(), CANCEL));
     await press("sign-in");
@@ -69,7 +69,7 @@ test("case 17: a cancel changes nothing, a refusal and a missing browser are tol
     await signIn();
 });
 
-test("case 16: a token left by an earlier install signs nobody in, and is revoked", async () => {
+test("a token left by an earlier install signs nobody in, and is revoked", async () => {
     await launchSignedIn();
     relaunch(wipeAppData);
     await screen.findByTestId("sign-in");
@@ -77,7 +77,7 @@ test("case 16: a token left by an earlier install signs nobody in, and is revoke
     await waitFor(() => expect(keychain.items.size).toBe(0));
 });
 
-test("case 16: a token that cannot be decrypted leads to sign-in, with no old figures", async () => {
+test("a token that cannot be decrypted leads to sign-in, with no old figures", async () => {
     await launchSignedIn();
     relaunch(
         () =>
@@ -90,7 +90,7 @@ test("case 16: a token that cannot be decrypted leads to sign-in, with no old fi
     expect(databases.cache.values.size).toBe(0);
 });
 
-test("case 16: a read while the phone is locked is tried again, and wipes nothing", async () => {
+test("a read while the phone is locked is tried again, and wipes nothing", async () => {
     await launchSignedIn();
     await backend("stopBackend");
     relaunch(() => (keychain.readError = failure("E_AUTH_INTERACTION_NOT_ALLOWED")));
@@ -134,7 +134,7 @@ test("a sign-out ends the session and revokes its token, though the app's storag
     await waitFor(() => expect(databases.cache.values.size).toBe(0));
 });
 
-test("case 15: an error page from Gumroad keeps the session, and a dead token ends it", async () => {
+test("an error page from Gumroad keeps the session, and a dead token ends it", async () => {
     await launchSignedIn();
     await backend("behave", { fault: "502" });
     await setAppState("background", "active");
@@ -148,7 +148,7 @@ test("case 15: an error page from Gumroad keeps the session, and a dead token en
     await waitFor(() => expect(databases.cache.values.size).toBe(0));
 });
 
-test("case 14: a refresh fetches, and the banner clears, whatever NetInfo says", async () => {
+test("a refresh fetches, and the banner clears, whatever NetInfo says", async () => {
     await launchSignedIn();
     const [[report]] = NetInfo.addEventListener.mock.calls.slice(-1);
     await backend("stopBackend");

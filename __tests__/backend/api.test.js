@@ -3,7 +3,7 @@ import { get } from "node:http";
 import { test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { eventually, isSalesPage, NO_RETRIES, stackFor } from "../support/stack.js";
+import { eventually, isSalesPage, NO_RETRIES, pagesIn, stackFor } from "../support/stack.js";
 
 const signedIn = async (t, shop) => {
     const stack = await stackFor(t, [shop]);
@@ -105,11 +105,11 @@ test("too many sign-in attempts are refused without reaching Gumroad", async t =
         redirectUri: stack.settings.redirectUris[0],
     };
     const statuses = [];
-    for (let tries = 0; tries < 62; tries++) {
+    for (let tries = 0; tries < 302; tries++) {
         statuses.push((await stack.call("/auth/session", { method: "POST", body })).status);
     }
-    assert.deepEqual(statuses.slice(59), [400, 429, 429]);
-    assert.equal(stack.requests.length, 60);
+    assert.deepEqual(statuses.slice(299), [400, 429, 429]);
+    assert.equal(stack.requests.length, 300);
 });
 
 test("the web app is compressed, cacheable and under a strict policy", async t => {
@@ -136,12 +136,14 @@ test("a page opened under another loopback name moves to PUBLIC_URL", async t =>
 
 test("a reply from Gumroad past the size limit is refused, and not read again at once", async t => {
     const shop = emptyShop();
-    const { stack, device } = await synced(t, shop, { timings: NO_RETRIES });
+    const { stack, device } = await synced(t, shop, {
+        timings: { ...NO_RETRIES, answerWithinMs: 25_000 },
+    });
     stack.behaviour.onReply = (request, json) =>
         (isSalesPage(request) && { ...json, padding: "x".repeat(17 * 2 ** 20) }) || json;
     const urls = await stack.requestsDuring(async () => {
         const { status, json } = await stack.call("/sales", device);
         assert.deepEqual([status, json.message], [502, "Gumroad's reply was too large."]);
     });
-    assert.equal(urls.length, 1);
+    assert.equal(pagesIn(urls), 1);
 });

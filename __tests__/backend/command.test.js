@@ -9,7 +9,7 @@ import { readVariables, settingsFrom } from "../../server/settings.js";
 import { folderFor, runCommand } from "../support/command.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { freePort, isSalesPage, stackFor } from "../support/stack.js";
+import { freePort, isSalesPage, SMALL_PAGES, stackFor } from "../support/stack.js";
 
 const CREDENTIALS = { GUMROAD_CLIENT_ID: "id", GUMROAD_CLIENT_SECRET: "secret" };
 
@@ -122,7 +122,7 @@ test("the demo ignores .env, sells from its control page and stops cleanly", asy
 
 test("killing the server in the middle of an import loses and doubles nothing", async t => {
     const shop = generateShop({ sales: 3000 });
-    const stack = await stackFor(t, [shop]);
+    const stack = await stackFor(t, [shop], SMALL_PAGES);
     await stack.stopBackend();
     const server = runCommand([], stack.variables, folderFor(t));
     t.after(() => server.stop("SIGKILL"));
@@ -147,7 +147,7 @@ test("a .env gives the same settings however it was typed or saved", t => {
     const typed =
         "\uFEFFGUMROAD_CLIENT_ID = id  \r\n# A note\r\n\r\nexport GUMROAD_CLIENT_SECRET=\"secret\" # kept\r\nPORT=\r\nPUBLIC_URL='HTTPS://Sales.Example.com/'";
     assert.deepEqual(settingsIn(t, typed), clean);
-    assert.deepEqual([clean.host, clean.port, clean.requestsPerMinute], ["localhost", 3000, 300]);
+    assert.deepEqual([clean.host, clean.port, clean.requestsPerMinute], ["localhost", 3000, 2280]);
     assert.equal(settingsIn(t, "PORT=1", { ...CREDENTIALS, PORT: "2" }).port, 2);
 });
 

@@ -85,7 +85,7 @@ test("no seller can read another's data", async t => {
     }
 });
 
-test("case 15: error pages, redirects and a wrong client secret end no session", async t => {
+test("error pages, redirects and a wrong client secret end no session", async t => {
     const shop = smallShop();
     const { stack, device } = await synced(t, shop, { timings: { requestTimeoutMs: 300 } });
     for (const fault of ["502", "redirect", "HTML 401", "timeout"]) {

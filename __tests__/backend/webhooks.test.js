@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { restoreClock } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
-import { eventually, stackFor } from "../support/stack.js";
+import { eventually, NO_RETRIES, stackFor } from "../support/stack.js";
 
 afterEach(restoreClock);
 
@@ -53,6 +53,21 @@ test("webhooks come back after a revoke, and follow a change of address", async 
     assertOneOfEach(stack);
 
     await stack.restartBackend({ PUBLIC_URL: `http://127.0.0.1:${stack.settings.port}` });
+    await stack.settled();
+    assertOneOfEach(stack);
+});
+
+test("webhooks that are missing are added after a restart, and daily", async t => {
+    const shop = emptyShop();
+    const stack = await stackFor(t, [shop], { timings: NO_RETRIES });
+    stack.behaviour.fault = ({ method }) => method === "PUT" && "500";
+    await stack.signInAndImport(shop);
+    stack.behaviour.fault = "";
+    await stack.restartBackend();
+    await stack.settled();
+    assertOneOfEach(stack);
+
+    stack.sandbox.webhooks.hooks.pop();
     await stack.letADayPass();
     assertOneOfEach(stack);
 });

@@ -150,7 +150,7 @@ test("two-year plans are a group only when they have members", () => {
     });
 });
 
-test("case 1: a sale made late on the 16th in UTC is today's, and dated the 17th, in Tokyo", async () => {
+test("a sale made late on the 16th in UTC is today's, and dated the 17th, in Tokyo", async () => {
     const cache = await cacheWith("sales", [saleAt(1, Date.parse("2026-02-16T16:00Z"))]);
     const now = Date.parse("2026-02-17T03:00Z");
     process.env.TZ = "Asia/Tokyo";

@@ -2,8 +2,6 @@ import assert from "node:assert/strict";
 import { ApiError, createRequest } from "../../src/Api/request.js";
 import { createLocks } from "../../src/Device/locks.js";
 import { takeTurnToListen } from "../../src/Device/otherTabs.js";
-import { periodStarts } from "../../src/Revenue/periods.js";
-import { pullCatalog, pullChanges } from "../../src/Sync/feed.js";
 import { readFigures } from "../../src/Sync/figures.js";
 import { Sync } from "../../src/Sync/sync.js";
 import { MemoryStorage } from "./memoryStorage.js";
@@ -101,14 +99,11 @@ export class Device {
 
     /** Takes what the ledger holds, with no read of Gumroad. */
     async pull() {
-        let reply;
-        do reply = await pullChanges(this.sync, {});
-        while (reply.hasMore);
-        await pullCatalog(this.sync, reply);
+        while ((await this.sync.pull()).hasMore);
     }
 
     figures() {
-        return readFigures(this.cache, periodStarts(Date.now()));
+        return readFigures(this.cache);
     }
 
     async certainties() {
@@ -129,6 +124,10 @@ export class Device {
     async assertEquals(shop) {
         assert.deepEqual(comparable(await this.figures()), truthOf(shop));
         assert.deepEqual(await this.certainties(), ["exact", "exact", "exact", "exact"]);
+        await this.assertHoldsEachSaleOnce(shop);
+    }
+
+    async assertHoldsEachSaleOnce(shop) {
         const ids = sales => sales.map(({ id }) => id).sort();
         assert.deepEqual(ids(await this.rows("sales")), ids(listedSales(shop)));
     }
@@ -138,8 +137,8 @@ export class Device {
     }
 
     async assertHasBuyers(shop) {
-        for (const { id, buyerEmail } of await this.rows("sales")) {
-            assert.equal(buyerEmail, shop.salesById.get(id).buyer.email);
+        for (const { id, buyer } of await this.rows("sales")) {
+            assert.equal(buyer?.email, shop.salesById.get(id).buyer.email);
         }
     }
 }

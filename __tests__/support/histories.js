@@ -4,7 +4,14 @@ import { listedSales } from "./truth.js";
 
 // All that can happen in the model-based test. Each event takes the `world` and a number to choose by.
 
-const FAULTS = ["429", "500", "502", "HTML 200", "dropped connection", "query timeout"];
+const FAULTS = ["429", "HTML 429", "500", "502", "HTML 200", "dropped connection", "query timeout"];
+
+export const TIME_ZONES = [
+    "America/Los_Angeles",
+    "Asia/Kolkata",
+    "Pacific/Kiritimati",
+    "Etc/GMT+12",
+];
 
 const pick = (choices, number) => choices[number % choices.length];
 const withOne = (choices, number, act) => choices.length > 0 && act(pick(choices, number));
@@ -89,6 +96,7 @@ const CATALOG = {
 const GUMROAD = {
     setWebhooks: ({ stack }, number) =>
         (stack.behaviour.webhookCopies = pick([0, 0, 1, 2], number)),
+    setTimeZone: ({ shop }, number) => shop.setTimeZone(pick(TIME_ZONES, number)),
     setSummary: ({ stack, shop }, number) => {
         stack.behaviour.hasSummary = number % 3 > 0;
         shop.search.lagMs = pick([0, 3 * MINUTE_MS], number);

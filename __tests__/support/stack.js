@@ -15,19 +15,30 @@ import { DAY_MS, passTime } from "./clock.js";
 const QUICK_TIMINGS = {
     ...TIMINGS,
     firstResendMs: 1,
-    taskRetry: { firstMs: 50, longestMs: 2000 },
-    firstThrottleMs: 1,
-    hintRestMs: 0,
-    catalogRestMs: 0,
+    jobRetry: { firstMs: 50, longestMs: 2000 },
+    webhookCooldownMs: 0,
 };
 
 /** For a test that counts what one try costs. */
-export const NO_RETRIES = { taskRetry: { firstMs: 3_600_000, longestMs: 3_600_000 } };
+export const NO_RETRIES = { jobRetry: { firstMs: 3_600_000, longestMs: 3_600_000 } };
 
 /** An open app polls four times a second, where users' do every 25 seconds. */
 export const QUICK_POLLS = { pollMs: 200, longPollMs: 250, refreshPollMs: 2400 };
 
+/** Options for a stack on which a few sales fill many pages. */
+export const SMALL_PAGES = { behaviour: { pageSize: 10 } };
+
 export const isSalesPage = ({ url }) => /^\/v2\/sales(\?|$)/.test(url);
+
+export const pagesIn = urls => urls.filter(url => isSalesPage({ url })).length;
+
+/** Has the sandbox hold back its replies to some requests. Returns the function that lets them go. */
+export const holdReplies = (stack, isHeld) => {
+    let release;
+    const released = new Promise(resolve => (release = () => resolve()));
+    stack.behaviour.onReply = request => (isHeld(request) ? released : null);
+    return release;
+};
 
 export const freePort = async () => {
     const server = createServer().listen(0, "127.0.0.1");
@@ -76,12 +87,15 @@ export class Stack {
     logged = [];
     devices = [];
 
-    static async start(shops, { variables, timings } = {}) {
+    /** Tests pass days in moments, so neither side has its rate limits unless `isRateLimited`. */
+    static async start(shops, { variables, timings, behaviour, isRateLimited = false } = {}) {
         const stack = new Stack();
         stack.timings = { ...QUICK_TIMINGS, ...timings };
+        if (!isRateLimited) stack.timings.rateLimitSecondMs = 0;
         stack.shops = shops;
         stack.sandbox = await startSandbox(shops);
         stack.behaviour = stack.sandbox.behaviour;
+        Object.assign(stack.behaviour, { hasRateLimits: isRateLimited, ...behaviour });
         stack.behaviour.onRequest = request => {
             const { method, url } = request;
             stack.requests.push({
@@ -95,7 +109,6 @@ export class Stack {
             ...variablesFor(stack.sandbox),
             HOST: "127.0.0.1",
             DATA_DIR: mkdtempSync(join(tmpdir(), "sales-dashboard-test-")),
-            GUMROAD_REQUESTS_PER_MINUTE: "1000000",
         };
         // A test in another process can take a free port before the backend listens on it.
         await eventually(async () => {

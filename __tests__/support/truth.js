@@ -13,13 +13,17 @@ const isKept = sale =>
     !(sale.isDisputed && !sale.isDisputeWon) &&
     !(sale.price > 0 && sale.refundedCents === sale.price);
 
-export const countedSalesOf = (shop, product) =>
-    listedSales(shop).filter(sale => sale.product === product && isKept(sale)).length;
-
 const total = sales => ({
     totalCents: sales.reduce((sum, sale) => sum + sale.price - sale.refundedCents, 0),
     count: sales.length,
 });
+
+const totalOfProduct = (shop, product) =>
+    total(listedSales(shop).filter(sale => sale.product === product && isKept(sale)));
+
+export const countedSalesOf = (shop, product) => totalOfProduct(shop, product).count;
+
+export const revenueCentsOf = (shop, product) => totalOfProduct(shop, product).totalCents;
 
 /** What a member who is alive pays each month. Like any cheaper plan, a free one counts once the paid time is over. */
 export const monthlyCentsOf = (member, now = Date.now()) => {

@@ -7,7 +7,7 @@ import { synced } from "../support/shops.js";
 import { stackFor } from "../support/stack.js";
 import { comparable, truthOf } from "../support/truth.js";
 
-test("case 13: 50,000 sales fit a store that cannot read 2 MB, through a failed write and a restart offline", async t => {
+test("50,000 sales fit a store that cannot read 2 MB, through a failed write and a restart offline", async t => {
     const shop = generateShop({ sales: 50_000, subscribers: 10_000 });
     const stack = await stackFor(t, [shop]);
     const device = await Device.signedIn(stack, shop);
@@ -37,10 +37,11 @@ test("case 13: 50,000 sales fit a store that cannot read 2 MB, through a failed 
 const DAMAGES = {
     "a chunk that is cut short": values =>
         values.set("chunk 0", values.get("chunk 0").slice(0, 50)),
+    "a chunk too large to be read back": values => values.set("chunk 0", " ".repeat(3_000_000)),
     "a missing index": values => values.delete("sales"),
     "a state that is not JSON": values => values.set("state", "\0\0"),
     "another format version": values =>
-        values.set("state", values.get("state").replace('"version":2', '"version":99')),
+        values.set("state", values.get("state").replace(/"version":\d+/, '"version":99')),
 };
 
 for (const [name, damage] of Object.entries(DAMAGES)) {

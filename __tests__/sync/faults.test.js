@@ -2,9 +2,18 @@ import assert from "node:assert/strict";
 import { cpSync, rmSync } from "node:fs";
 import { afterEach, test } from "node:test";
 import { generateShop } from "../../sandbox/generatedShop.js";
-import { ago, DAY_MS, HOUR_MS, restoreClock } from "../support/clock.js";
+import { describeProblem } from "../../src/Config/notices.js";
+import { ago, DAY_MS, HOUR_MS, passTime, restoreClock } from "../support/clock.js";
+import { Device } from "../support/device.js";
 import { emptyShop, synced, withoutWebhooks } from "../support/shops.js";
-import { eventually, isSalesPage, NO_RETRIES } from "../support/stack.js";
+import {
+    eventually,
+    holdReplies,
+    isSalesPage,
+    NO_RETRIES,
+    pagesIn,
+    stackFor,
+} from "../support/stack.js";
 import { comparable, truthOf } from "../support/truth.js";
 
 afterEach(restoreClock);
@@ -20,7 +29,7 @@ for (const [fault, cause] of Object.entries({ 500: "gumroadFailing", 429: "gumro
     test(`while Gumroad answers ${fault}, one notice stands, across a reopening, and the figures stand too`, async t => {
         const shop = emptyShop();
         shop.sell(shop.book);
-        const { stack, device } = await synced(t, shop);
+        const { stack, device } = await synced(t, shop, { behaviour: { retryAfterSeconds: 0.01 } });
         await device.open().refresh();
         const before = await device.figures();
         stack.behaviour.fault = fault;
@@ -130,6 +139,64 @@ test("a backend that cannot write says so, in the app and at /health, and then m
     await eventually(async () => assert.equal((await stack.call("/health")).status, 200));
 });
 
+test("a full disk is told as the server's storage, though the rollback fails too", async t => {
+    const shop = emptyShop();
+    const { stack, device } = await withoutWebhooks(t, shop);
+    await stack.backend.db.raw("PRAGMA max_page_count = 1");
+    let problem = null;
+    while (!problem) {
+        shop.sell(shop.book);
+        problem = await device.refresh();
+    }
+    assert.equal(problem.cause, "serverStorage");
+
+    await stack.backend.db.raw("PRAGMA max_page_count = 1000000");
+    await device.open().comesToEqual(shop);
+});
+
+test("a fault of the server's own is logged with its stack", async t => {
+    const { stack, device } = await synced(t, emptyShop(), { timings: NO_RETRIES });
+    await stack.backend.db.schema.dropTable("checkedDays");
+    assert.equal((await device.refresh()).cause, "server");
+    assert.match(stack.logged.join(""), /An audit failed: .*no such table.*\\n +at /);
+});
+
+test("a fault of the app's own is not blamed on the device's storage, and is logged with its stack", async t => {
+    const { device } = await synced(t, emptyShop());
+    const logged = t.mock.method(console, "error", () => {});
+    device.onChange = () => undefined.length;
+    assert.equal(
+        describeProblem(await device.refresh()),
+        "Something went wrong in the app. Trying again.",
+    );
+    assert.match(logged.mock.calls[0].arguments[0].stack, /^TypeError.*\n +at /);
+});
+
+test("a notice that an outage raised during an import goes as soon as pages arrive again", async t => {
+    const shop = generateShop({ sales: 6000, subscribers: 0 });
+    const stack = await stackFor(t, [shop]);
+    stack.behaviour.fault = request => isSalesPage(request) && "500";
+    const device = new Device(stack, await stack.signIn(shop)).open();
+    await eventually(() => assert.ok(device.sync.problem?.unchecked.includes("history")));
+    await stack.settled();
+
+    const release = holdReplies(stack, ({ query }) => query.page_key);
+    stack.behaviour.fault = "";
+    await hasProblem(device, undefined);
+    assert.notEqual((await device.figures()).progress, null);
+    release();
+    await device.comesToEqual(shop, 30_000);
+});
+
+test("an outage costs a few requests at each try, however many ranges are due", async t => {
+    const shop = generateShop({ sales: 6000, subscribers: 0 });
+    const stack = await stackFor(t, [shop], { timings: NO_RETRIES });
+    stack.behaviour.fault = request => isSalesPage(request) && "500";
+    const device = await Device.signedIn(stack, shop);
+    const pages = pagesIn(await stack.requestsDuring(() => device.refresh()));
+    assert.ok(pages <= 12, `${pages} pages`);
+});
+
 test("a device that cannot write says so, and then mends", async t => {
     const shop = emptyShop();
     const { device } = await synced(t, shop);
@@ -150,9 +217,10 @@ test("a catch-up that is cut short is an estimate, and leaves no hole", async t 
     const shop = emptyShop();
     shop.sell(shop.book, ago(DAY_MS));
     const { stack, device } = await withoutWebhooks(t, shop);
+    passTime(2 * HOUR_MS);
     const { lastSyncAt } = await device.figures();
     stack.behaviour.hasSummary = false;
-    for (let sold = 0; sold < 35; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    for (let sold = 0; sold < 350; sold++) shop.sell(shop.book, ago(HOUR_MS));
     stack.behaviour.fault = ({ url }) => url.includes("page_key") && "500";
     assert.deepEqual((await device.refresh()).unchecked, ["sales"]);
     const figures = await device.figures();

@@ -58,7 +58,7 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$25.00");
         });
 
-        test("case 20: a member who has moved to a free tier stops counting", async t => {
+        test("a member who has moved to a free tier stops counting", async t => {
             const tiers = { Pro: everyRecurrence(2500), Free: everyRecurrence(0) };
             const { shop, club, mrr, passDays } = await clubWith(t, isFollowed, tiers);
             const member = shop.subscribe(club);
@@ -73,7 +73,7 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$0.00");
         });
 
-        test("case 21: a yearly price is not divided by one month while the new charge is in progress", async t => {
+        test("a yearly price is not divided by one month while the new charge is in progress", async t => {
             const tiers = { Pro: everyRecurrence(1200) };
             const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(
                 t,
@@ -91,7 +91,7 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$12.00");
         });
 
-        test("case 22: a lasting discount survives a change of recurrence", async t => {
+        test("a lasting discount survives a change of recurrence", async t => {
             const tiers = { Pro: everyRecurrence(1200) };
             const { shop, club, mrr, passToRenewalOf } = await clubWith(t, isFollowed, tiers);
             const member = shop.subscribe(club, { recurrence: "yearly", percentOff: 50 });
@@ -101,7 +101,7 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$6.00");
         });
 
-        test("case 23: more seats keep their price when the list price rises", async t => {
+        test("more seats keep their price when the list price rises", async t => {
             const tiers = { Team: everyRecurrence(2400) };
             const { shop, club, mrr, passDays } = await clubWith(t, isFollowed, tiers);
             const member = shop.subscribe(club, { recurrence: "yearly", quantity: 4 });
@@ -112,7 +112,7 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$120.00");
         });
 
-        test("case 24: a pay-what-you-want member counts at what they chose", async t => {
+        test("a pay-what-you-want member counts at what they chose", async t => {
             const tiers = { Fan: everyRecurrence(300) };
             const { shop, club, mrr, passDays } = await clubWith(t, isFollowed, tiers);
             const member = shop.subscribe(club, { pays: 2000 });
@@ -225,7 +225,7 @@ test("an upgrade whose charge is round by chance is not taken for a full price",
     assert.match(await mrr(), /^≈/);
 });
 
-test("case 25: a change of plan by a member who began with a trial is no new trial", async t => {
+test("a change of plan by a member who began with a trial is no new trial", async t => {
     const shop = emptyShop();
     const member = shop.subscribe(shop.club, { type: "trial" });
     const { stack, device } = await synced(t, shop);

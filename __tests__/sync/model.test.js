@@ -3,13 +3,18 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { generateShop } from "../../sandbox/generatedShop.js";
 import { MINUTE_MS, restoreClock } from "../support/clock.js";
-import { EVENTS, letTimePass, signInDevice } from "../support/histories.js";
+import { EVENTS, letTimePass, signInDevice, TIME_ZONES } from "../support/histories.js";
 import { eventually, Stack } from "../support/stack.js";
-import { comparable, countedSalesOf, listedSales, truthOf } from "../support/truth.js";
+import {
+    comparable,
+    countedSalesOf,
+    listedSales,
+    revenueCentsOf,
+    truthOf,
+} from "../support/truth.js";
 
 const HISTORIES = Number(process.env.HISTORIES ?? 30);
 const SEED = Number(process.env.SEED ?? 20_270_106);
-const TIME_ZONES = ["America/Los_Angeles", "Asia/Kolkata", "Pacific/Kiritimati", "Etc/GMT+12"];
 
 const COMMON = ["sell", "refund", "listLate", "dispute", "refresh", "open", "setWebhooks"];
 
@@ -17,6 +22,7 @@ const histories = fc.record({
     seed: fc.nat(999),
     sales: fc.nat(150),
     days: fc.constantFrom(35, 500),
+    pageSize: fc.constantFrom(3, 10, 100),
     startsSynced: fc.boolean(),
     isNeverQuiet: fc.boolean(),
     webhookCopies: fc.constantFrom(0, 0, 1),
@@ -33,6 +39,7 @@ const EXAMPLES = [0, 1].map(webhookCopies => [
         seed: 1,
         sales: 120,
         days: 500,
+        pageSize: 10,
         timeZone: TIME_ZONES[0],
         startsSynced: true,
         isNeverQuiet: true,
@@ -67,34 +74,49 @@ const assertHoldsWhatTheSummaryShows = async (device, shop) => {
 /** A member whose price the charges cannot settle makes MRR an estimate, which is no fault. */
 const assertIsRight = async (device, shop) => {
     const figures = await device.figures();
-    if (figures.mrr.doubt !== "estimatedMembers") return device.assertEquals(shop);
-    assert.deepEqual({ ...comparable(figures), mrrCents: 0 }, { ...truthOf(shop), mrrCents: 0 });
+    const isEstimated = figures.mrr.doubt === "estimatedMembers";
+    const truth = truthOf(shop);
+    if (isEstimated) truth.mrrCents = figures.mrr.totalCents;
+    assert.deepEqual(comparable(figures), truth);
+    const certainties = ["exact", "exact", "exact", isEstimated ? "estimate" : "exact"];
+    assert.deepEqual(await device.certainties(), certainties);
+    await device.assertHoldsEachSaleOnce(shop);
 };
 
 const assertProductsAreCurrent = async (device, shop) => {
-    const lines = (products, countOf) =>
+    const lines = (products, totalsOf) =>
         products
             .filter(({ isDeleted }) => !isDeleted)
-            .map(one => [one.id, one.name, countOf(one)].join())
+            .map(one => [one.id, one.name, totalsOf(one)].join())
             .sort();
     assert.deepEqual(
-        lines(await device.rows("products"), ({ countedSales }) => countedSales),
-        lines(shop.products, product => countedSalesOf(shop, product)),
+        lines(await device.rows("products"), row => [row.countedSales, row.revenueCents]),
+        lines(shop.products, product => [
+            countedSalesOf(shop, product),
+            revenueCentsOf(shop, product),
+        ]),
     );
 };
 
 const refreshWithSuccess = device =>
     eventually(async () => assert.equal(await device.refresh(), null));
 
-const playOut = async ({ events, startsSynced, isNeverQuiet, webhookCopies, ...details }) => {
+const playOut = async ({
+    events,
+    startsSynced,
+    isNeverQuiet,
+    webhookCopies,
+    pageSize,
+    ...details
+}) => {
     const shop = generateShop({
         ...details,
         products: 5,
         subscribers: Math.floor(details.sales / 20),
     });
-    const stack = await Stack.start([shop]);
+    const behaviour = { webhookCopies, pageSize, queryTimeoutMs: 20, retryAfterSeconds: 0.02 };
+    const stack = await Stack.start([shop], { behaviour });
     try {
-        Object.assign(stack.behaviour, { webhookCopies, queryTimeoutMs: 20 });
         const world = { shop, stack, isNeverQuiet };
         // Unless it starts synced, the history happens while the backend imports with no app open.
         world.devices = [await signInDevice(world), await signInDevice(world)];

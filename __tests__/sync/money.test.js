@@ -16,7 +16,7 @@ const mrr = async device => formatMoney((await device.figures()).mrr.totalCents)
 
 const tags = async device => (await device.rows("sales")).map(tagOf);
 
-test("case 2: prices keep their own currency, and revenue is in dollars", async t => {
+test("prices keep their own currency, and revenue is in dollars", async t => {
     const shop = emptyShop();
     const yen = shop.addProduct({ name: "Yen", price: 1000, currency: "jpy", usdRate: 0.7 });
     shop.addProduct({ name: "Won", price: 1_500_000, currency: "krw" });
@@ -33,7 +33,7 @@ test("case 2: prices keep their own currency, and revenue is in dollars", async 
     assert.deepEqual(await allTime(device), ["$7.00", 1]);
 });
 
-test("case 3: partial refunds add up once, though a webhook repeats", async t => {
+test("partial refunds add up once, though a webhook repeats", async t => {
     const shop = emptyShop();
     const sale = shop.sell(shop.book, { price: 2000 });
     const { stack, device } = await synced(t, shop);
@@ -63,7 +63,7 @@ test("a partial refund is read from thousands, cents signs and other currencies"
 
 const CURRENCIES = { usd: 1, gbp: 1.25, eur: 1.1, jpy: 0.625 };
 
-test("case 26: a partial refund is right whatever currency the product has moved to", async t => {
+test("a partial refund is right whatever currency the product has moved to", async t => {
     const shop = emptyShop();
     for (const [currency, usdRate] of Object.entries(CURRENCIES)) {
         for (const later of Object.keys(CURRENCIES)) {
@@ -111,7 +111,7 @@ const withOldSales = async (t, count) => {
     return { shop, old, stack, device, pagesOfARefresh };
 };
 
-test("case 27: a refund that its row does not state is settled by that day's summary", async t => {
+test("a refund that its row does not state is settled by that day's summary", async t => {
     const { shop, old, stack, device, pagesOfARefresh } = await withOldSales(t, 2);
     shop.refund(old[0], 300);
     await stack.settled();
@@ -153,7 +153,7 @@ test("two such refunds on one day make an estimate, and later refreshes cost no 
     assert.deepEqual(await device.certainties(), ["exact", "exact", "estimate", "exact"]);
 });
 
-test("case 4: chargebacks are worth nothing, and a won dispute counts again", async t => {
+test("chargebacks are worth nothing, and a won dispute counts again", async t => {
     const shop = emptyShop();
     const [both, lost, won] = [5000, 3000, 2000].map(price =>
         shop.sell(shop.book, { price, ...ago(10_000 - price) }),
@@ -167,7 +167,7 @@ test("case 4: chargebacks are worth nothing, and a won dispute counts again", as
     assert.deepEqual(await tags(device), ["Refunded", "Chargeback", null]);
 });
 
-test("case 5: a bundle is one sale and one alert, and so is a gift", async t => {
+test("a bundle is one sale and one alert, and so is a gift", async t => {
     const shop = emptyShop();
     const bundle = shop.addProduct({ name: "Bundle", price: 3000 });
     const { stack, device } = await synced(t, shop);
@@ -185,7 +185,7 @@ test("case 5: a bundle is one sale and one alert, and so is a gift", async t => 
     assert.deepEqual(device.alerts, [sale.id, gift.id]);
 });
 
-test("case 6: an instalment plan is not recurring revenue", async t => {
+test("an instalment plan is not recurring revenue", async t => {
     const shop = emptyShop();
     shop.subscribe(shop.club);
     shop.subscribe(shop.book);
@@ -196,7 +196,7 @@ test("case 6: an instalment plan is not recurring revenue", async t => {
     assert.equal(await mrr(device), "$10.00");
 });
 
-test("case 7: sales made in the same second are each counted once", async t => {
+test("sales made in the same second are each counted once", async t => {
     const shop = emptyShop();
     const moments = [ago(HOUR_MS), ago(2 * HOUR_MS)];
     for (let sold = 0; sold < 25; sold++) {

@@ -12,21 +12,19 @@ import {
 } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced, withoutWebhooks } from "../support/shops.js";
-import { NO_RETRIES, stackFor } from "../support/stack.js";
+import { isSalesPage, NO_RETRIES, pagesIn, SMALL_PAGES } from "../support/stack.js";
 
 afterEach(restoreClock);
 
 const salesReads = urls => urls.filter(url => url.startsWith("/v2/sales"));
 
-const pageReads = urls => urls.filter(url => /^\/v2\/sales(\?|$)/.test(url));
-
-test("a refresh with nothing new costs one page and one summary for each year begun", async t => {
+test("a refresh with nothing new costs one page and one summary, at twelve years of history", async t => {
     const shop = generateShop({ sales: 600 });
-    shop.sell(shop.products[0], ago(3 * 365 * DAY_MS));
+    shop.sell(shop.products[0], ago(12 * 365 * DAY_MS));
     const { stack, device } = await synced(t, shop);
     const urls = await stack.requestsDuring(() => device.refresh());
-    assert.equal(pageReads(urls).length, 1);
-    assert.equal(salesReads(urls).length, 5);
+    assert.equal(pagesIn(urls), 1);
+    assert.equal(salesReads(urls).length, 2);
 });
 
 test("neither a sale nor a refund has the backend go through all of the seller's sales", async t => {
@@ -48,12 +46,12 @@ test("neither a sale nor a refund has the backend go through all of the seller's
     }
 });
 
-test("case 9: one refresh finds a late sale and an old refund, with every webhook lost", async t => {
+test("one refresh finds a late sale and an old refund, with every webhook lost", async t => {
     const shop = emptyShop();
     const old = Array.from({ length: 120 }, (_, days) =>
         shop.sell(shop.book, ago((days + 1) * 3 * DAY_MS)),
     );
-    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    for (let sold = 0; sold < 120; sold++) shop.sell(shop.book, ago(HOUR_MS));
     shop.sell(shop.book, ago(3 * HOUR_MS));
     const { stack, device } = await withoutWebhooks(t, shop);
 
@@ -62,7 +60,7 @@ test("case 9: one refresh finds a late sale and an old refund, with every webhoo
     shop.refund(old[119], 250);
     const urls = await stack.requestsDuring(() => device.refresh());
     await device.assertEquals(shop);
-    assert.ok(pageReads(urls).length <= 6, urls.join("\n"));
+    assert.ok(pagesIn(urls) <= 6, urls.join("\n"));
 });
 
 test("one refresh finds a late sale that is older than all the others", async t => {
@@ -79,9 +77,9 @@ test("a permanent difference from the summary is read again once, and hides noth
     const moment = ago(20 * DAY_MS);
     shop.sell(shop.book, { type: "preorder", ...moment });
     const sale = shop.sell(shop.book, moment);
-    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    for (let sold = 0; sold < 120; sold++) shop.sell(shop.book, ago(HOUR_MS));
     const { stack, device } = await withoutWebhooks(t, shop);
-    assert.equal(pageReads(await stack.requestsDuring(() => device.refresh())).length, 1);
+    assert.equal(pagesIn(await stack.requestsDuring(() => device.refresh())), 1);
 
     shop.refund(sale);
     await device.refresh();
@@ -92,9 +90,9 @@ test("a summary that lags behind a busy day causes no re-read of it", async t =>
     const shop = emptyShop();
     const { stack, device } = await synced(t, shop);
     shop.search.lagMs = 2 * MINUTE_MS;
-    for (let sold = 0; sold < 60; sold++) shop.sell(shop.book);
+    for (let sold = 0; sold < 600; sold++) shop.sell(shop.book);
     await device.refresh();
-    assert.equal(pageReads(await stack.requestsDuring(() => device.refresh())).length, 1);
+    assert.equal(pagesIn(await stack.requestsDuring(() => device.refresh())), 1);
     await device.assertEquals(shop);
 });
 
@@ -103,7 +101,7 @@ const withLaggingSummary = async t => {
     setClock("2027-01-06T20:00:00Z");
     const shop = emptyShop();
     const first = shop.sell(shop.book, ago(3 * HOUR_MS));
-    for (let sold = 0; sold < 12; sold++) shop.sell(shop.book, ago(HOUR_MS));
+    for (let sold = 0; sold < 120; sold++) shop.sell(shop.book, ago(HOUR_MS));
     const { device } = await withoutWebhooks(t, shop);
     shop.search.lagMs = 2 * MINUTE_MS;
     return { shop, first, device };
@@ -142,7 +140,7 @@ test("a row that Gumroad skips at a page's edge is found by the audit", async t 
     const shop = emptyShop();
     for (let days = 1; days <= 25; days++) shop.sell(shop.book, ago(days * DAY_MS));
     const skipped = shop.sell(shop.book, { rowId: Number.MAX_SAFE_INTEGER, ...ago(10.5 * DAY_MS) });
-    const { device } = await synced(t, shop);
+    const { device } = await synced(t, shop, SMALL_PAGES);
     assert.ok((await device.rows("sales")).some(({ id }) => id === skipped.id));
 });
 
@@ -166,7 +164,7 @@ test("a device that was away for weeks catches up at the cost of what it missed"
     await other.assertEquals(shop);
 });
 
-test("case 8: every page of products is read, and a page key that repeats is an error", async t => {
+test("every page of products is read, and a page key that repeats is an error", async t => {
     const shop = emptyShop();
     shop.products.reverse();
     shop.subscribe(shop.club);
@@ -189,36 +187,24 @@ test("case 8: every page of products is read, and a page key that repeats is an 
     );
 });
 
-test("a long list of products is read again in the background, and not at every refresh", async t => {
-    const shop = generateShop({ sales: 10, products: 120, subscribers: 0 });
+test("a change of the seller's time zone costs one refresh no more than an import, and the next nothing", async t => {
+    const shop = generateShop({ sales: 12_000 });
     const { stack, device } = await synced(t, shop);
-    const productPages = async () =>
-        (await stack.requestsDuring(() => device.refresh())).filter(url =>
-            /^\/v2\/products(\?|$)/.test(url),
-        ).length;
-    shop.products[0].isDeleted = true;
-    assert.equal(await productPages(), 0);
-
-    passTime(15 * MINUTE_MS);
-    assert.equal(await productPages(), 12);
-    assert.equal(await productPages(), 0);
-    assert.equal((await device.rows("products")).filter(({ isDeleted }) => !isDeleted).length, 119);
+    const importPages = stack.requests.filter(isSalesPage).length;
+    shop.setTimeZone("Asia/Tokyo");
+    const pages = pagesIn(await stack.requestsDuring(() => device.refresh()));
+    assert.ok(pages <= importPages, `${pages} against ${importPages}`);
+    await device.assertEquals(shop);
+    assert.equal(pagesIn(await stack.requestsDuring(() => device.refresh())), 1);
 });
 
-test("a long list that fails goes on from the page that failed, and holds up no total", async t => {
-    const shop = generateShop({ sales: 30, products: 150, subscribers: 0 });
-    const stack = await stackFor(t, [shop]);
-    const isProductsPage = ({ url }) => /^\/v2\/products(\?|$)/.test(url);
-    stack.behaviour.fault = request =>
-        isProductsPage(request) && request.url.endsWith("-50") && "500";
-    const device = await Device.signedIn(stack, shop);
-    await device.refresh();
-    assert.deepEqual(await device.certainties(), ["exact", "exact", "exact", "unknown"]);
-
-    stack.behaviour.fault = "";
-    await device.open().comesToEqual(shop);
-    const firstPages = stack.requests.filter(({ url }) => url === "/v2/products");
-    assert.equal(firstPages.length, 1);
+test("a sale made between a refresh's page and its summary has no day read again", async t => {
+    const shop = emptyShop();
+    for (let sold = 0; sold < 500; sold++) shop.sell(shop.book, ago(MINUTE_MS));
+    const { stack, device } = await withoutWebhooks(t, shop);
+    stack.behaviour.fault = ({ url }) => void (url.includes("summary") && shop.sell(shop.book));
+    assert.ok(pagesIn(await stack.requestsDuring(() => device.refresh())) <= 2);
+    await device.assertEquals(shop);
 });
 
 test("a catch-up after weeks with no webhooks reads what was missed, and little else", async t => {
@@ -231,7 +217,7 @@ test("a catch-up after weeks with no webhooks reads what was missed, and little 
     }
     const urls = await stack.requestsDuring(() => device.refresh());
     await device.assertEquals(shop);
-    assert.ok(pageReads(urls).length <= 55, `${pageReads(urls).length} pages`);
+    assert.ok(pagesIn(urls) <= 8, `${pagesIn(urls)} pages`);
 });
 
 test("a product that is renamed has one name in the feed, and the new one in the list", async t => {

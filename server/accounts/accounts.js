@@ -1,33 +1,36 @@
-import { mergeRuns } from "../../common/mergeRuns.js";
-import { DAY_MS } from "../days.js";
 import { Refusal } from "../errors.js";
-import { revokeToken } from "../gumroad/oauth.js";
-import { Priority } from "../gumroad/share.js";
-import { Jobs } from "../jobs.js";
+import { Priority } from "../gumroad/rateLimiter.js";
+import { Worker } from "../jobs/worker.js";
 import { finishErasing } from "../ledger/erase.js";
-import { removeWebhooks, webhookUrlOf } from "../sync/webhooks.js";
+import { revoke } from "./revocations.js";
 
-const RETRY_REVOKING_FOR_MS = 7 * DAY_MS;
+const UPKEEP = { name: "Upkeep" };
+const ALLOW_LIST = { name: "Checking who may sign in" };
+const ERASURE = { name: "Erasing a ledger" };
+const REVOCATIONS = { name: "Listing ended sessions" };
+const REVOCATION = { name: "Revoking a token" };
 
 /** Sellers from sign-in to erasure. */
 export class Accounts {
-    #stoppings = new Set();
+    #parts;
+    #worker;
+    #stop = new AbortController();
+    // For each seller whose sync is stopping, by their webhook secret.
+    #stoppings = new Map();
 
-    constructor({ db, vault, sessions, admission, syncs, transport, settings, log }) {
-        Object.assign(this, { db, vault, sessions, admission, syncs, transport, settings, log });
-        this.jobs = new Jobs(log);
+    constructor({ db, vault, sessions, admission, sellers, transport, settings, timings, log }) {
+        this.#parts = { db, vault, sessions, admission, sellers, settings, log };
+        const send = request => transport.send(request);
+        this.#worker = new Worker({ send, retry: timings.jobRetry, log });
         sessions.on("ended", (session, ending) => this.#afterSessionEnded(session, ending));
     }
 
-    #sender(options) {
-        return request => this.transport.send({ ...options, ...request });
-    }
-
     async signIn(grant) {
-        const token = await this.admission.tokenFor(grant);
-        const seller = await this.admission.sellerOf(token).catch(async error => {
-            await this.db("revocations").insert({
-                gumroadToken: this.vault.seal(token),
+        const { db, vault, sessions, admission, sellers, log } = this.#parts;
+        const token = await admission.tokenFor(grant);
+        const seller = await admission.sellerOf(token).catch(async error => {
+            await db("revocations").insert({
+                gumroadToken: vault.seal(token),
                 endedAt: Date.now(),
             });
             this.#cleanUp();
@@ -35,78 +38,68 @@ export class Accounts {
                 ? new Refusal(400, "sign_in_refused", error.message)
                 : error;
         });
-        const { accessToken, sellerId } = await this.sessions.begin(seller, token);
-        this.log.info({ seller: seller.gumroadId }, "Signed in");
-        (await this.syncs.of(sellerId)).webhooks.run();
+        const { accessToken, ...session } = await sessions.begin(seller, token);
+        admission.noteValid(session);
+        log.info({ seller: seller.gumroadId }, "Signed in");
+        (await sellers.of(session.sellerId)).sync.ensureWebhooks(Priority.BULK);
         return { accessToken, sellerId: seller.gumroadId, sellerName: seller.name };
     }
 
-    #afterSessionEnded({ sellerId, gumroadId }, { isLast, isRevoked }) {
-        this.log.info(
-            { seller: gumroadId },
-            `Session ended${isRevoked ? " by Gumroad" : ""}${isLast ? "; erasing the ledger" : ""}`,
-        );
-        if (isLast) {
-            const stopping = this.syncs
-                .stopOf(sellerId)
-                .finally(() => this.#stoppings.delete(stopping));
-            this.#stoppings.add(stopping);
-        }
-        this.#cleanUp();
-    }
-
-    #cleanUp() {
-        this.jobs.start("Erasing a ledger", this.#erase());
-        this.jobs.start("Revoking a token", this.#revokeEnded());
-    }
-
-    #erase = mergeRuns(() => finishErasing(this.db, this.jobs.signal));
-
-    /** What fails here stays queued, so a sign-out during an outage still reaches Gumroad. */
-    #revokeEnded = mergeRuns(async () => {
-        await this.db("revocations")
-            .where("endedAt", "<", Date.now() - RETRY_REVOKING_FOR_MS)
-            .delete();
-        const ended = await this.db("revocations");
-        // A webhook that is still being added must land before the list is read.
-        await Promise.allSettled(this.#stoppings);
-        const options = { owner: "sign-outs", priority: Priority.BACKGROUND };
-        for (const { id, gumroadToken, hookSecret } of ended) {
-            const token = this.vault.open(gumroadToken);
-            if (hookSecret) {
-                await removeWebhooks(
-                    this.#sender({ ...options, token }),
-                    webhookUrlOf(this.settings, this.vault.open(hookSecret)),
-                ).catch(error => {
-                    if (error.isRetryable || !error.kind) throw error;
-                });
-            }
-            await revokeToken(this.#sender(options), this.settings, token);
-            await this.db("revocations").where({ id }).delete();
-        }
-    });
-
     /** Starts whatever has fallen due. */
     keepUp() {
-        const keepUp = async () => {
-            await this.sessions.endUnused();
+        const { sessions, admission, sellers } = this.#parts;
+        this.#worker.run(UPKEEP, {}, async () => {
+            await sessions.endUnused();
             this.#cleanUp();
-            await this.syncs.startWhatIsDue();
-        };
-        this.jobs.start("Upkeep", keepUp());
-        this.jobs.start("Checking who may sign in", this.admission.endUnwelcome());
+            await sellers.startWhatIsDue();
+        });
+        this.#worker.run(ALLOW_LIST, {}, () => admission.endUnwelcome());
     }
 
     /** Resolves when no background work is running. Failed work may still be waiting to be tried again. */
     async idle() {
         for (;;) {
-            const busy = [this, ...(await this.syncs.running())].find(({ jobs }) => !jobs.isIdle);
+            const workers = [this.#worker, ...(await this.#parts.sellers.workers())];
+            const busy = workers.find(worker => !worker.isIdle);
             if (!busy) return;
-            await busy.jobs.idle();
+            await busy.settled();
         }
     }
 
     async stop() {
-        await Promise.all([this.jobs.stop(), this.syncs.stopAll(), ...this.#stoppings]);
+        this.#stop.abort();
+        const { sellers } = this.#parts;
+        await Promise.all([this.#worker.stop(), sellers.stopAll(), ...this.#stoppings.values()]);
+    }
+
+    #afterSessionEnded({ sellerId, gumroadId }, { isLast, isRevoked, hookSecret }) {
+        const { sellers, log } = this.#parts;
+        log.info(
+            { seller: gumroadId },
+            `Session ended${isRevoked ? " by Gumroad" : ""}${isLast ? "; erasing the ledger" : ""}`,
+        );
+        if (isLast) {
+            const stopping = sellers
+                .stop(sellerId)
+                .finally(() => this.#stoppings.delete(hookSecret));
+            this.#stoppings.set(hookSecret, stopping);
+        }
+        this.#cleanUp();
+    }
+
+    #cleanUp() {
+        const { db, vault, settings } = this.#parts;
+        const worker = this.#worker;
+        worker.run(ERASURE, {}, () => finishErasing(db, this.#stop.signal));
+        worker.run(REVOCATIONS, {}, async () => {
+            for (const revocation of await db("revocations")) {
+                if (worker.has(REVOCATION, revocation.id)) continue;
+                worker.run(REVOCATION, { id: revocation.id }, async ({ send }) => {
+                    // A webhook that is still being added must land before the list is read.
+                    await this.#stoppings.get(revocation.hookSecret);
+                    await revoke({ db, vault, settings }, send, revocation);
+                });
+            }
+        });
     }
 }

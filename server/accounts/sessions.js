@@ -1,5 +1,6 @@
 import { EventEmitter } from "node:events";
 import { DAY_MS, hasPassed } from "../days.js";
+import { inTransaction } from "../db/database.js";
 import { sessionEnded } from "../errors.js";
 import { beginErasing } from "../ledger/erase.js";
 import { hashOf, randomToken } from "./secrets.js";
@@ -9,7 +10,7 @@ const UNCLAIMED_LIFE_MS = 10 * 60_000;
 const TOUCH_EVERY_MS = 60 * 60_000;
 
 /**
- * The sessions on record. Emits "ended" with the session, `isLast` and `isRevoked`,
+ * The sessions on record. Emits "ended" with the session, `isLast`, `isRevoked` and the last one's `hookSecret`,
  * and `changed ${tokenHash}` for the requests that one session has waiting.
  *
  * Revoking the app on Gumroad kills all of a seller's tokens, and nobody is told. So a new sign-in,
@@ -26,7 +27,7 @@ export class Sessions extends EventEmitter {
         const accessToken = randomToken();
         const hookSecret = randomToken();
         const now = Date.now();
-        const sellerId = await this.db.transaction(async trx => {
+        const sellerId = await inTransaction(this.db, async trx => {
             const [{ id }] = await trx("sellers")
                 .insert({
                     gumroadId,
@@ -49,7 +50,7 @@ export class Sessions extends EventEmitter {
             });
             return id;
         });
-        return { accessToken, sellerId };
+        return { accessToken, tokenHash: hashOf(accessToken), sellerId };
     }
 
     #all() {
@@ -96,7 +97,7 @@ export class Sessions extends EventEmitter {
     /** Drops the session, and with the last one the ledger. What Gumroad must be told is queued. */
     async end(session, { isRevoked = false } = {}) {
         const { tokenHash, sellerId, gumroadToken } = session;
-        const ending = await this.db.transaction(async trx => {
+        const ending = await inTransaction(this.db, async trx => {
             if (!(await trx("sessions").where({ tokenHash }).delete())) return null;
             const isLast = !(await trx("sessions").where({ sellerId }).first());
             const [seller] = isLast ? await trx("sellers").where({ id: sellerId }) : [];
@@ -107,7 +108,7 @@ export class Sessions extends EventEmitter {
                 hookSecret: seller?.hookSecret,
                 endedAt: Date.now(),
             });
-            return { isLast };
+            return { isLast, hookSecret: seller?.hookSecret };
         });
         if (!ending) return;
         this.noteChanged({ tokenHash });

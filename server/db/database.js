@@ -54,7 +54,7 @@ export const openDatabase = async dataDir => {
         },
     });
     try {
-        // The budget and the change numbers assume one server, so a second one is locked out.
+        // The rate limiter and the change numbers assume one server, so a second one is locked out.
         await db.raw("PRAGMA busy_timeout = 200");
         await db.raw("PRAGMA locking_mode = EXCLUSIVE");
         await db.raw("PRAGMA journal_mode = WAL");
@@ -68,6 +68,17 @@ export const openDatabase = async dataDir => {
     return db;
 };
 
+/**
+ * Runs `work` in a transaction. On a full disk SQLite rolls back by itself, so knex's own rollback fails,
+ * and knex would report that in place of the cause.
+ */
+export const inTransaction = (db, work) => {
+    let cause;
+    return db
+        .transaction(trx => work(trx).catch(error => Promise.reject((cause = error))))
+        .catch(error => Promise.reject(cause ?? error));
+};
+
 export const isStorageError = error => /^SQLITE_(?!CONSTRAINT|ERROR)/.test(error.code);
 
 /** Rejects if the database cannot be written to, as on a full disk. */
@@ -79,10 +90,10 @@ export const highestIn = async (queries, column) => {
     return Math.max(...rows.map(({ highest }) => highest ?? 0));
 };
 
-export const lastReadNoIn = db => {
+export const lastReadSequenceIn = db => {
     const tables = ["sales", "unreadableSales", "products", "subscribers"];
     return highestIn(
         tables.map(table => db(table)),
-        "readNo",
+        "readSequence",
     );
 };

@@ -1,7 +1,5 @@
 import { z } from "zod";
-import { id, optionalText, pageOf, readableRows, recurrence, seconds } from "./replies.js";
-
-export const SUBSCRIBERS_PER_PAGE = 100;
+import { id, optionalText, pageOf, readableRows, recurrence, seconds, text } from "./replies.js";
 
 // For each of Gumroad's statuses, the API's `status`, and the finer `state` that MRR is explained by.
 const STATUSES = new Map([
@@ -16,9 +14,9 @@ const STATUSES = new Map([
 const UNKNOWN_STATUS = { status: "other", state: "unknown" };
 
 const tierRow = z.object({
-    name: z.string(),
+    name: text,
     is_pay_what_you_want: z.boolean().catch(false),
-    recurrence_prices: z.record(z.string(), z.object({ price_cents: z.number() })).nullish(),
+    recurrence_prices: z.record(text, z.object({ price_cents: z.number() })).nullish(),
 });
 
 const tierPricesOf = variants =>
@@ -53,7 +51,7 @@ const productRow = z
         sales_usd_cents: z.number(),
         is_tiered_membership: z.boolean().catch(false),
         subscription_duration: optionalText,
-        recurrences: z.array(z.string()).nullable().catch(null),
+        recurrences: z.array(text).nullable().catch(null),
         variants: z.array(z.object({ options: z.array(tierRow) })).catch([]),
     })
     .transform(row => {
@@ -102,16 +100,18 @@ const subscriberRow = z
     }));
 
 const getPage = async (send, request, name, schema) => {
-    const { json, readNo } = await send(request);
+    const { json, readSequence } = await send(request);
     // A product that was deleted a moment ago has no subscribers left to list.
     const isGone = name === "subscribers" && /product was not found/.test(json.message);
     const { rows, nextKey } = isGone ? { rows: [], nextKey: null } : pageOf(json, name);
-    return { ...readableRows(schema, rows), nextKey, readNo };
+    return { ...readableRows(schema, rows), nextKey, readSequence };
 };
 
 const getOne = async (send, name, rowId, schema) => {
-    const { json, readNo } = await send({ path: `/v2/${name}s/${encodeURIComponent(rowId)}` });
-    return { ...readableRows(schema, json[name] ? [json[name]] : []), readNo };
+    const { json, readSequence } = await send({
+        path: `/v2/${name}s/${encodeURIComponent(rowId)}`,
+    });
+    return { ...readableRows(schema, json[name] ? [json[name]] : []), readSequence };
 };
 
 export const getProductsPage = (send, key) =>

@@ -14,8 +14,12 @@ export class GumroadError extends Error {
 
 export const throttled = () => new GumroadError("throttled", "Gumroad is limiting requests.");
 
-/** The request was never sent: its turn in the budget did not come in time. */
-export class KeptWaiting extends Error {
+/** What `read` resolves with, or null if Gumroad fails it. For what the caller can do without. */
+export const unlessGumroadFails = read =>
+    read.catch(error => (error instanceof GumroadError ? null : Promise.reject(error)));
+
+/** The request was never sent: its caller gave up before the rate limiter had room for it. */
+export class RequestCancelled extends Error {
     constructor() {
         super("Gumroad's request limit is used up for the moment.");
     }

@@ -10,8 +10,22 @@ export const seconds = z.iso
     .datetime({ offset: true })
     .transform(iso => Math.floor(Date.parse(iso) / 1000));
 
+// Gumroad's own columns hold 255 characters. A longer text would be copied into every row that names it.
+const LONGEST_TEXT = 255;
+
+export const cutText = whole => whole.slice(0, LONGEST_TEXT).toWellFormed();
+
+export const text = z.string().transform(cutText);
+
 /** Text that Gumroad may omit, null or leave empty. */
-export const optionalText = z.string().trim().min(1).nullable().default(null).catch(null);
+export const optionalText = z
+    .string()
+    .trim()
+    .min(1)
+    .transform(cutText)
+    .nullable()
+    .default(null)
+    .catch(null);
 
 export const expect = (schema, value, subject) => {
     const { success, data } = schema.safeParse(value);

@@ -2,9 +2,8 @@ import { z } from "zod";
 import { nowInSeconds, utcDayOf } from "../days.js";
 import { amountIn, foreignPriceIn } from "./currencies.js";
 import { productCurrenciesFor, refundedCentsOf } from "./refunds.js";
-import { id, optionalText, pageOf, recurrence, seconds } from "./replies.js";
+import { cutText, id, optionalText, pageOf, recurrence, seconds, text } from "./replies.js";
 
-export const SALES_PER_PAGE = 10;
 // Gumroad opened in 2011.
 export const FIRST_DAY = "2011-01-01";
 
@@ -31,9 +30,9 @@ const saleRow = z.object({
     free_trial_ends_on: optionalText,
     subscription_id: optionalText,
     subscription_duration: recurrence.nullable().catch(null),
-    order_id: z.union([z.int(), z.string()]).transform(String).nullable().catch(null),
+    order_id: z.union([z.int(), text]).transform(String).nullable().catch(null),
     quantity: z.int().positive().catch(1),
-    variants: z.record(z.string(), z.string()).catch({}),
+    variants: z.record(z.string(), text).catch({}),
     daystamp: optionalText,
     formatted_total_price: optionalText,
     amount_refundable_in_currency: optionalText,
@@ -81,7 +80,7 @@ const saleOf = (row, productCurrency) => {
         seenAt: row.subscription_id && nowInSeconds(),
         orderId: row.order_id,
         productName: row.product_name ?? "Unnamed product",
-        variant: options.filter(name => name !== DEFAULT_TIER).join(", ") || null,
+        variant: cutText(options.filter(name => name !== DEFAULT_TIER).join(", ")) || null,
         isRecurringCharge: row.recurring_charge,
         // Only the device keeps this. The ledger has no column for any of it.
         buyer: {
@@ -94,8 +93,9 @@ const saleOf = (row, productCurrency) => {
 
 const isShadow = row => row.is_bundle_product_purchase || row.is_gift_receiver_purchase;
 
+/** `seenIds`, `newestAt` and `oldestAt` are of all the rows, those that are skipped or unreadable too. */
 const salesOf = async (send, rows, newerThanAll) => {
-    const page = { sales: [], unreadable: [], seenIds: [], oldestAt: newerThanAll };
+    const page = { sales: [], unreadable: [], seenIds: [], skippedIds: [], oldestAt: newerThanAll };
     const parsed = rows.map(raw => saleRow.safeParse(raw).data);
     const currencies = await productCurrenciesFor(send, parsed.filter(Boolean));
     for (const [place, raw] of rows.entries()) {
@@ -103,34 +103,40 @@ const salesOf = async (send, rows, newerThanAll) => {
         const rowId = id.safeParse(raw?.id).data;
         // A row with no time of its own is no newer than the one before it.
         page.oldestAt = seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
+        page.newestAt ??= page.oldestAt;
         page.seenIds.push(rowId);
         if (!row) {
             page.unreadable.push({ id: rowId ?? `at ${page.oldestAt}`, createdAt: page.oldestAt });
             continue;
         }
         page.utcOffset ??= utcOffsetOf(row);
-        if (!isShadow(row)) page.sales.push(saleOf(row, currencies.get(row.product_id)));
+        if (isShadow(row)) page.skippedIds.push(row.id);
+        else page.sales.push(saleOf(row, currencies.get(row.product_id)));
     }
     return page;
 };
 
 /** `after` is the first UTC day included, and `before` the first left out. */
-export const getSalesPage = async (send, { after, before, productId, orderId, key, reachedAt }) => {
-    const { json, readNo } = await send({
+export const getSalesPage = async (send, { after, before, orderId, key, reachedAt }) => {
+    const { json, readSequence } = await send({
         path: "/v2/sales",
-        query: { after, before, product_id: productId, order_id: orderId, page_key: key },
+        query: { after, before, order_id: orderId, page_key: key },
     });
     const { rows, nextKey } = pageOf(json, "sales");
     const now = nowInSeconds();
-    return { ...(await salesOf(send, rows, Math.min(reachedAt ?? now, now))), nextKey, readNo };
+    return {
+        ...(await salesOf(send, rows, Math.min(reachedAt ?? now, now))),
+        nextKey,
+        readSequence,
+    };
 };
 
 /** Gumroad answers by id for rows that it does not list, so this alone never proves a sale. */
 export const getSale = async (send, saleId, sellerBuyerId) => {
-    const { json, readNo } = await send({ path: `/v2/sales/${encodeURIComponent(saleId)}` });
+    const { json, readSequence } = await send({ path: `/v2/sales/${encodeURIComponent(saleId)}` });
     return {
         ...(await salesOf(send, json.sale ? [json.sale] : [], nowInSeconds())),
         isOwnPurchase: Boolean(sellerBuyerId) && json.sale?.purchaser_id === sellerBuyerId,
-        readNo,
+        readSequence,
     };
 };

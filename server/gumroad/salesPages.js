@@ -6,19 +6,19 @@ const NARROWING = 4;
 
 /**
  * Pages through a range, newest first: the UTC days from `after` up to `before`, from the page
- * `key`. Each page has `rest`, the range that is left after it, or null.
+ * `key`, and down to the time `untilAt`. Each page has `rest`, the range that is left after it, or null.
  * Where Gumroad refuses a query as too wide, the range is read in narrower windows.
  */
 export async function* salesPages(
     send,
-    { after = FIRST_DAY, before = null, key = null, ...filter },
+    { after = FIRST_DAY, before = null, key = null, untilAt = null },
 ) {
     let rest = { after, before, key };
     let windowDays = Infinity;
     while (rest) {
         const top = rest.before ?? daysFromToday(1);
         const from = daysBetween(after, top) > windowDays ? addDays(top, -windowDays) : after;
-        const query = { ...filter, after: from, before: rest.before };
+        const query = { after: from, before: rest.before };
         try {
             const readPage = next => getSalesPage(send, { ...query, key: next });
             for await (const page of pagesFrom(rest.key, readPage)) {
@@ -32,7 +32,9 @@ export async function* salesPages(
                 } else {
                     rest = from > after ? { after, before: from, key: null } : null;
                 }
+                if (page.oldestAt < untilAt) rest = null;
                 yield { ...page, rest };
+                if (!rest) return;
             }
         } catch (error) {
             const refusedDays = daysBetween(from, rest.before ?? top);

@@ -1,9 +1,7 @@
 import { z } from "zod";
-import { addDays } from "../days.js";
-import { allEnded } from "../jobs.js";
-import { expect, id } from "./replies.js";
-
-export const SUMMARY_SPAN_DAYS = 366;
+import { daysFromToday, nowInSeconds } from "../days.js";
+import { expect } from "./replies.js";
+import { FIRST_DAY } from "./sales.js";
 
 const breakdownOf = key =>
     z.array(
@@ -15,36 +13,35 @@ const breakdownOf = key =>
                 gross_cents: z.number(),
                 refunded_cents: z.number(),
             })
-            .transform(row => ({
-                id: row.key,
-                units: row.units,
-                refundedUnits: row.refunded_units,
-                grossCents: Math.round(row.gross_cents),
-                refundedCents: Math.round(row.refunded_cents),
-            })),
+            .transform(row => [
+                row.key,
+                {
+                    units: row.units,
+                    refundedUnits: row.refunded_units,
+                    grossCents: Math.round(row.gross_cents),
+                    refundedCents: Math.round(row.refunded_cents),
+                },
+            ]),
     );
 
-const BREAKDOWNS = { day: breakdownOf(z.iso.date()), product: breakdownOf(id) };
-
-const getYear = async (send, query) => {
-    const { json } = await send({ path: "/v2/sales/summary", query });
-    // Where the summary is not deployed, Gumroad takes its path for the id of a sale.
-    if (json.success === false) return null;
-    return expect(BREAKDOWNS[query.group_by], json.breakdown, "summary");
+const BREAKDOWNS = {
+    day: breakdownOf(z.iso.date()),
+    hour: breakdownOf(z.iso.datetime({ local: true, precision: -1 })),
 };
 
 /**
- * Gumroad's own sums over the seller's days `from` to `to`, both included, with a row for each
- * "day" or "product" in each year. Null where Gumroad has no summary.
+ * Gumroad's own `sums` over the seller's days `from` to `to`, both included, as a map from each "day"
+ * or "hour" in the seller's time zone. It gives hours for a week at most. Null where it has no summary.
  */
-export const getSummary = async (send, { from, to, groupBy = "day" }) => {
-    const reads = [];
-    for (let last = to; last >= from; last = addDays(last, -SUMMARY_SPAN_DAYS)) {
-        const first = addDays(last, 1 - SUMMARY_SPAN_DAYS);
-        reads.push(
-            getYear(send, { from: first > from ? first : from, to: last, group_by: groupBy }),
-        );
-    }
-    const years = await allEnded(reads);
-    return years.includes(null) ? null : years.flat();
+export const getSummary = async (
+    send,
+    // The seller's own date can be a day ahead of UTC.
+    { from = FIRST_DAY, to = daysFromToday(1), groupBy = "day" } = {},
+) => {
+    const readAt = nowInSeconds();
+    const query = { from, to, group_by: groupBy };
+    const { json } = await send({ path: "/v2/sales/summary", query });
+    // Where the summary is not deployed, Gumroad takes its path for the id of a sale.
+    if (json.success === false) return null;
+    return { sums: new Map(expect(BREAKDOWNS[groupBy], json.breakdown, "summary")), readAt };
 };

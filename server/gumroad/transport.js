@@ -1,14 +1,13 @@
 import { setMaxListeners } from "node:events";
 import { Readable } from "node:stream";
 import getStream, { MaxBufferError } from "get-stream";
-import pRetry from "p-retry";
+import pRetry, { AbortError } from "p-retry";
 import { parseJson } from "../../common/json.js";
-import { Budget } from "./budget.js";
 import { GumroadError, throttled } from "./errors.js";
-import { Priority } from "./share.js";
+import { RateLimiter } from "./rateLimiter.js";
 
 const RESENDS = 3;
-// Far above the largest real reply, which is an unpaged list of products.
+// Far above the largest real reply, which is a page of sales or a summary of all history.
 const LARGEST_REPLY_CHARACTERS = 16 * 2 ** 20;
 const BAD_GRANTS = new Set(["invalid_grant", "invalid_request"]);
 
@@ -34,36 +33,42 @@ const failureOf = ({ status, headers }, text, json) => {
     return isAnswer ? null : new GumroadError("unexpected", `Gumroad answered ${status}.`);
 };
 
-/** Sends every request to Gumroad: within the budget, with a timeout, and again after a brief fault. */
+/** Sends every request to Gumroad: within its rate limits, with a timeout, and again after a brief fault. */
 export class Transport {
     #stop = new AbortController();
+    #limiter;
 
-    constructor({ apiUrl, requestsPerMinute, timings, lastReadNo }) {
-        Object.assign(this, { apiUrl, timings, lastReadNo });
-        this.budget = new Budget(requestsPerMinute, timings.firstThrottleMs);
+    constructor({ apiUrl, requestsPerMinute, timings, lastReadSequence }) {
+        Object.assign(this, { apiUrl, timings, lastReadSequence });
+        this.#limiter = new RateLimiter(requestsPerMinute, timings.rateLimitSecondMs);
         setMaxListeners(0, this.#stop.signal);
     }
 
     /** Reads are numbered as they begin, so that a slow reply never overwrites a newer one. */
-    nextReadNo() {
-        return ++this.lastReadNo;
+    nextReadSequence() {
+        return ++this.lastReadSequence;
+    }
+
+    delayMsFor(owner, priority) {
+        return this.#limiter.delayMsFor(owner, priority);
     }
 
     /**
-     * Resolves with `{ json, readNo }`. `signal` ends the wait for the budget, not a request in flight.
+     * Resolves with `{ json, readSequence }`. `signal` ends the wait for the rate limiter, not a request in flight.
      * `isRepeatable: false` is for a call that takes effect each time it arrives.
      */
     async send({ owner, priority, signal = this.#stop.signal, isRepeatable = true, ...request }) {
-        await this.budget.take({ owner, priority, signal });
+        const acquire = () => this.#limiter.acquire({ owner, priority, signal });
+        let failure;
+        await acquire();
         return pRetry(
-            async attempt => {
-                // A resend goes first, so that a real outage is soon known for one.
-                if (attempt > 1) {
-                    await this.budget.take({ owner, priority: Priority.WATCHED, signal });
-                }
-                return this.#sendOnce(request);
+            async () => {
+                // If there is no room to send it again, what went wrong is still the failure itself.
+                if (failure) await acquire().catch(() => Promise.reject(new AbortError(failure)));
+                return this.#sendOnce(owner, request);
             },
             {
+                onFailedAttempt: ({ error }) => (failure = error),
                 retries: isRepeatable ? RESENDS : 0,
                 minTimeout: this.timings.firstResendMs,
                 maxRetryTime: this.timings.resendWindowMs,
@@ -111,20 +116,20 @@ export class Transport {
         }
     }
 
-    async #sendOnce(request) {
-        const readNo = this.nextReadNo();
+    async #sendOnce(owner, request) {
+        const readSequence = this.nextReadSequence();
         const { response, text } = await this.#fetch(request);
         const json = parseJson(text);
         if (response.status === 429) {
-            this.budget.throttle(Number(response.headers.get("retry-after")));
+            this.#limiter.pause(owner, Number(response.headers.get("retry-after")) || 0);
         }
         const failure = failureOf(response, text, json);
         if (failure) throw failure;
-        this.budget.noteSuccess();
-        return { json, readNo };
+        return { json, readSequence };
     }
 
     close() {
         this.#stop.abort();
+        this.#limiter.close();
     }
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { id, optionalText, pageOf, readableRows } from "./replies.js";
 
 const PATH = "/v2/resource_subscriptions";
-const MONEY_EVENTS = ["refund", "dispute", "dispute_won"];
+const REFUND_EVENTS = ["refund", "dispute", "dispute_won"];
 const SUBSCRIPTION_EVENTS = [
     "cancellation",
     "subscription_updated",
@@ -10,13 +10,13 @@ const SUBSCRIPTION_EVENTS = [
     "subscription_restarted",
 ];
 
-export const WEBHOOK_EVENTS = ["sale", ...MONEY_EVENTS, ...SUBSCRIPTION_EVENTS];
+export const WEBHOOK_EVENTS = ["sale", ...REFUND_EVENTS, ...SUBSCRIPTION_EVENTS];
 
 const hookRow = z
     .object({ id, post_url: z.string() })
     .transform(row => ({ id: row.id, url: row.post_url }));
 
-const hintedId = z
+const namedId = z
     .string()
     .regex(/^[\w=-]{1,200}$/)
     .nullable()
@@ -25,8 +25,8 @@ const hintedId = z
 // A checkout's custom fields can overwrite any key, so no value here is required or believed.
 const ping = z.object({
     resource_name: optionalText,
-    sale_id: hintedId,
-    subscription_id: hintedId,
+    sale_id: namedId,
+    subscription_id: namedId,
     order_number: z
         .string()
         .regex(/^\d{1,20}$/)
@@ -36,14 +36,14 @@ const ping = z.object({
 });
 
 /** What a webhook suggests reading. Its amounts and buyer data go no further than this. */
-export const hintOf = body => {
+export const webhookEventOf = body => {
     const form = ping.parse({ ...body });
     if (SUBSCRIPTION_EVENTS.includes(form.resource_name)) {
-        return { subject: "subscription", id: form.subscription_id };
+        return { topic: "subscription", id: form.subscription_id };
     }
-    const subject = MONEY_EVENTS.includes(form.resource_name) ? "money" : "sale";
+    const topic = REFUND_EVENTS.includes(form.resource_name) ? "refund" : "sale";
     return {
-        subject: form.test === "true" ? "test" : subject,
+        topic: form.test === "true" ? "test" : topic,
         id: form.sale_id,
         orderId: form.order_number,
     };

@@ -5,7 +5,7 @@ import Fastify from "fastify";
 import { z } from "zod";
 import { checkWritable, isStorageError } from "../db/database.js";
 import { badRequest, Refusal } from "../errors.js";
-import { GumroadError, KeptWaiting } from "../gumroad/errors.js";
+import { GumroadError, RequestCancelled } from "../gumroad/errors.js";
 import { sellerRoutes } from "./sellerRoutes.js";
 import { signInRoutes } from "./signInRoutes.js";
 import { SECURITY_HEADERS, webApp } from "./webApp.js";
@@ -23,7 +23,7 @@ const storageFailing = () =>
 
 const refusalFor = error => {
     if (error instanceof Refusal) return error;
-    if (error instanceof KeptWaiting || error.kind === "throttled") {
+    if (error instanceof RequestCancelled || error.kind === "throttled") {
         return new Refusal(429, "gumroad_busy", error.message);
     }
     if (error.kind === "badGrant") return new Refusal(400, "sign_in_refused", error.message);
@@ -96,7 +96,7 @@ export const addRoutes = (app, parts) => {
         api.get("/health", async () => {
             await checkWritable(parts.db);
             // A disk can have room for that one page, and none for a seller's sales.
-            if (await parts.syncs.hasStorageProblem()) throw storageFailing();
+            if (await parts.sellers.hasStorageProblem()) throw storageFailing();
             return { status: "ready" };
         });
         api.register(signInRoutes, parts);

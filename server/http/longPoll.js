@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { endsWithin } from "../jobs.js";
+import { endsWithin } from "../promises.js";
 
 // During an import, pages that land this close together reach an app in one reply.
 const IMPORT_BATCH_MS = 150;
@@ -20,31 +20,31 @@ const firstOf = async (events, until) => {
 
 /**
  * Holds a request for changes until there is something to answer it with: with `wait`, any change
- * after `number`, another problem or an alert; with `refresh`, the end of that refresh.
+ * after `number`, another problem or an alert; with `refreshed`, that promise.
  */
 export const holdRequest = async (
-    { sync, sessions, mailboxes, timings },
+    { seller, sessions, mailboxes, timings },
     { session, query, raw },
-    { number, refresh },
+    { number, refreshed },
 ) => {
-    const { ledger, feed, tasks } = sync;
+    const { ledger, feed, worker } = seller;
     const seenKey = query.problemKey ?? feed.problemKey;
     const hasNews = () =>
         query.wait &&
         (ledger.lastChange > number ||
             feed.problemKey !== seenKey ||
             mailboxes.has(session.pushToken));
-    if (hasNews() || !(query.wait || refresh)) return;
+    if (hasNews() || !(query.wait || refreshed)) return;
     const events = [
         [ledger.events, "change", hasNews],
-        [tasks, "problem", hasNews],
+        [worker, "problem", hasNews],
         [mailboxes.events, `alert ${session.pushToken}`, hasNews],
         [sessions, `changed ${session.tokenHash}`],
         [raw.socket, "close"],
     ];
     await firstOf(events, heard =>
-        refresh
-            ? endsWithin(timings.answerWithinMs, Promise.race([heard, refresh.ended]))
+        refreshed
+            ? endsWithin(timings.answerWithinMs, Promise.race([heard, refreshed]))
             : endsWithin(timings.longPollMs, heard),
     );
     if (!ledger.isImported) await sleep(IMPORT_BATCH_MS);

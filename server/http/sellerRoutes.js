@@ -1,9 +1,7 @@
 import { z } from "zod";
 import { sessionEnded } from "../errors.js";
-import { Priority } from "../gumroad/share.js";
-import { endsWithin } from "../jobs.js";
-import { LONGEST_CURSOR } from "../sync/cursor.js";
-import { readOneSale } from "../sync/oneSale.js";
+import { LONGEST_CURSOR } from "../feed/cursor.js";
+import { endsWithin } from "../promises.js";
 import { holdRequest } from "./longPoll.js";
 
 const saleId = z.string().min(1).max(200);
@@ -13,7 +11,7 @@ const since = z
     .optional();
 const flag = z.stringbool().default(false);
 
-const WALK = {
+const SALES = {
     querystring: z.object({
         cursor: z.string().max(LONGEST_CURSOR).optional(),
         from: saleId.optional(),
@@ -21,6 +19,7 @@ const WALK = {
         spare: flag,
     }),
 };
+const ONE_SALE = { params: z.object({ id: saleId }) };
 const CHANGES = {
     querystring: z.object({
         since,
@@ -36,7 +35,7 @@ const PUSH = { body: z.object({ token: z.string().min(1).max(4096) }) };
 /** Every route here acts for the seller whose session the bearer token names, and for no other. */
 export const sellerRoutes = async (
     app,
-    { sessions, admission, syncs, relay, mailboxes, timings },
+    { sessions, admission, sellers, relay, mailboxes, timings },
 ) => {
     const tokenOf = ({ headers }) => headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     app.decorateRequest("session", null);
@@ -44,61 +43,56 @@ export const sellerRoutes = async (
         request.session = await sessions.require(tokenOf(request));
     });
 
-    const check = async session => {
-        if (!(await admission.mayGoOn(session))) throw sessionEnded();
+    /** Whether Gumroad has lately answered the session's token. Rejects if the session has ended. */
+    const validate = async (session, options) => {
+        const verdict = await admission.validateSession(session, options);
+        if (verdict === "ended") throw sessionEnded();
+        return verdict === "valid";
     };
 
     /** A route that sends the seller's data. A session that ends while it works is sent none. */
-    const dataRoute = (path, schema, read) =>
+    const dataRouteOf = options => (path, schema, read) =>
         app.get(path, { schema }, async request => {
-            await check(request.session);
-            const sync = await syncs.of(request.session.sellerId);
-            return read(sync, request).finally(async () =>
-                check(await sessions.require(tokenOf(request))),
+            const isValid = await validate(request.session, options);
+            const seller = await sellers.of(request.session.sellerId);
+            return read(seller, request, isValid).finally(async () =>
+                validate(await sessions.require(tokenOf(request)), options),
             );
         });
+    // The ledger is served while Gumroad is down, but buyers go only to a session that it has vouched for.
+    const buyersRoute = dataRouteOf({ allowUnknown: false });
+    const ledgerRoute = dataRouteOf({ allowUnknown: true });
 
-    dataRoute("/sales", WALK, (sync, { query }) => sync.walks.next(query));
+    buyersRoute("/sales", SALES, ({ pager }, { query }) => pager.readPage(query));
 
-    dataRoute("/sales/:id", { params: z.object({ id: saleId }) }, (sync, { params }) => {
-        const send = sync.gumroad.sender(
-            Priority.WATCHED,
-            AbortSignal.timeout(timings.resendWindowMs),
-        );
-        return readOneSale(sync, send, params.id);
-    });
+    buyersRoute("/sales/:id", ONE_SALE, ({ pager }, { params }) => pager.readOne(params.id));
 
-    dataRoute("/sales/changes", CHANGES, async (sync, request) => {
+    ledgerRoute("/sales/changes", CHANGES, async (seller, request, isValid) => {
+        const { ledger, sync, feed } = seller;
         const { query, session } = request;
-        const number = query.since
-            ? await sync.ledger.numberOf(query.since)
-            : sync.ledger.lastChange;
+        const number = query.since ? await ledger.numberOf(query.since) : ledger.lastChange;
         if (query.audit === "start") sync.refresh();
-        if (query.wait) sync.pollIfDue(syncs.openApps.slowdownWith(session.sellerId));
+        if (query.wait) sync.pollIfDue();
         const refresh = query.audit && sync.latestRefresh;
+        // The first reply brings the sales, without waiting for long lists.
+        const refreshed = query.audit === "start" ? refresh.salesChecked : refresh?.ended;
         const { pushToken } = session;
         mailboxes.confirm(pushToken, query.lastAlert ?? 0);
-        await holdRequest({ sync, sessions, mailboxes, timings }, request, { number, refresh });
+        await holdRequest({ seller, sessions, mailboxes, timings }, request, { number, refreshed });
         if (request.raw.socket.destroyed) return {};
         const isAuditing = Boolean(refresh) && !refresh.isDone;
         // Taken first, and held back until the last page, so that no alert is ahead of its sale.
         const waiting = mailboxes.peek(pushToken);
-        const page = await sync.feed.readSales(number);
+        const page = await feed.readSales(number, { withBuyers: isValid });
         const alerts = page.hasMore ? [] : waiting;
         if (query.lastAlert === undefined) mailboxes.confirm(pushToken, alerts.at(-1)?.number ?? 0);
         return { isAuditing, ...page, alerts };
     });
 
     for (const table of ["products", "subscribers"]) {
-        dataRoute(`/${table}`, CATALOG, async ({ ledger, catalog, feed }, { query }) => {
+        ledgerRoute(`/${table}`, CATALOG, async ({ ledger, sync, feed }, { query }) => {
             const number = query.since ? await ledger.numberOf(query.since) : undefined;
-            const list = catalog[table];
-            if (!query.kept) {
-                await endsWithin(
-                    timings.answerWithinMs,
-                    Promise.all([list.refresh(), list.readOnce()]),
-                );
-            }
+            if (!query.kept) await endsWithin(timings.answerWithinMs, sync.readList(table));
             return feed.readCatalog(table, number);
         });
     }

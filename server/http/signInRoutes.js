@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { authorizationUrlOf, SCOPE } from "../gumroad/oauth.js";
 
-// Each try spends the budget that all sellers share.
-const SIGN_INS_PER_MINUTE = 60;
+// Many sellers can share an address, and each try spends the rate limit that all sellers share.
+const SIGN_INS_PER_MINUTE = 300;
 
 export const signInRoutes = async (app, { accounts, settings }) => {
     app.get("/auth/config", async () => ({

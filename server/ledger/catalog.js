@@ -1,12 +1,7 @@
 import { nowInSeconds } from "../days.js";
 import { highestIn } from "../db/database.js";
 import { reviewSubscriptions } from "./members.js";
-import { countUncountedProducts } from "./productCounts.js";
-
-const GONE = {
-    products: { isDeleted: true },
-    subscribers: { status: "other", state: "left", standing: "left" },
-};
+import { addMissingProductTotals } from "./productTotals.js";
 
 export const CATALOG_JSON = {
     products: row => ({
@@ -21,7 +16,7 @@ export const CATALOG_JSON = {
         salesCount: row.salesCount,
         countedSales: row.countedSales,
         isPayWhatYouWant: Boolean(row.isPayWhatYouWant),
-        revenueCents: row.revenueCents,
+        revenueCents: row.countedCents ?? row.revenueCents,
         isDeleted: Boolean(row.isDeleted),
         change: row.change,
     }),
@@ -42,7 +37,7 @@ export const CATALOG_JSON = {
 const REVIEWS = {
     // A member's own price does not move with the list, which can only settle an estimate.
     products: async (transaction, rows, changes) => {
-        await countUncountedProducts(transaction);
+        await addMissingProductTotals(transaction);
         const productIds = changes
             .filter(({ before, row }) => before && before.tiers !== row.tiers)
             .map(({ row }) => row.id);
@@ -68,36 +63,14 @@ const REVIEWS = {
 };
 
 /** Writes a page of "products" or "subscribers". */
-export const writeCatalog = (ledger, table, { rows, readNo }) =>
+export const writeCatalog = (ledger, table, { rows, readSequence }) =>
     ledger.transact(async transaction => {
-        await REVIEWS[table](transaction, rows, await transaction.record(table, rows, readNo));
-    });
-
-/** Ends a full read that began at `readNo`. Gumroad drops what has ended from its lists unannounced. */
-export const finishCatalogRead = (ledger, table, { readNo, readAt, pages, hasUnreadable }) =>
-    ledger.transact(async transaction => {
-        const unseen = await transaction
-            .from(table)
-            .where("readNo", "<", readNo)
-            .whereNot(row => row.where(GONE[table]))
-            .pluck("id");
-        await transaction.record(
-            table,
-            unseen.map(id => ({ id, ...GONE[table] })),
-            readNo,
+        await REVIEWS[table](
+            transaction,
+            rows,
+            await transaction.record(table, rows, readSequence),
         );
-        const before = await lastCatalogRead(transaction, table);
-        // Open apps hear of every finished read, but fetch the list again only if it differs.
-        const next = transaction.nextChange();
-        const change =
-            before && Boolean(before.hasUnreadable) === hasUnreadable ? before.change : next;
-        await transaction.put("catalogReads", [
-            { id: table, readAt, pages, hasUnreadable, change },
-        ]);
     });
-
-export const lastCatalogRead = (ledger, table) =>
-    ledger.from("catalogReads").where({ id: table }).first();
 
 export const memberships = ledger =>
     ledger.from("products").where({ isSubscription: true, isDeleted: false });

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 
 // SQLite blocks the whole server while it deletes, so the long tables go a little at a time.
-const LONG_TABLES = ["sales", "subscribers", "products", "summaryDays", "ranges"];
+const LONG_TABLES = ["sales", "subscribers", "products", "checkedDays", "ranges"];
 const ROWS_AT_ONCE = 250;
 
 /** Cuts a seller off from their ledger at once: nothing can write to it, and a sign-in starts anew. */

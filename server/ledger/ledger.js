@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { EventEmitter } from "node:events";
-import { batchesOf, highestIn } from "../db/database.js";
+import { batchesOf, highestIn, inTransaction } from "../db/database.js";
 import { ledgerChanged, sessionEnded } from "../errors.js";
 
 const PAGE_SIZE = 2000;
@@ -9,8 +9,15 @@ const isSame = (a, b) => (typeof a === "boolean" ? a === Boolean(b) : a === b);
 
 /** One seller's rows in each table, inside a transaction or outside one. */
 class Tables {
+    /** The seller's own row, with the state of their sync. */
+    seller;
+
     constructor(db, sellerId) {
         Object.assign(this, { db, sellerId });
+    }
+
+    get isImported() {
+        return this.seller.importState === "done";
     }
 
     from(table) {
@@ -39,11 +46,10 @@ class Tables {
     }
 }
 
-/** Sees the ledger at one moment. `seller` is the seller's own row, with the state of their sync. */
+/** Sees the ledger at one moment. */
 class Transaction extends Tables {
     epoch;
     lastChange;
-    seller;
 
     nextChange() {
         return ++this.lastChange;
@@ -72,27 +78,36 @@ class Transaction extends Tables {
      * if it differs, and is left alone if a read that began later has written it.
      * `fixed` columns keep the first value that they are given, and make no change.
      */
-    async record(table, rows, readNo, fixed = []) {
+    async record(table, rows, readSequence, fixed = []) {
         const stored = await this.byId(
             table,
             rows.map(row => row.id),
         );
         const changes = [];
         const written = new Map();
+        const sameIds = [];
         for (const read of rows) {
             const before = stored.get(read.id);
-            if (before?.readNo > readNo) continue;
+            if (before?.readSequence > readSequence) continue;
             const differs = column =>
                 !fixed.includes(column) && !isSame(read[column], before[column]);
             const isChanged = !before || Object.keys(read).some(differs);
             const change = isChanged ? this.nextChange() : before.change;
-            const row = { ...before, ...read, readNo, change };
+            const isFilledIn = column => before[column] === null && (read[column] ?? null) !== null;
+            if (!isChanged && !fixed.some(isFilledIn)) {
+                sameIds.push(read.id);
+                continue;
+            }
+            const row = { ...before, ...read, readSequence, change };
             for (const column of fixed) row[column] = before?.[column] ?? read[column];
             if (isChanged) changes.push({ before, row });
             stored.set(row.id, row);
             written.set(row.id, row);
         }
         await this.put(table, [...written.values()]);
+        for (const ids of batchesOf(sameIds)) {
+            await this.from(table).whereIn("id", ids).update({ readSequence });
+        }
         return changes;
     }
 }
@@ -108,7 +123,7 @@ export class Ledger extends Tables {
 
     static async open(db, sellerId) {
         const ledger = new Ledger(db, sellerId);
-        await db.transaction(async trx => {
+        await inTransaction(db, async trx => {
             const tables = new Tables(trx, sellerId);
             ledger.seller = await trx("sellers").where({ id: sellerId, isErasing: false }).first();
             if (!ledger.seller) throw sessionEnded();
@@ -121,13 +136,9 @@ export class Ledger extends Tables {
         return ledger;
     }
 
-    get isImported() {
-        return this.seller.completeFrom === 0;
-    }
-
     /** Runs `work` on a transaction. Once the seller's last session has ended, nothing runs. */
     async transact(work) {
-        const { lastChange, seller, result } = await this.db.transaction(async trx => {
+        const { lastChange, seller, result } = await inTransaction(this.db, async trx => {
             const transaction = new Transaction(trx, this.sellerId);
             const epoch = () => transaction.from("epochs").where({ id: this.epoch });
             const before = await epoch().first();

@@ -17,9 +17,9 @@ const markPlanChanges = async (transaction, rowsOfEach) => {
 };
 
 /** Once history has been read, a charge that Gumroad names and the ledger lacks may be the newest. */
-const lacksACharge = ({ seller }, member, rows) => {
+const lacksACharge = ({ isImported }, member, rows) => {
     const held = new Set(rows.map(({ id }) => id));
-    return seller.completeFrom === 0 && JSON.parse(member.chargeIds)?.some(id => !held.has(id));
+    return isImported && JSON.parse(member.chargeIds)?.some(id => !held.has(id));
 };
 
 const repriced = (transaction, member, rows, prices, readAt) => {
@@ -72,11 +72,11 @@ export const reviewSubscriptions = async (transaction, subscriptionIds, readAt) 
     return planChangeIds;
 };
 
-/** Works out the amounts that an earlier release stored, a little at a time. */
-export const reviewOldAmounts = async ledger => {
-    const ids = await ledger.from("subscribers").whereNull("standing").pluck("id");
-    for (const batch of batchesOf(ids)) {
-        await ledger.transact(transaction => reviewSubscriptions(transaction, batch));
+/** Works out what every member pays, a little at a time: after the import, and after a migration. */
+export const priceAllMembers = async ledger => {
+    for (const ids of batchesOf(await ledger.from("subscribers").pluck("id"))) {
+        await ledger.transact(transaction => reviewSubscriptions(transaction, ids));
         await letOthersRun();
     }
+    await ledger.updateSeller({ areMembersPriced: true });
 };

@@ -1,19 +1,10 @@
 import { isoOf } from "../../common/iso.js";
-import { DAY_SECONDS, startOf, utcDayOf } from "../days.js";
 import { highestIn } from "../db/database.js";
 import { reviewSubscriptions } from "./members.js";
-import { recountProducts } from "./productCounts.js";
+import { updateProductTotals } from "./productTotals.js";
 
 // The device files a sale by its time, and a product's present name is in the list of products.
-const FIXED_COLUMNS = [
-    "createdAt",
-    "orderId",
-    "productName",
-    "variant",
-    "isRecurringCharge",
-    "seenRecurrence",
-    "seenAt",
-];
+const FIXED_COLUMNS = ["createdAt", "productName", "seenRecurrence", "seenAt", "nextPageKey"];
 
 /** A whole sale but for its buyer. What the ledger has yet to learn of an older row is left out. */
 export const changeJson = (row, productName) => ({
@@ -46,42 +37,52 @@ export const changesJson = async (tables, rows) => {
 };
 
 /** A refund that Gumroad's row does not state keeps the amount that the ledger has for it. */
-const ledgerRowsOf = async (transaction, sales) => {
+const ledgerRowsOf = async (transaction, { sales, nextKey = null }) => {
     const unstatedIds = sales.filter(sale => sale.isRefundUnstated).map(({ id }) => id);
     const stored = await transaction.byId("sales", unstatedIds);
-    return sales.map(({ buyer: _neverStored, ...sale }) => ({
+    return sales.map(({ buyer: _neverStored, ...sale }, place) => ({
         ...sale,
         refundedCents: stored.get(sale.id)?.refundedCents ?? sale.refundedCents,
+        nextPageKey: place === sales.length - 1 ? nextKey : null,
     }));
 };
 
+/** Marks the rows that could not be read, and drops the marks of those that now could. */
+const markUnreadable = async (transaction, { sales, skippedIds, unreadable, readSequence }) => {
+    // A row that had no id of its own was marked by its time.
+    const ids = [...skippedIds, ...sales.flatMap(({ id, createdAt }) => [id, `at ${createdAt}`])];
+    const mendedCount = await transaction
+        .from("unreadableSales")
+        .whereIn("id", ids)
+        .where("readSequence", "<", readSequence)
+        .delete();
+    await transaction.put(
+        "unreadableSales",
+        unreadable.map(row => ({ ...row, readSequence })),
+    );
+    if (mendedCount > 0 || unreadable.length > 0) transaction.nextChange();
+};
+
 /** Writes a page of listed sales, and answers with what changed. */
-export const writeSales = (ledger, { sales, unreadable, readNo }) =>
-    ledger.transact(async transaction => {
-        const rows = await ledgerRowsOf(transaction, sales);
-        const changes = await transaction.record("sales", rows, readNo, FIXED_COLUMNS);
-        const subscriptionIds = changes.map(({ row }) => row.subscriptionId).filter(Boolean);
-        const planChangeIds = await reviewSubscriptions(transaction, subscriptionIds);
-        for (const { row } of changes) row.isPlanChange ||= planChangeIds.includes(row.id);
-        await recountProducts(
-            transaction,
-            changes.map(({ row }) => row.productId),
-        );
-        const mendedCount = await transaction
-            .from("unreadableSales")
-            .whereIn(
-                "id",
-                rows.map(row => row.id),
-            )
-            .where("readNo", "<", readNo)
-            .delete();
-        await transaction.put(
-            "unreadableSales",
-            unreadable.map(row => ({ ...row, readNo })),
-        );
-        if (mendedCount > 0 || unreadable.length > 0) transaction.nextChange();
-        return changes;
-    });
+export const writeSales = async (transaction, page) => {
+    const rows = await ledgerRowsOf(transaction, page);
+    const changes = await transaction.record("sales", rows, page.readSequence, FIXED_COLUMNS);
+    const changed = changes.map(({ row }) => row);
+    // All members are priced when the import ends. Until then, only trials are told from plan changes.
+    const charges = changed.filter(
+        ({ subscriptionId, kind }) =>
+            subscriptionId && (transaction.isImported || kind === "trial"),
+    );
+    const subscriptionIds = charges.map(({ subscriptionId }) => subscriptionId);
+    const planChangeIds = await reviewSubscriptions(transaction, subscriptionIds);
+    for (const row of changed) row.isPlanChange ||= planChangeIds.includes(row.id);
+    await updateProductTotals(
+        transaction,
+        changed.map(({ productId }) => productId),
+    );
+    await markUnreadable(transaction, page);
+    return changes;
+};
 
 export const unstatedRefundsIn = tables => tables.from("sales").whereRaw("isRefundUnstated");
 
@@ -92,32 +93,15 @@ export const newestUnreadableAt = async tables => {
     return newest ? isoOf(newest) : null;
 };
 
-export const countOf = async query => (await query.count({ count: "*" }).first()).count;
-
-/** The sales of the UTC days from `after` up to `before`. */
-export const salesIn = (tables, { after, before }, table = "sales") =>
-    tables.from(table).whereBetween("createdAt", [startOf(after), startOf(before) - 1]);
-
-/** How many sales each UTC day of a range holds. */
-export const countsByDay = async (ledger, range) => {
-    const rows = await salesIn(ledger, range)
-        .select(ledger.db.raw(`createdAt - createdAt % ${DAY_SECONDS} AS start`))
-        .count({ count: "*" })
-        .groupBy("start");
-    return new Map(rows.map(({ start, count }) => [utcDayOf(start), count]));
-};
-
-/** The seller's day of the oldest sale, or null. */
-export const oldestDayIn = async ledger =>
-    (await ledger.from("sales").min({ oldest: "day" }).first()).oldest;
-
-/** Each day's figures as Gumroad's summary counts them: trials out, chargebacks still in. */
-export const daySums = ledger =>
-    ledger
+/** A map from the seller's days to their sums as Gumroad's summary has them: trials out, chargebacks still in. */
+export const sumsByDay = async (tables, filter = {}) => {
+    const rows = await tables
         .from("sales")
-        .where({ kind: "sale" })
+        .where({ kind: "sale", ...filter })
         .groupBy("day")
-        .select("day")
+        .select("day", tables.db.raw("SUM(refundedCents > 0) AS refundedUnits"))
         .count({ units: "*" })
         .sum({ grossCents: "priceCents" })
         .sum({ refundedCents: "refundedCents" });
+    return new Map(rows.map(({ day, ...sums }) => [day, sums]));
+};

@@ -1,11 +1,10 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
-import { DAY_SECONDS } from "../days.js";
+import { DAY_SECONDS, HOUR_SECONDS } from "../days.js";
 
 dayjs.extend(utc);
 
-export const HOUR_SECONDS = 3600;
 /** The renewal of an Indian card stays in progress for about 26 hours, and its period runs from the end of that. */
 export const SLOW_CHARGE_SECONDS = { shortest: 25 * HOUR_SECONDS, longest: 27 * HOUR_SECONDS };
 /** So a renewal can be listed twice that long after the period of the last one seems to end. */

@@ -1,8 +1,8 @@
 import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { HOUR_SECONDS } from "../days.js";
 import {
     endOfPeriod,
     GRACE_SECONDS,
-    HOUR_SECONDS,
     isJustAfterPeriod,
     LATEST_RENEWAL_SECONDS,
 } from "./periods.js";

@@ -1,5 +1,5 @@
-import { DAY_SECONDS, startOf } from "../days.js";
-import { endOfPeriod, HOUR_SECONDS, isJustAfterPeriod, SLOW_CHARGE_SECONDS } from "./periods.js";
+import { DAY_SECONDS, HOUR_SECONDS, startOf } from "../days.js";
+import { endOfPeriod, isJustAfterPeriod, SLOW_CHARGE_SECONDS } from "./periods.js";
 import { afterDiscount } from "./priceList.js";
 
 // Until then, Gumroad could credit a second upgrade on the smaller amount that the first was charged.

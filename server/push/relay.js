@@ -1,11 +1,12 @@
 import { isoOf } from "../../common/iso.js";
-import { allEnded } from "../jobs.js";
+import { inTransaction } from "../db/database.js";
+import { allEnded } from "../promises.js";
 
 /** Tells a seller's devices of new sales. `sender` is anything with `send(token, payload)`. */
 export const createRelay = ({ db, sessions, admission, sender, log }) => ({
     async register(session, pushToken) {
         if (session.pushToken === pushToken) return;
-        await db.transaction(async trx => {
+        await inTransaction(db, async trx => {
             await trx("sessions").where({ pushToken }).update({ pushToken: null });
             await trx("sessions")
                 .where({ tokenHash: session.tokenHash })
@@ -19,9 +20,12 @@ export const createRelay = ({ db, sessions, admission, sender, log }) => ({
     async announce(sellerId, sales) {
         const devices = await sessions.live().where({ sellerId }).whereNotNull("pushToken");
         // All are checked before any is sent to, so that a retry tells nobody twice.
-        const verdicts = await allEnded(devices.map(session => admission.mayGoOn(session)));
+        const verdicts = await allEnded(
+            devices.map(session => admission.validateSession(session, { allowUnknown: true })),
+        );
+        const live = devices.filter((_, place) => verdicts[place] !== "ended");
         const oldestFirst = sales.toSorted((a, b) => a.createdAt - b.createdAt);
-        for (const { pushToken, pushSince } of devices.filter((_, place) => verdicts[place])) {
+        for (const { pushToken, pushSince } of live) {
             // A time still to come was stored by a clock that has since been set right.
             const since = pushSince > Date.now() ? 0 : Math.floor(pushSince / 1000);
             for (const { id, createdAt, kind } of oldestFirst) {

@@ -1,117 +1,145 @@
-import {
-    getProduct,
-    getProductsPage,
-    getSubscriber,
-    getSubscribersPage,
-    SUBSCRIBERS_PER_PAGE,
-} from "../gumroad/catalog.js";
+import PQueue from "p-queue";
+import { hasPassed } from "../days.js";
+import { getProductsPage, getSubscriber, getSubscribersPage } from "../gumroad/catalog.js";
+import { Priority } from "../gumroad/rateLimiter.js";
 import { pagesFrom } from "../gumroad/replies.js";
-import { Priority } from "../gumroad/share.js";
-import { allEnded } from "../jobs.js";
 import { memberships, writeCatalog } from "../ledger/catalog.js";
-import { CatalogList } from "./catalogList.js";
-import { Inbox } from "./inbox.js";
+import { finishListRead, lastListRead, unreadMemberships } from "../ledger/listReads.js";
 
-const MOST_READ_BY_ID = 2;
+const PRODUCTS = { name: "Reading products", subject: "products" };
+const PRODUCT = { name: "Looking up a product", subject: "products" };
+const MEMBERSHIPS = { name: "Listing memberships", subject: "members" };
+const MEMBERS = { name: "Reading a membership", subject: "members" };
+const MEMBER = { name: "Reading a member", subject: "members" };
 
-/** Keeps one seller's products and subscribers current, reading only what was named where it can. */
+const LISTS_AT_ONCE = 24;
+const MEMBERS_AT_ONCE = 8;
+// With more than this waiting to be read one by one, the lists are read instead.
+const MOST_WAITING_MEMBERS = 200;
+const LONG_LIST_PAGES = 50;
+// An open app refreshes every four minutes, so a long list is still read within fifteen.
+const LONG_LIST_COOLDOWN_MS = 10 * 60_000;
+
+/** Keeps one seller's products and subscribers current. Each list, and each member, is a job of its own. */
 export class Catalog {
-    constructor({ gumroad, ledger, tasks, restMs }) {
-        Object.assign(this, { gumroad, ledger });
-        const parts = { gumroad, ledger, tasks };
-        this.products = new CatalogList(parts, {
-            table: "products",
-            checks: "products",
-            getSources: () => ["all"],
-            getPage: (send, source, key) => getProductsPage(send, key),
+    #parts;
+    #startedAt = {};
+    #lists = new PQueue({ concurrency: LISTS_AT_ONCE });
+    #members = new PQueue({ concurrency: MEMBERS_AT_ONCE });
+
+    constructor({ gumroad, ledger, worker }) {
+        this.#parts = { gumroad, ledger, worker };
+    }
+
+    /** Starts on the lists that have never been read. */
+    async resume() {
+        const { ledger, worker } = this.#parts;
+        if (!(await lastListRead(ledger, "products")) && !worker.has(PRODUCTS)) {
+            this.#readProducts();
+        }
+        await this.#readNewMemberships();
+    }
+
+    /** Reads all "products" or "subscribers" again. Rejects if a list fails. */
+    async read(table, priority) {
+        const { worker } = this.#parts;
+        this.#startedAt[table] = Date.now();
+        if (table === "products") return this.#readProducts(priority);
+        const lists = await this.#readMemberships(priority);
+        // The products may name a membership that is new.
+        await worker.settled(PRODUCTS);
+        await worker.settled(MEMBERS);
+        await Promise.all(lists);
+    }
+
+    /** Like `read`, but passes over a long list that is being read, or was lately. */
+    async readUnlessLong(table, priority) {
+        const last = await lastListRead(this.#parts.ledger, table);
+        const isLong = last?.pages >= LONG_LIST_PAGES;
+        const startedAt = Math.max(this.#startedAt[table] ?? 0, last?.readAt);
+        if (!isLong || hasPassed(startedAt, LONG_LIST_COOLDOWN_MS)) {
+            await this.read(table, priority);
+        }
+    }
+
+    /** A new sale can be the first that is known of a product, and a charge can change how its member stands. */
+    noteNewSales(sales) {
+        const { ledger, worker } = this.#parts;
+        for (const id of new Set(sales.map(({ productId }) => productId))) {
+            worker.run(PRODUCT, { id }, async () => {
+                const isKnown = await ledger.from("products").where({ id }).first();
+                if (!isKnown) this.#readProducts(Priority.INTERACTIVE);
+            });
+        }
+        for (const { subscriptionId } of sales) if (subscriptionId) this.readMember(subscriptionId);
+    }
+
+    readMember(id) {
+        const { gumroad, ledger, worker } = this.#parts;
+        const priority = Priority.INTERACTIVE;
+        if (this.#members.size >= MOST_WAITING_MEMBERS) return void this.#readMemberships(priority);
+        const askedAt = gumroad.nextReadSequence();
+        const enqueue = run => this.#members.add(run);
+        worker.run(MEMBER, { id, priority, enqueue }, async ({ send }) => {
+            const member = await ledger.from("subscribers").where({ id }).first();
+            if (member?.readSequence > askedAt) return;
+            // Gumroad answers by id for a test subscription and an instalment plan too.
+            const known =
+                member ?? (await ledger.from("sales").where({ subscriptionId: id }).first());
+            if (!known || !(await memberships(ledger).where({ id: known.productId }).first())) {
+                return;
+            }
+            await writeCatalog(ledger, "subscribers", await getSubscriber(send, id));
         });
-        this.subscribers = new CatalogList(parts, {
-            table: "subscribers",
-            checks: "members",
-            getSources: async () => {
-                await this.products.readOnce();
-                return memberships(ledger).pluck("id");
-            },
-            getPage: getSubscribersPage,
-        });
-        this.namedProducts = new Inbox(
-            tasks,
-            { name: "Updating products", checks: "products", restMs },
-            named => this.#readProducts(named.map(({ id }) => id)),
-        );
-        this.namedMembers = new Inbox(
-            tasks,
-            { name: "Updating members", checks: "members", restMs },
-            named => this.#readMembers(named.map(({ id }) => id)),
+    }
+
+    #readProducts(priority) {
+        const readList = this.#listReader({ table: "products" }, getProductsPage);
+        return this.#parts.worker.run(PRODUCTS, { priority }, job =>
+            readList(job, () => this.#readNewMemberships(job.priority)),
         );
     }
 
-    /** Subscribers come second, as the products say which memberships there are. */
-    refresh() {
-        const products = this.products.refresh();
-        return allEnded([
-            products,
-            products.catch(() => {}).then(() => this.subscribers.refresh()),
-        ]);
-    }
-
-    noteSales(changes) {
-        this.namedProducts.add(changes.map(({ row }) => ({ id: row.productId })));
-        const charges = changes.filter(({ before, row }) => !before && row.subscriptionId);
-        this.namedMembers.add(charges.map(({ row }) => ({ id: row.subscriptionId })));
-    }
-
-    noteSubscription(id) {
-        if (id) this.namedMembers.add([{ id }]);
-    }
-
-    async #readProducts(ids) {
-        if (ids.length > (await this.products.lastRead())?.pages) return this.products.task.run();
-        await this.#readEachProduct(this.gumroad.sender(Priority.WATCHED), ids);
-    }
-
-    async #readEachProduct(send, ids) {
-        for (const id of ids) {
-            await writeCatalog(this.ledger, "products", await getProduct(send, id));
-        }
-    }
-
-    async #readMembers(ids) {
-        const { ledger } = this;
-        const send = this.gumroad.sender(Priority.WATCHED);
-        // A test subscription is in neither table, and Gumroad answers for it by id like any other.
-        const productIdOf = new Map([
-            ...(await ledger.whereIn("sales", "subscriptionId", ids)).map(row => [
-                row.subscriptionId,
-                row.productId,
-            ]),
-            ...(await ledger.whereIn("subscribers", "id", ids)).map(row => [row.id, row.productId]),
-        ]);
-        const productIds = [...new Set(productIdOf.values())];
-        const known = await ledger.byId("products", productIds);
-        await this.#readEachProduct(
-            send,
-            productIds.filter(id => !known.has(id)),
+    /** Resolves, once they have begun, with the reads of the memberships' lists. */
+    #readMemberships(priority) {
+        const { ledger, worker } = this.#parts;
+        return worker.run(MEMBERSHIPS, { priority }, async job =>
+            (await memberships(ledger).pluck("id")).map(id =>
+                this.#readMembership(id, job.priority),
+            ),
         );
-        // An instalment plan is a subscription too, but not to a membership.
-        for (const productId of await memberships(ledger).pluck("id")) {
-            const members = ids.filter(id => productIdOf.get(id) === productId);
-            await this.#readMembersOf(send, productId, new Set(members));
+    }
+
+    async #readNewMemberships(priority) {
+        const { ledger, worker } = this.#parts;
+        for (const id of await unreadMemberships(ledger)) {
+            if (!worker.has(MEMBERS, id)) this.#readMembership(id, priority);
         }
     }
 
-    async #readMembersOf(send, productId, unread) {
-        // New members head the list, where one page does the work of a hundred reads by id.
-        let pagesLeft =
-            unread.size > MOST_READ_BY_ID ? Math.ceil(unread.size / SUBSCRIBERS_PER_PAGE) : 0;
-        const pages = pagesFrom(null, key => getSubscribersPage(send, productId, key));
-        for await (const page of pagesLeft > 0 ? pages : []) {
-            await writeCatalog(this.ledger, "subscribers", page);
-            for (const { id } of page.rows) unread.delete(id);
-            if (--pagesLeft === 0) break;
-        }
-        for (const id of unread) {
-            await writeCatalog(this.ledger, "subscribers", await getSubscriber(send, id));
-        }
+    #readMembership(productId, priority) {
+        const getPage = (send, key) => getSubscribersPage(send, productId, key);
+        const options = { id: productId, priority, enqueue: run => this.#lists.add(run) };
+        const readList = this.#listReader({ table: "subscribers", productId }, getPage);
+        return this.#parts.worker.run(MEMBERS, options, readList);
+    }
+
+    /** The work of reading one list. When it is tried again, it goes on from the page that failed. */
+    #listReader(list, getPage) {
+        const { gumroad, ledger } = this.#parts;
+        const readSequence = gumroad.nextReadSequence();
+        const read = { readSequence, readAt: Date.now(), pages: 0, hasUnreadable: false };
+        let nextKey = null;
+        return async ({ send, noteProgress }, afterPage) => {
+            for await (const page of pagesFrom(nextKey, key => getPage(send, key))) {
+                await writeCatalog(ledger, list.table, page);
+                await afterPage?.();
+                read.pages++;
+                read.hasUnreadable ||= page.hasUnreadable;
+                nextKey = page.nextKey;
+                if (nextKey) noteProgress();
+            }
+            await finishListRead(ledger, list, read);
+        };
     }
 }

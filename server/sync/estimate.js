@@ -1,107 +1,68 @@
 import { isoOf } from "../../common/iso.js";
-import { addDays, daysFromToday, nowInSeconds, startOf, utcDayOf } from "../days.js";
-import { FIRST_DAY, getSalesPage } from "../gumroad/sales.js";
-import { getSummary, SUMMARY_SPAN_DAYS } from "../gumroad/summary.js";
+import { addDays, DAY_SECONDS, daysFromToday, HOUR_SECONDS, startOf } from "../days.js";
+import { unlessGumroadFails } from "../gumroad/errors.js";
+import { getSalesPage } from "../gumroad/sales.js";
+import { getSummary } from "../gumroad/summary.js";
 
 // While the import runs, Gumroad's summary stands in for the days that it has not read.
 
-/** Enough UTC days to hold the past 30 in any time zone. */
-export const RECENT_DAYS = 31;
-const YEARS_AT_ONCE = 3;
-const SALES_PER_REQUEST = 9.3;
+// A device's Today and its past 30 days begin within these days from today, whatever the two time zones.
+const DAYS_BY_HOUR = [
+    [-2, 1],
+    [-31, -28],
+];
+const SINGLE_DAYS = 32;
 
-const hasSalesBefore = (send, day) =>
-    getSalesPage(send, { after: FIRST_DAY, before: day }).then(
-        page => page.seenIds.length > 0,
-        // Gumroad refuses such a query only where there is much to search.
-        error => error.kind === "queryTimeout" || Promise.reject(error),
+const readHours = async send => {
+    const summaries = await Promise.all(
+        DAYS_BY_HOUR.map(days => {
+            const [from, to] = days.map(daysFromToday);
+            return unlessGumroadFails(getSummary(send, { from, to, groupBy: "hour" }));
+        }),
     );
-
-/**
- * The summary of all days before `before`, and a day before which the shop sold nothing. Gumroad does
- * not say when a shop opened, so this steps back until nothing is older. Null without a summary.
- */
-export const readOlderSummary = async (send, before) => {
-    const days = [];
-    for (let to = addDays(before, -1); ;) {
-        const from = addDays(to, 1 - YEARS_AT_ONCE * SUMMARY_SPAN_DAYS);
-        const years = await getSummary(send, { from, to });
-        if (!years) return null;
-        days.push(...years);
-        const wasSellingThen = years.some(({ id }) => id < addDays(from, RECENT_DAYS));
-        if (from <= FIRST_DAY || !(wasSellingThen || (await hasSalesBefore(send, from)))) {
-            return { days, firstDay: from };
-        }
-        to = addDays(from, -1);
-    }
+    return summaries.flatMap(summary => [...(summary?.sums ?? [])]);
 };
 
-/** Stores the summary's `days`, which carry it back to the day `summaryFrom`. */
-export const storeSummary = async (transaction, days, summaryFrom) => {
-    await transaction.put(
-        "summaryDays",
-        days.map(({ id, units, refundedUnits, grossCents, refundedCents }) => ({
-            id,
-            units,
-            count: units - refundedUnits,
-            totalCents: grossCents - refundedCents,
-        })),
-    );
-    await transaction.updateSeller({ summaryFrom });
-};
+/** The summary is in the seller's time zone, which only a sale gives away. */
+const readUtcOffset = async (send, newestDay) =>
+    (await getSalesPage(send, { after: addDays(newestDay, -1) })).utcOffset ?? 0;
 
-const sumOf = async query => {
-    const sums = await query
-        .sum({ units: "units" })
-        .sum({ count: "count" })
-        .sum({ totalCents: "totalCents" })
-        .first();
-    return { units: sums.units ?? 0, count: sums.count ?? 0, totalCents: sums.totalCents ?? 0 };
-};
-
-/** How many sales the import has yet to read, or null if that is not known. */
-export const unreadCountIn = async (tables, { completeFrom, summaryFrom }) => {
-    if (summaryFrom !== FIRST_DAY) return null;
-    const before = completeFrom === null ? daysFromToday(2) : utcDayOf(completeFrom);
-    return (await sumOf(tables.from("summaryDays").where("id", "<", before))).units;
-};
-
-export const progressOf = async (transaction, gumroad) => {
-    const unreadCount = await unreadCountIn(transaction, transaction.seller);
-    const { units: total } = await sumOf(transaction.from("summaryDays"));
-    const isKnown = unreadCount !== null;
-    return {
-        readCount: isKnown ? total - unreadCount : 0,
-        total: isKnown ? total : null,
-        minutesLeft: isKnown ? gumroad.minutesFor(unreadCount / SALES_PER_REQUEST) : null,
-        isWaiting: gumroad.isWaitingForBudget,
-    };
-};
-
-/**
- * What Gumroad's summary says of the time from `from` until `completeFrom`, as spans of time: a day
- * each where a period can begin or the read part ends, and one for all that is older.
- */
-export const estimateOf = async transaction => {
-    const { completeFrom, summaryFrom, utcOffset } = transaction.seller;
-    if (summaryFrom === null) return null;
-    const timeOf = day => Math.min(startOf(day) - utcOffset, nowInSeconds());
-    const lastDay = utcDayOf((completeFrom ?? nowInSeconds()) + utcOffset);
-    const [firstSingleDay] = [lastDay, daysFromToday(-RECENT_DAYS - 1)].sort();
-    const days = () => transaction.from("summaryDays");
-    const older = await sumOf(days().where("id", "<", firstSingleDay));
-    const single = await days().whereBetween("id", [firstSingleDay, lastDay]);
-    const spanOf = (from, to, { totalCents, count }) => ({
-        from: isoOf(from),
-        to: isoOf(to),
-        totalCents,
-        count,
+/** Spans of time: an hour each where a period can begin, a day each between, and one for all that is older. */
+const spansOf = (days, hours, { utcOffset, readAt }) => {
+    const spanOf = (from, to, rows) => ({
+        from: isoOf(Math.max(0, Math.min(from - utcOffset, readAt - 1))),
+        to: isoOf(Math.min(to - utcOffset, readAt)),
+        totalCents: rows.reduce((sum, row) => sum + row.grossCents - row.refundedCents, 0),
+        count: rows.reduce((sum, row) => sum + row.units - row.refundedUnits, 0),
     });
-    return {
-        from: isoOf(summaryFrom === FIRST_DAY ? 0 : timeOf(summaryFrom)),
-        spans: [
-            spanOf(0, timeOf(firstSingleDay), older),
-            ...single.map(day => spanOf(timeOf(day.id), timeOf(addDays(day.id, 1)), day)),
-        ],
-    };
+    const firstSingleDay = daysFromToday(-SINGLE_DAYS);
+    const daysWithHours = new Set(hours.map(([hour]) => hour.slice(0, 10)));
+    const older = days.filter(([day]) => day < firstSingleDay).map(([, sums]) => sums);
+    return [
+        spanOf(0, startOf(firstSingleDay), older),
+        ...days
+            .filter(([day]) => day >= firstSingleDay && !daysWithHours.has(day))
+            .map(([day, sums]) => spanOf(startOf(day), startOf(day) + DAY_SECONDS, [sums])),
+        ...hours
+            .map(([hour, sums]) => [startOf(`${hour}Z`), sums])
+            .map(([start, sums]) => spanOf(start, start + HOUR_SECONDS, [sums])),
+    ];
+};
+
+/** Stores the import's estimate, and its number of sales, from the `summary` of all history by day. */
+export const storeEstimate = async (ledger, send, { sums, readAt }) => {
+    const days = [...sums];
+    if (days.length === 0) return;
+    const [hours, utcOffset] = await Promise.all([
+        readHours(send),
+        readUtcOffset(send, [...sums.keys()].sort().at(-1)),
+    ]);
+    const spans = spansOf(days, hours, { utcOffset, readAt });
+    await ledger.transact(async transaction => {
+        await transaction.from("imports").update({
+            total: days.reduce((sum, [, { units }]) => sum + units, 0),
+            estimate: JSON.stringify({ from: isoOf(0), to: isoOf(readAt), spans }),
+        });
+        transaction.nextChange();
+    });
 };

@@ -1,85 +1,56 @@
-import { addDays, daysFromToday } from "../days.js";
-import { forEachAtOnce } from "../jobs.js";
+import { addDays } from "../days.js";
 
-// A range is the UTC days from `after` up to `before`, or up to now when that is null.
+// A range is the UTC days from `after` up to `before`. `counts` maps days to their numbers of sales.
+// Counts only guide the cuts: ranges meet exactly, so a wrong count costs time and never a sale.
 
 export const RANGES_AT_ONCE = 24;
 // Each range ends on a part-filled page, so smaller ones would waste more than they gain.
-const FEWEST_SALES_PER_RANGE = 30;
-const MOST_SALES_PER_RANGE = 120;
+const FEWEST_SALES = 100;
+// Short enough for the newest days to be read well before the oldest.
+const MOST_SALES = 1500;
 
-/**
- * Cuts a range into ranges that can be read side by side, newest first. `salesOn(day)` only guides
- * the cuts: the ranges meet exactly, so a wrong count costs time and never a sale.
- */
-export const cutRange = ({ after, before }, salesOn) => {
-    const days = [];
-    for (let day = addDays(before ?? daysFromToday(1), -1); day >= after; day = addDays(day, -1)) {
-        days.push({ day, count: salesOn(day) ?? 0 });
-    }
-    const total = days.reduce((sum, { count }) => sum + count, 0);
-    // Cuts fall between days, which leaves a remainder, so one place in flight is kept for that.
-    const size = Math.min(
-        MOST_SALES_PER_RANGE,
-        Math.max(FEWEST_SALES_PER_RANGE, total / (RANGES_AT_ONCE - 1)),
-    );
-    const ranges = [{ after, before }];
-    let held = 0;
-    for (const { day, count } of days) {
-        if (held > 0 && count > 0 && held + count > size) {
-            ranges.at(-1).after = addDays(day, 1);
-            ranges.push({ after, before: addDays(day, 1) });
-            held = 0;
+export const countsOf = sums => new Map([...sums].map(([day, { units }]) => [day, units]));
+
+const daysIn = ({ after, before }, counts) =>
+    [...counts]
+        .filter(([day]) => day >= after && day < before)
+        .sort(([a], [b]) => (a < b ? 1 : -1));
+
+const countIn = (range, counts) => daysIn(range, counts).reduce((sum, [, count]) => sum + count, 0);
+
+/** Cuts ranges into pieces of equal size, newest first, so that those read side by side end together. */
+export const cutRanges = (ranges, counts) => {
+    const total = ranges.reduce((sum, range) => sum + countIn(range, counts), 0);
+    const rounds = Math.max(1, Math.ceil(total / (RANGES_AT_ONCE * MOST_SALES)));
+    const size = Math.max(FEWEST_SALES, total / (RANGES_AT_ONCE * rounds));
+    return ranges.flatMap(range => {
+        const pieces = [{ ...range }];
+        let passed = 0;
+        let lastShare;
+        for (const [day, count] of daysIn(range, counts)) {
+            // A day cannot be cut, so it goes with the share that its middle falls in.
+            const share = Math.floor((passed + count / 2) / size);
+            if (share > lastShare) {
+                pieces.at(-1).after = addDays(day, 1);
+                pieces.push({ after: range.after, before: addDays(day, 1) });
+            }
+            passed += count;
+            lastShare = share;
         }
-        held += count;
+        return pieces;
+    });
+};
+
+/** Ranges that hold these days in any time zone. Two with few sales between them are one. */
+export const rangesAround = (days, counts) => {
+    const ranges = [];
+    for (const day of days.toSorted().reverse()) {
+        const range = { after: addDays(day, -1), before: addDays(day, 2) };
+        const newer = ranges.at(-1);
+        const gap = newer && { after: range.before, before: newer.after };
+        const isNear = gap && (gap.after >= gap.before || countIn(gap, counts) < FEWEST_SALES);
+        if (isNear) newer.after = range.after;
+        else ranges.push(range);
     }
     return ranges;
 };
-
-/** The ranges that are still to be read for one purpose. They are stored, so a restart loses no work. */
-export class RangeQueue {
-    constructor(purpose, { ledger, reader }) {
-        Object.assign(this, { purpose, ledger, reader });
-    }
-
-    rowsIn(tables) {
-        return tables.from("ranges").where({ purpose: this.purpose });
-    }
-
-    async isEmpty(tables = this.ledger) {
-        return !(await this.rowsIn(tables).first());
-    }
-
-    add(transaction, ranges) {
-        const { purpose } = this;
-        return transaction.put(
-            "ranges",
-            ranges.map(({ after, before, key = null, untilAt = null }) => ({
-                id: [purpose, after, before, key].join(" "),
-                purpose,
-                after,
-                before,
-                key,
-                untilAt,
-            })),
-        );
-    }
-
-    /** Reads those that begin on or after `from`, newest first. `onDone` shares each one's last write. */
-    async read(send, { from = "", onDone } = {}) {
-        const due = await this.rowsIn(this.ledger)
-            .where("after", ">=", from)
-            .orderBy("after", "desc");
-        await forEachAtOnce(due, RANGES_AT_ONCE, async ({ id, after, before, key, untilAt }) => {
-            for await (const { rest } of this.reader.pages(send, { after, before, key, untilAt })) {
-                if (rest?.key) {
-                    await this.rowsIn(this.ledger).where({ id }).update({ key: rest.key });
-                }
-            }
-            await this.ledger.transact(async transaction => {
-                await this.rowsIn(transaction).where({ id }).delete();
-                await onDone?.(transaction);
-            });
-        });
-    }
-}

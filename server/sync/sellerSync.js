@@ -1,162 +1,202 @@
 import { hasPassed } from "../days.js";
-import { sessionEnded } from "../errors.js";
-import { GumroadClient } from "../gumroad/client.js";
-import { Priority } from "../gumroad/share.js";
-import { allEnded, Jobs } from "../jobs.js";
-import { reviewOldAmounts } from "../ledger/members.js";
-import { countUncountedProducts } from "../ledger/productCounts.js";
-import { audit } from "./audit.js";
+import { unlessGumroadFails } from "../gumroad/errors.js";
+import { Priority } from "../gumroad/rateLimiter.js";
+import { getSummary } from "../gumroad/summary.js";
+import { priceAllMembers } from "../ledger/members.js";
+import { addMissingProductTotals } from "../ledger/productTotals.js";
+import { settleUnstatedRefunds } from "../ledger/unstatedRefunds.js";
+import { findDueDays, queueDays, readAuditSummary } from "./audit.js";
 import { Catalog } from "./catalog.js";
-import { runDailyPass } from "./dailyPass.js";
-import { Feed } from "./feed.js";
-import { Hints } from "./hints.js";
-import { Import } from "./import.js";
-import { Inbox } from "./inbox.js";
-import { NewSales } from "./newSales.js";
-import { SalesReader } from "./reader.js";
-import { RecentChanges } from "./recentChanges.js";
-import { RollingReread } from "./rollingReread.js";
-import { Tasks } from "./tasks.js";
-import { Walks } from "./walks.js";
+import { storeEstimate } from "./estimate.js";
+import { planDailyPass, planImport } from "./import.js";
+import { readNewestPage } from "./newSales.js";
+import { RangeQueue } from "./rangeQueue.js";
+import { WebhookHandler } from "./webhookHandler.js";
 import { ensureWebhooks } from "./webhooks.js";
 
-/** Keeps one seller's ledger equal to Gumroad. It wires the parts together, and says when each runs. */
+const START = { name: "Starting the sync", subject: "history" };
+const ESTIMATE = { name: "Estimating history" };
+const PRICING = { name: "Pricing members", subject: "members" };
+const POLL = { name: "Reading new sales", subject: "sales" };
+const AUDIT = { name: "An audit", subject: "refunds" };
+const DAILY_PASS = { name: "Planning a daily pass", subject: "history" };
+const WEBHOOKS = { name: "Registering webhooks" };
+const ALERT = { name: "An alert" };
+const REFRESH = { name: "A refresh" };
+
+/** Keeps one seller's ledger equal to Gumroad. It says which jobs run, and when. */
 export class SellerSync {
-    #refresh = { isDone: true, ended: Promise.resolve() };
+    #parts;
+    #queue;
+    #catalog;
+    #webhookHandler;
+    #polledAt = Date.now();
     #refreshedAt = Date.now();
     // Apps that were opened together do not all refresh together.
     #jitter = 1 - Math.random() / 4;
+    /** `salesChecked` and then `ended` resolve as it goes. What it could not check is the worker's `problem`. */
+    latestRefresh = { isDone: true, salesChecked: Promise.resolve(), ended: Promise.resolve() };
 
-    constructor({ ledger, buyers, sessions, transport, relay, webhookUrl, timings, log }) {
-        const { sellerId } = ledger;
-        const jobs = new Jobs(log);
-        const tasks = new Tasks({ jobs, retry: timings.taskRetry });
-        const gumroad = new GumroadClient({ sellerId, sessions, transport, signal: jobs.signal });
-        const reader = new SalesReader({ ledger, buyers });
-        const parts = { gumroad, ledger, reader, tasks };
-        const recent = new RecentChanges();
-        const newSales = new NewSales(parts);
-        const catalog = new Catalog({ ...parts, restMs: timings.catalogRestMs });
-        const reread = new RollingReread(parts);
-        const alerts = new Inbox(tasks, { name: "An alert" }, sales =>
-            relay.announce(sellerId, sales),
-        );
-        Object.assign(this, { ...parts, jobs, newSales, catalog, reread, timings });
-
-        this.audit = tasks.add({ name: "An audit", checks: "refunds" }, () =>
-            audit({ ledger, reader, recent }, gumroad.sender(Priority.WATCHED)),
-        );
-        this.import = new Import({
-            ...parts,
-            log,
-            timings,
-            newSales,
-            subscribers: catalog.subscribers,
-            // Gumroad can skip a row at a page's edge, which the audit finds.
-            onFinished: () => this.audit.run(),
+    constructor({ gumroad, ledger, reader, worker, announce, webhookUrl, timings, log }) {
+        this.#parts = { ledger, reader, worker, announce, webhookUrl, timings, log };
+        this.#catalog = new Catalog({ gumroad, ledger, worker });
+        const onImported = () => this.#afterImport();
+        this.#queue = new RangeQueue({ ledger, reader, worker, onImported });
+        this.#webhookHandler = new WebhookHandler({
+            ledger,
+            reader,
+            worker,
+            readNewSales: () => this.readNewSales(),
+            cooldownMs: timings.webhookCooldownMs,
+            onTestPurchase: sale => this.#announce([sale]),
         });
-        this.hints = new Hints({
-            ...parts,
-            newSales,
-            restMs: timings.hintRestMs,
-            onTestPurchase: sale => alerts.add([{ ...sale, kind: "test" }]),
-        });
-        this.webhooks = tasks.add({ name: "Registering webhooks" }, async () => {
-            if (await ensureWebhooks(gumroad.sender(Priority.BACKGROUND), webhookUrl)) return;
-            log.warn("Gumroad takes no webhook at PUBLIC_URL, so sales show only by polling.");
-        });
-        this.dailyPass = tasks.add({ name: "A daily pass", checks: "history" }, () =>
-            runDailyPass({ gumroad, ledger, reader, recent, newSales, catalog, reread }),
-        );
-        this.upgrade = tasks.add(
-            { name: "Working out what an earlier release stored", checks: "members" },
-            async () => {
-                await reviewOldAmounts(ledger);
-                await ledger.transact(countUncountedProducts);
-            },
-        );
-        this.feed = new Feed({ gumroad, ledger, buyers, tasks, newSales });
-        this.walks = new Walks({
-            ...parts,
-            buyers,
-            jobs,
-            newSales,
-            importing: this.import.task,
-            timings,
-        });
-
-        reader.on("page", ({ changes }) => {
-            const live = changes.filter(change => !change.isBackfill);
-            const arrivals = live
-                .filter(({ before, row }) => !before && !row.isPlanChange)
-                .map(({ row }) => row);
-            recent.note(changes);
-            catalog.noteSales(live);
-            // Only the summary can say how much was refunded.
-            if (live.some(({ row }) => row.isRefundUnstated)) this.audit.run();
-            alerts.add(arrivals);
-        });
+        reader.on("page", ({ news }) => this.#afterPage(news));
     }
 
     /** Starts, or after a restart takes up, whatever has not been read yet. */
     start() {
-        if (!this.ledger.isImported) this.newSales.firstPage.run();
-        for (const task of [
-            this.upgrade,
-            this.import.task,
-            this.newSales.catchUp,
-            this.reread.task,
-        ]) {
-            task.run();
-        }
-        this.jobs.track(this.catalog.products.readOnce());
-        if (this.ledger.isImported) this.import.members.run();
+        const { ledger, worker } = this.#parts;
+        worker.run(START, {}, async ({ send }) => {
+            await this.#catalog.resume();
+            if (ledger.seller.importState === "unplanned") await this.#planImport(send);
+            else if (!ledger.isImported) this.#estimate();
+            else if (!ledger.seller.areMembersPriced) this.#priceMembers();
+            await this.#queue.resume();
+            await ledger.transact(addMissingProductTotals);
+        });
     }
 
-    noteWebhook(hint) {
-        if (hint.subject === "subscription") this.catalog.noteSubscription(hint.id);
-        else this.hints.add(hint);
+    /** Resolves when every sale made before this call has been read. */
+    async readNewSales(priority = Priority.INTERACTIVE) {
+        await this.#poll(priority);
+        await this.#queue.settled("catchUp");
     }
 
-    /** The latest refresh: `{ isDone, ended }`. What it could not check shows in the feed's `problem`. */
-    get latestRefresh() {
-        return this.#refresh;
+    /** Reads "products" or "subscribers" again, unless the list is long and was lately read. */
+    async readList(table) {
+        await this.#catalog.resume();
+        await this.#catalog.readUnlessLong(table, Priority.INTERACTIVE);
     }
 
-    /** Reads new sales, audits the ledger, and reads the short lists again. */
-    refresh() {
+    /** Reads new sales, audits the ledger, and reads the lists again. Only the seller's own reads a long list each time. */
+    refresh(priority = Priority.INTERACTIVE) {
+        const { worker } = this.#parts;
         this.#refreshedAt = Date.now();
-        const work = allEnded([
-            this.newSales.read().then(() => this.audit.run()),
-            this.catalog.refresh(),
-        ]);
-        this.tasks.retryFailed();
-        const refresh = { isDone: false };
-        refresh.ended = this.jobs.track(
-            Promise.allSettled([work]).then(() => (refresh.isDone = true)),
+        const salesChecked = Promise.allSettled([
+            this.readNewSales(priority),
+            this.#audit(priority),
+        ])
+            .then(() => this.#queue.settled("recheck"))
+            .then(() => worker.settled(AUDIT));
+        const lists = ["products", "subscribers"].map(table =>
+            priority === Priority.INTERACTIVE
+                ? this.#catalog.read(table, priority)
+                : this.#catalog.readUnlessLong(table, priority),
         );
-        this.#refresh = refresh;
+        worker.retryFailed();
+        const refresh = { isDone: false, salesChecked };
+        refresh.ended = Promise.allSettled([salesChecked, ...lists]).then(
+            () => (refresh.isDone = true),
+        );
+        worker.run(REFRESH, {}, () => refresh.ended);
+        if (priority === Priority.INTERACTIVE) this.latestRefresh = refresh;
     }
 
     /** Called while an app listens. Any webhook can be lost, so polls do not depend on them. */
-    pollIfDue(slowdown) {
-        const { pollMs, refreshPollMs } = this.timings;
-        const { firstPage } = this.newSales;
-        if (hasPassed(this.#refreshedAt, refreshPollMs * slowdown * this.#jitter)) {
-            this.refresh();
-        } else if (!firstPage.isRunning && hasPassed(firstPage.startedAt, pollMs * slowdown)) {
-            firstPage.run();
-            this.tasks.retryFailed();
+    pollIfDue() {
+        const { worker, timings } = this.#parts;
+        if (hasPassed(this.#refreshedAt, timings.refreshPollMs * this.#jitter)) {
+            this.refresh(Priority.POLL);
+        } else if (hasPassed(this.#polledAt, timings.pollMs)) {
+            this.#poll(Priority.POLL);
+            worker.retryFailed();
         }
     }
 
-    startDailyPass() {
-        if (this.dailyPass.isRunning || this.dailyPass.error) return;
-        this.webhooks.run();
-        this.dailyPass.run();
+    handleWebhook(event) {
+        if (event.topic !== "subscription") this.#webhookHandler.handle(event);
+        else if (event.id) this.#catalog.readMember(event.id);
     }
 
-    stop() {
-        return this.jobs.stop(sessionEnded());
+    ensureWebhooks(priority) {
+        const { worker, webhookUrl, log } = this.#parts;
+        worker.run(WEBHOOKS, { priority }, async ({ send }) => {
+            if (await ensureWebhooks(send, webhookUrl)) return;
+            log.warn("Gumroad takes no webhook at PUBLIC_URL, so sales show only by polling.");
+        });
+    }
+
+    /** Resolves once the pass has been queued. */
+    startDailyPass() {
+        const { ledger, worker } = this.#parts;
+        return worker.run(DAILY_PASS, {}, async () => {
+            this.#queue.start(await planDailyPass(ledger));
+            this.refresh(Priority.UPKEEP);
+        });
+    }
+
+    async #planImport(send) {
+        const { ledger, log } = this.#parts;
+        log.info("Importing");
+        this.#poll(Priority.BULK);
+        const summary = await unlessGumroadFails(getSummary(send));
+        await planImport(ledger, summary);
+        this.#estimate(summary);
+    }
+
+    #estimate(summaryAtHand) {
+        const { ledger, worker } = this.#parts;
+        worker.run(ESTIMATE, {}, async ({ send }) => {
+            const summary = !ledger.isImported && (summaryAtHand ?? (await getSummary(send)));
+            if (summary) await storeEstimate(ledger, send, summary);
+        });
+    }
+
+    #afterImport() {
+        this.#parts.log.info("Imported");
+        this.#priceMembers();
+        // Gumroad can skip a row at a page's edge, which an audit finds.
+        this.#audit(Priority.BULK);
+    }
+
+    #priceMembers() {
+        const { ledger, worker } = this.#parts;
+        worker.run(PRICING, {}, () => priceAllMembers(ledger));
+    }
+
+    #poll(priority) {
+        const { ledger, reader, worker } = this.#parts;
+        this.#polledAt = Date.now();
+        return worker.run(POLL, { priority }, async job =>
+            this.#queue.start(await readNewestPage(ledger, reader, job.send), job.priority),
+        );
+    }
+
+    #audit(priority) {
+        const { ledger, worker } = this.#parts;
+        return worker.run(AUDIT, { priority }, async job => {
+            const summary = await readAuditSummary(ledger, job.send);
+            if (!summary) return;
+            if ((await findDueDays(ledger, summary)).length > 0) {
+                // A sale that is merely newer than the last poll must not have its whole day read.
+                await Promise.allSettled([this.readNewSales(job.priority)]);
+                const days = await findDueDays(ledger, summary);
+                this.#queue.start(await queueDays(ledger, summary, days), job.priority);
+            }
+            await settleUnstatedRefunds(ledger, summary);
+        });
+    }
+
+    #afterPage(news) {
+        const newSales = news.filter(({ before }) => !before).map(({ row }) => row);
+        this.#catalog.noteNewSales(newSales);
+        this.#announce(newSales.filter(({ isPlanChange }) => !isPlanChange));
+        // Only the summary can say how much was refunded.
+        if (news.some(({ row }) => row.isRefundUnstated)) this.#audit(Priority.INTERACTIVE);
+    }
+
+    #announce(sales) {
+        const { worker, announce } = this.#parts;
+        if (sales.length > 0) worker.run(ALERT, { id: sales[0].id }, () => announce(sales));
     }
 }

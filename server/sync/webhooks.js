@@ -1,5 +1,5 @@
 import { addWebhook, listWebhooks, removeWebhook, WEBHOOK_EVENTS } from "../gumroad/webhooks.js";
-import { allEnded } from "../jobs.js";
+import { allEnded } from "../promises.js";
 
 export const WEBHOOK_PATH = "/hooks/gumroad/";
 
@@ -33,11 +33,10 @@ export const ensureWebhooks = async (send, url) => {
 };
 
 /** Goes by the secret alone, as the seller may already have signed in again and been given another. */
-export const removeWebhooks = (send, url) =>
-    Promise.all(
-        WEBHOOK_EVENTS.map(async event => {
-            for (const hook of await listWebhooks(send, event)) {
-                if (hasSameSecret(hook, url)) await removeWebhook(send, hook.id);
-            }
-        }),
-    );
+export const removeWebhooks = async (send, url) => {
+    for (const event of WEBHOOK_EVENTS) {
+        for (const hook of await listWebhooks(send, event)) {
+            if (hasSameSecret(hook, url)) await removeWebhook(send, hook.id);
+        }
+    }
+};

@@ -1,14 +1,22 @@
 import { isoOf } from "../../common/iso.js";
-import { CATALOG_JSON, catalogVersion, lastCatalogRead } from "../ledger/catalog.js";
+import { Priority } from "../gumroad/rateLimiter.js";
+import { CATALOG_JSON, catalogVersion } from "../ledger/catalog.js";
+import { lastListRead } from "../ledger/listReads.js";
+import { unreadBefore } from "../ledger/ranges.js";
 import { changesJson, newestUnreadableAt } from "../ledger/sales.js";
-import { estimateOf, progressOf } from "./estimate.js";
+import { importStatusOf } from "./importStatus.js";
+
+// An import waits a moment in every ten seconds, which is nothing to tell of.
+const NOTABLE_DELAY_MS = 5000;
 
 const timeOf = ms => (ms ? new Date(ms).toISOString() : null);
 
+const isoOrNull = seconds => (seconds ? isoOf(seconds) : null);
+
 /** Subscribers are only as complete as the list of products that they were read by. */
 const listStatusOf = async (transaction, table) => {
-    const products = await lastCatalogRead(transaction, "products");
-    const own = await lastCatalogRead(transaction, table);
+    const products = await lastListRead(transaction, "products");
+    const own = await lastListRead(transaction, table);
     return {
         isRead: Boolean(products && own),
         hasUnreadable: Boolean(products?.hasUnreadable || own?.hasUnreadable),
@@ -18,26 +26,28 @@ const listStatusOf = async (transaction, table) => {
 
 /** What devices mirror: the ledger's changes, and how far they can be trusted. It asks nothing of Gumroad. */
 export class Feed {
-    constructor({ gumroad, ledger, buyers, tasks, newSales }) {
-        Object.assign(this, { gumroad, ledger, buyers, tasks, newSales });
+    #parts;
+
+    constructor({ gumroad, ledger, buyers, worker, timings }) {
+        this.#parts = { gumroad, ledger, buyers, worker, timings };
     }
 
     /** Differs whenever `problem` does, so that a device can say which one it has seen. */
     get problemKey() {
-        const { problem } = this.tasks;
+        const { problem } = this.#parts.worker;
         return problem ? [problem.cause, ...problem.unchecked, problem.failures].join("-") : "none";
     }
 
     /** One page of the sales that changed after `number`. The status holds once the last page is stored. */
-    readSales(number) {
-        return this.ledger.transact(async transaction => {
+    readSales(number, { withBuyers }) {
+        return this.#parts.ledger.transact(async transaction => {
             const { rows, ...position } = await transaction.changedAfter("sales", number);
             const changes = await changesJson(transaction, rows);
             return {
                 changes,
                 ...position,
                 sales: changes.flatMap(change => {
-                    const buyer = this.buyers.get(change.id);
+                    const buyer = withBuyers && this.#parts.buyers.get(change.id);
                     return buyer ? { ...change, ...buyer } : [];
                 }),
                 ...(await this.#statusOf(transaction)),
@@ -46,28 +56,36 @@ export class Feed {
     }
 
     async #statusOf(transaction) {
-        const { completeFrom, readAt, areMembersPriced } = transaction.seller;
-        const { problem } = this.tasks;
-        const isImporting = completeFrom !== 0;
+        const { gumroad, worker, timings } = this.#parts;
+        const { polledAt, areMembersPriced } = transaction.seller;
+        const { progress, ...imported } = await importStatusOf(transaction);
+        const isWaiting = () => gumroad.delayMsFor(Priority.BULK) > NOTABLE_DELAY_MS;
         const members = await listStatusOf(transaction, "subscribers");
+        const catchUp = await transaction
+            .from("ranges")
+            .where({ reason: "catchUp" })
+            .orderBy("dueSince")
+            .first();
+        // What is put right within a moment makes no figure flicker.
+        const overdueAt = Date.now() - timings.staleAfterMs;
         return {
-            readAt: timeOf(readAt),
-            completeFrom: completeFrom === null ? null : isoOf(completeFrom),
-            estimate: isImporting ? await estimateOf(transaction) : null,
-            progress: isImporting ? await progressOf(transaction, this.gumroad) : null,
-            isCatchingUp: await this.newSales.isBehind(transaction),
+            readAt: timeOf(catchUp?.dueSince ?? polledAt),
+            readAgeMs: polledAt && Date.now() - (catchUp?.dueSince ?? polledAt),
+            ...imported,
+            progress: progress && { ...progress, isWaiting: isWaiting() },
+            isCatchingUp: catchUp?.dueSince <= overdueAt,
+            staleBefore: isoOrNull(await unreadBefore(transaction, "recheck", overdueAt)),
             unreadableAt: await newestUnreadableAt(transaction),
             catalogVersion: await catalogVersion(transaction),
             membersReadAt: areMembersPriced && members.isRead ? members.readAt : null,
-            problem,
+            problem: worker.problem,
             problemKey: this.problemKey,
-            isGumroadReachable: problem?.cause !== "gumroad_failing",
         };
     }
 
     /** Products or subscribers: all of them, or those that changed after `number`, gone ones included. */
     readCatalog(table, number) {
-        return this.ledger.transact(async transaction => {
+        return this.#parts.ledger.transact(async transaction => {
             const { rows, ...position } = await transaction.changedAfter(table, number ?? 0);
             const { isRead, hasUnreadable } = await listStatusOf(transaction, table);
             const shown = rows

@@ -1,14 +1,13 @@
 import { z } from "zod";
 import { badRequest } from "../errors.js";
 
-const seconds = z
-    .int()
-    .min(0)
-    .max(2 ** 33);
+export const LATEST_TIME = 2 ** 33;
+
+const seconds = z.int().min(0).max(LATEST_TIME);
 
 const cursorShape = z.object({
     // The last sale that was sent, or null if none has been.
-    last: z.object({ id: z.string().max(200), createdAt: seconds }).nullable(),
+    last: z.object({ id: z.string(), createdAt: seconds }).nullable(),
     untilAt: seconds,
     readCount: z.int().nonnegative(),
 });

@@ -1,0 +1,68 @@
+import pLimit from "p-limit";
+import PQueue from "p-queue";
+import { startOf } from "../days.js";
+import { Priority } from "../gumroad/rateLimiter.js";
+import { salesPages } from "../gumroad/salesPages.js";
+import { advanceRange } from "../ledger/ranges.js";
+import { RANGES_AT_ONCE } from "./ranges.js";
+
+/** The kind of job for each reason that a range can be due for. */
+const KINDS = {
+    import: { name: "The import", subject: "history" },
+    catchUp: { name: "Catching up", subject: "sales" },
+    recheck: { name: "Reading days that differ", subject: "refunds" },
+    dailyPass: { name: "A daily pass", subject: "history" },
+};
+
+/** Reads the ranges that are due, newest first. Their progress is stored with each page. */
+export class RangeQueue {
+    #parts;
+    // A line for each reason, so that a refresh never waits behind an import.
+    #lines = {};
+    #oneAtATime = pLimit(1);
+
+    constructor({ ledger, reader, worker, onImported }) {
+        this.#parts = { ledger, reader, worker, onImported };
+    }
+
+    /** Starts on ranges that `addRanges` has stored. */
+    start(ranges, priority) {
+        for (const { id, reason, after } of ranges) {
+            const line = (this.#lines[reason] ??= new PQueue({ concurrency: RANGES_AT_ONCE }));
+            const enqueue = run => line.add(run, { priority: startOf(after) });
+            const options = {
+                id,
+                enqueue,
+                priority: reason === "dailyPass" ? Priority.UPKEEP : priority,
+            };
+            this.#parts.worker.run(KINDS[reason], options, job => this.#read(id, job));
+        }
+    }
+
+    /** Takes up what a restart cut short, or a migration added. */
+    async resume() {
+        this.start(await this.#parts.ledger.from("ranges").orderBy("after", "desc"));
+    }
+
+    /** Resolves when each range that is due for this reason has been read, or has failed. */
+    settled(reason) {
+        return this.#parts.worker.settled(KINDS[reason]);
+    }
+
+    async #read(id, { send, noteProgress }) {
+        const { ledger, reader, onImported } = this.#parts;
+        const range = await ledger.from("ranges").where({ id }).first();
+        if (!range) return;
+        const sendGently = request => this.#oneAtATime(send, request);
+        for await (const page of salesPages(
+            range.reason === "dailyPass" ? sendGently : send,
+            range,
+        )) {
+            const { hasEndedImport } = await reader.store(page, transaction =>
+                advanceRange(transaction, range, page),
+            );
+            noteProgress();
+            if (hasEndedImport) onImported();
+        }
+    }
+}
