@@ -2,15 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ago, HOUR_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
-import { eventually } from "../__tests__/support/stack.js";
 import { smallShop } from "../sandbox/sampleShops.js";
+import { DESKTOP, PHONE } from "./support/browser.js";
 import { signedIn } from "./support/fixture.js";
-
-const focusedIn = app =>
-    app.page.evaluate(() => {
-        const { ariaLabel, innerText, role } = document.activeElement;
-        return role ? (ariaLabel ?? innerText) : "";
-    });
+import { busyShop, focusedIn, hasFocusOn } from "./support/lists.js";
 
 /** Tabs to the control of this name, and presses `key` on it. */
 const pressOn = async (app, name, key) => {
@@ -49,8 +44,7 @@ test("Tab goes through every sale in order, Back returns to the row, and the las
     await app.tap("tab-transactions");
     await app.sees(emails[0]);
     await pressOn(app, /^Refresh$/);
-    const isOn = email =>
-        eventually(async () => assert.ok((await focusedIn(app)).includes(email), email), 2000);
+    const isOn = text => hasFocusOn(app, text);
     await pressOn(app, /^Book/);
     for (const [place, email] of emails.entries()) {
         await isOn(email);
@@ -69,3 +63,30 @@ test("Tab goes through every sale in order, Back returns to the row, and the las
     await app.page.keyboard.press("Shift+Tab");
     await isOn(emails.at(-1));
 });
+
+for (const viewport of [PHONE, DESKTOP]) {
+    test(`Enter on a row moves to its detail and Escape returns, ${viewport.width} wide`, async t => {
+        const shop = busyShop();
+        const { app } = await signedIn(t, shop, { viewport });
+        const { keyboard } = app.page;
+        const openAndReturn = async (detailId, text) => {
+            await keyboard.press("ArrowDown");
+            for (let times = 0; times < 2; times++) {
+                await keyboard.press("Enter");
+                await app.holds(detailId, new RegExp(text));
+                const first =
+                    viewport === PHONE ? app.byRole("button", "Back") : app.byId(detailId);
+                await first.and(app.page.locator(":focus")).waitFor();
+                await keyboard.press("Escape");
+                await hasFocusOn(app, text);
+            }
+        };
+        await pressOn(app, /^Transactions$/, "Enter");
+        await app.byId("sale-row").first().focus();
+        await openAndReturn("sale-detail", shop.sales.at(-2).buyer.email);
+        await openAndReturn("sale-detail", shop.sales.at(-3).buyer.email);
+        await app.tap("tab-products");
+        await pressOn(app, /^Book/);
+        await openAndReturn("product-detail", "Club");
+    });
+}

@@ -1,21 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ago, DAY_MS, HOUR_MS } from "../__tests__/support/clock.js";
-import { emptyShop } from "../__tests__/support/shops.js";
+import { ago, DAY_MS } from "../__tests__/support/clock.js";
 import { eventually } from "../__tests__/support/stack.js";
+import { generateShop } from "../sandbox/generatedShop.js";
 import { DESKTOP, PHONE, TABLET } from "./support/browser.js";
-import { openApp } from "./support/fixture.js";
-
-const busyShop = () => {
-    const shop = emptyShop();
-    for (let step = 700; step > 0; step--) {
-        shop.sell(shop.book, { price: 1, ...ago(step * 5 * HOUR_MS) });
-    }
-    for (let made = 0; made < 40; made++) {
-        shop.addProduct({ name: `Draft ${100 + made}`, published: false });
-    }
-    return shop;
-};
+import { openApp, signedIn } from "./support/fixture.js";
+import { busyShop, scrollBy, staysAt } from "./support/lists.js";
 
 const withLock = async (t, shop, options) => {
     const { app, stack } = await openApp(t, shop, options);
@@ -39,32 +29,6 @@ const withLock = async (t, shop, options) => {
     return { app, stack, lock, lockAndUnlock };
 };
 
-/** The first line or address of the top row that is wholly in view, and how far down it stands. */
-const topRowIn = (app, listId) =>
-    app.byId(listId).evaluate(list => {
-        const rows = [...list.querySelectorAll("[data-row]")].map(row => ({
-            name: row.innerText.match(/\S+@\S+|^Draft \d+/)?.[0],
-            y: Math.round(row.getBoundingClientRect().top - list.getBoundingClientRect().top),
-        }));
-        return rows.filter(({ y }) => y >= 0).sort((a, b) => a.y - b.y)[0];
-    });
-
-const scrollBy = async (app, listId, distance) => {
-    for (let step = 0; step < 5; step++) {
-        await app.byId(listId).evaluate((list, by) => (list.scrollTop += by), distance / 5);
-        await app.page.waitForTimeout(200);
-    }
-    return topRowIn(app, listId);
-};
-
-const staysAt = async (app, listId, { name, y }) => {
-    await app.page.waitForTimeout(400);
-    await eventually(async () => {
-        const top = await topRowIn(app, listId);
-        assert.ok(top.name === name && Math.abs(top.y - y) <= 2, JSON.stringify([top, name, y]));
-    }, 3000);
-};
-
 test("the list of sales keeps its place through late sales, the lock and every layout", async t => {
     const shop = busyShop();
     const { app, stack, lockAndUnlock } = await withLock(t, shop);
@@ -83,6 +47,45 @@ test("the list of sales keeps its place through late sales, the lock and every l
     }
     await app.tap("tab-transactions");
     await app.sees(shop.sales.at(-3).buyer.email);
+});
+
+test("turning a tablet moves no list, wherever it began", async t => {
+    const upright = { width: 768, height: 1024 };
+    const shop = generateShop({ sales: 3000, subscribers: 300, products: 60 });
+    const { app } = await signedIn(t, shop, { viewport: upright });
+    await app.buy("indie");
+    const scrollOpenAndTurn = async (listId, distance) => {
+        const place = await scrollBy(app, listId, distance);
+        await app.byText(place.name).first().click();
+        for (const viewport of [{ width: 1024, height: 768 }, upright]) {
+            await app.page.setViewportSize(viewport);
+            await staysAt(app, listId, place);
+        }
+    };
+    await app.tap("tab-dashboard");
+    await app.tap("card-all");
+    await scrollOpenAndTurn("sale-list", 1000);
+    // This list begins under no heading, and meets its first on the way up.
+    await scrollOpenAndTurn("sale-list", 2000);
+    await app.page.reload();
+    await app.page.locator('[data-row][aria-current="true"]').waitFor();
+    await scrollOpenAndTurn("sale-list", -5000);
+    await app.tap("tab-products");
+    await scrollOpenAndTurn("product-list", 1000);
+});
+
+test("each segment keeps its own place", async t => {
+    const shop = busyShop();
+    for (let made = 0; made < 40; made++) shop.addProduct({ name: `Zine ${100 + made}` });
+    const { app } = await signedIn(t, shop);
+    await app.tap("tab-products");
+    const places = { Published: await scrollBy(app, "product-list", 1500) };
+    await app.byRole("radio", "Draft").click();
+    places.Draft = await scrollBy(app, "product-list", 600);
+    for (const [segment, place] of Object.entries(places)) {
+        await app.byRole("radio", segment).click();
+        await staysAt(app, "product-list", place);
+    }
 });
 
 test("Draft and its place outlast the lock and every layout, and the open tab scrolls to the top", async t => {

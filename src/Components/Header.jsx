@@ -8,7 +8,7 @@ import { useColors } from "./useColors.js";
 
 const ONE_LINE = { tone: "onBrand", numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
 
-const Header = ({ title, subtitle, onBack, canRefresh }) => {
+const Header = ({ title, subtitle, onBack, action, canRefresh }) => {
     const colors = useColors();
     const { top, left, right } = useSafeAreaInsets();
     const isRefreshing = useSync(state => state.isRefreshing);
@@ -33,6 +33,7 @@ const Header = ({ title, subtitle, onBack, canRefresh }) => {
                         </Label>
                     )}
                 </View>
+                {action}
                 {canRefresh && Platform.OS === "web" && (
                     <IconButton
                         testID="refresh"

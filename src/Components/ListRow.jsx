@@ -2,11 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../Config/sizes.js";
 import Card from "./Card.jsx";
 import Label from "./Label.jsx";
+import RowTitle from "./RowTitle.jsx";
+import { useBreakpoints } from "./useBreakpoints.js";
 import { useColors } from "./useColors.js";
 
+// An empty text has no height.
+const BLANK = "\u00a0";
+
+const Caption = ({ style, children }) => (
+    <Label variant="caption" tone="muted" numberOfLines={1} style={style}>
+        {children || BLANK}
+    </Label>
+);
+
 /**
- * A row of two lines: `title` and `amount` over `subtitle`, `tags` and `note`. Nothing is cut short, as
- * names and addresses often differ only at their ends, so what does not fit takes another line.
+ * A row of two lines: `title`, `tags` and `amount` over `subtitle` and `note`. With large text it has
+ * four. All rows have one height at any width, so a list knows where those are that it has not drawn.
  */
 const ListRow = ({
     title,
@@ -19,6 +30,8 @@ const ListRow = ({
     ...props
 }) => {
     const colors = useColors();
+    const { hasLargeText } = useBreakpoints();
+    const pair = hasLargeText ? styles.stacked : styles.apart;
     return (
         <View style={styles.margin}>
             <Card
@@ -27,28 +40,26 @@ const ListRow = ({
                 style={[styles.card, isSelected && { backgroundColor: colors.blue.fill }]}
                 {...props}
             >
-                <View style={styles.line}>
-                    <Label variant="strong" style={styles.title}>
-                        {title}
-                    </Label>
-                    <Label
-                        variant="amount"
-                        tone={isVoid ? "muted" : "text"}
-                        style={[styles.whole, isVoid && styles.struck]}
-                    >
-                        {amount}
-                    </Label>
-                </View>
-                <View style={styles.line}>
-                    <Label variant="caption" tone="muted" style={styles.whole}>
-                        {subtitle}
-                    </Label>
-                    <View style={[styles.line, styles.whole, styles.trail]}>
-                        {tags}
-                        <Label variant="caption" tone="muted">
-                            {note}
-                        </Label>
+                <View style={pair}>
+                    <View style={[styles.line, styles.shrinking]}>
+                        <RowTitle>{title || BLANK}</RowTitle>
+                        {!hasLargeText && tags}
                     </View>
+                    <View style={styles.line}>
+                        <Label
+                            variant="amount"
+                            tone={isVoid ? "muted" : "text"}
+                            numberOfLines={1}
+                            style={[styles.whole, isVoid && styles.struck]}
+                        >
+                            {amount || BLANK}
+                        </Label>
+                        {hasLargeText && <View style={styles.shrinking}>{tags}</View>}
+                    </View>
+                </View>
+                <View style={pair}>
+                    <Caption style={styles.shrinking}>{subtitle}</Caption>
+                    <Caption style={styles.whole}>{note}</Caption>
                 </View>
             </Card>
         </View>
@@ -60,9 +71,10 @@ export default ListRow;
 const styles = StyleSheet.create({
     margin: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
     card: { paddingVertical: SPACE.sm + SPACE.xs, gap: 0 },
-    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
-    whole: { maxWidth: "100%" },
-    trail: { marginLeft: "auto" },
+    apart: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.md },
+    stacked: { alignItems: "flex-start" },
+    line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, maxWidth: "100%" },
+    shrinking: { flexShrink: 1 },
+    whole: { flexShrink: 0 },
     struck: { textDecorationLine: "line-through" },
 });

@@ -20,5 +20,5 @@ const Page = ({ maxWidth = SIZE.column, ...props }) => {
 export default Page;
 
 const styles = StyleSheet.create({
-    column: { width: "100%", alignSelf: "center", padding: SPACE.md, gap: SPACE.md },
+    column: { flexGrow: 1, width: "100%", alignSelf: "center", padding: SPACE.md, gap: SPACE.md },
 });

@@ -5,7 +5,7 @@ import { useColors } from "./useColors.js";
 
 const Tag = ({ label, tone }) => (
     <View style={[styles.tag, { backgroundColor: useColors()[tone].fill }]}>
-        <Label variant="tag" tone={tone}>
+        <Label variant="tag" tone={tone} numberOfLines={1}>
             {label}
         </Label>
     </View>

@@ -9,8 +9,9 @@ export const SIZE = {
     icon: 24,
     sidebar: 220,
     dialog: 380,
+    phone: 390,
     column: 720,
     page: 1040,
 };
 
-export const BREAKPOINT = { sideBySide: 768, sidebar: 1100 };
+export const BREAKPOINT = { twoToALine: 300, sideBySide: 768, sidebar: 1100 };

@@ -2,4 +2,8 @@
 
 export const useRowFocus = () => undefined;
 
+export const useEscapeKey = () => {};
+
+export const usePaneFocus = () => ({});
+
 export const useFocusMemory = () => undefined;

@@ -8,6 +8,11 @@ const rowsIn = list => [...list.querySelectorAll("[data-row]")];
 
 const fromTopDown = rows => rows.sort((a, b) => topOf(a) - topOf(b));
 
+const rowsInView = list => {
+    const { top, bottom } = list.getBoundingClientRect();
+    return fromTopDown(rowsIn(list)).filter(row => topOf(row) >= top && topOf(row) < bottom);
+};
+
 const moveFocus = (list, event) => {
     const { key, shiftKey, target } = event;
     const step = key === "Tab" ? (shiftKey ? -1 : 1) : STEPS[key];
@@ -32,11 +37,11 @@ const enter = (list, { target, relatedTarget }, scrollBack) => {
         relatedTarget && !list.contains(relatedTarget) && !relatedTarget.closest("[inert]");
     if (!isFromOutside || !target.matches("[data-row]:focus-visible")) return;
     scrollBack();
-    const { top, bottom } = list.getBoundingClientRect();
-    const shown = fromTopDown(rowsIn(list)).filter(row => topOf(row) >= top && topOf(row) < bottom);
     const isBackwards =
         list.compareDocumentPosition(relatedTarget) & Node.DOCUMENT_POSITION_FOLLOWING;
-    shown.at(isBackwards ? -1 : 0)?.focus({ preventScroll: true });
+    rowsInView(list)
+        .at(isBackwards ? -1 : 0)
+        ?.focus({ preventScroll: true });
 };
 
 /** A ref for the view around a list. Rows are recycled, so the page's order is not theirs, and this moves focus in the order that is seen. */
@@ -53,10 +58,38 @@ export const useRowFocus = () => {
         };
         list.addEventListener("scroll", noteScroll, options);
         list.addEventListener("keydown", event => moveFocus(list, event), options);
-        list.addEventListener("focusin", event => enter(list, event, scrollBack), options);
+        let lastKey;
+        document.addEventListener("keydown", ({ key }) => (lastKey = key), options);
+        const onFocus = event => lastKey === "Tab" && enter(list, event, scrollBack);
+        list.addEventListener("focusin", onFocus, options);
         return () => listening.abort();
     }, []);
     return ref;
+};
+
+/** Calls `onEscape`, if there is one, when Escape is pressed inside the view of this `ref`. */
+export const useEscapeKey = (ref, onEscape) =>
+    useEffect(() => {
+        const element = ref.current;
+        const onKeyDown = ({ key }) => key === "Escape" && onEscape?.();
+        element.addEventListener("keydown", onKeyDown);
+        return () => element.removeEventListener("keydown", onKeyDown);
+    }, [ref, onEscape]);
+
+/** Refs for a list and the detail beside it. A `selection` made by keyboard moves focus to the detail, and Escape moves it back. */
+export const usePaneFocus = selection => {
+    const listPane = useRef(null);
+    const detailPane = useRef(null);
+    useEffect(() => {
+        if (!selection || !listPane.current.querySelector("[data-row]:focus-visible")) return;
+        detailPane.current.querySelector('[tabindex="0"]')?.focus();
+    }, [selection]);
+    useEscapeKey(detailPane, () => {
+        const list = listPane.current;
+        const selected = rowsIn(list).find(row => row.getAttribute("aria-current") === "true");
+        (selected ?? rowsInView(list)[0] ?? list.querySelector("input"))?.focus();
+    });
+    return { listPane, detailPane };
 };
 
 /**

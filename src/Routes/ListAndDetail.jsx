@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { StyleSheet, View } from "react-native";
 import EmptyState from "../Components/EmptyState.jsx";
 import Gated from "../Components/Gated.jsx";
 import Screen from "../Components/Screen.jsx";
 import { useBreakpoints } from "../Components/useBreakpoints.js";
 import { useColors } from "../Components/useColors.js";
 import { useAccess } from "../stores/access.js";
+import { noteSelection } from "../stores/places.js";
+import Panes from "./Panes.jsx";
 import { STACK_OPTIONS } from "./stackOptions.js";
 
 const Stack = createNativeStackNavigator();
@@ -16,39 +17,51 @@ const Unselected = ({ icon, prompt }) => {
     return useAccess() === "open" && isFocused && <EmptyState icon={icon} title={prompt} />;
 };
 
+/** Back from a detail that another tab opened closes it, and goes on back to that tab. */
+const detailListeners = ({ navigation, route }) => ({
+    beforeRemove: ({ data: { action } }) => {
+        if (action.type === "GO_BACK" && route.params.isFromOtherTab === true) {
+            navigation.getParent().goBack();
+        }
+    },
+});
+
 /**
  * A stack of a list and its detail. From tablet width the list moves out to stand beside the
  * stack. The selection is the stack's own state in both layouts, so it outlasts a resize.
  */
-const ListAndDetail = ({ list, detail }) => {
+const ListAndDetail = ({ kind, list, detail }) => {
     const colors = useColors();
     const { isSideBySide } = useBreakpoints();
 
-    const renderList = (navigation, selectedId) => (
-        <Gated>
-            <list.Content
-                selectedId={selectedId}
-                onSelect={selection => navigation.navigate(detail.name, selection)}
-            />
-        </Gated>
-    );
+    const renderList = (navigation, selectedId) => {
+        const select = selection => {
+            noteSelection(kind, selection.id);
+            navigation.navigate(detail.name, selection);
+        };
+        return (
+            <Gated>
+                <list.Content selectedId={selectedId} onSelect={select} />
+            </Gated>
+        );
+    };
 
-    const renderSideBySide = ({ state: { routes }, navigation, children }) => (
-        <Screen title={list.title} isSynced>
-            <View style={styles.panes}>
-                <View style={[styles.listPane, { borderColor: colors.border }]}>
-                    {renderList(navigation, routes[1]?.params.id)}
-                </View>
-                <View style={styles.detailPane}>{children}</View>
-            </View>
-        </Screen>
-    );
+    const renderSideBySide = ({ state: { routes }, navigation, children }) => {
+        const selection = routes[1]?.params;
+        return (
+            <Screen title={list.title} action={list.action} isSynced>
+                <Panes list={renderList(navigation, selection?.id)} selection={selection}>
+                    {children}
+                </Panes>
+            </Screen>
+        );
+    };
 
     const renderListScreen = ({ navigation }) =>
         isSideBySide ? (
             <Unselected icon={list.icon} prompt={list.prompt} />
         ) : (
-            <Screen title={list.title} isSynced>
+            <Screen title={list.title} action={list.action} isSynced>
                 {renderList(navigation)}
             </Screen>
         );
@@ -56,7 +69,10 @@ const ListAndDetail = ({ list, detail }) => {
     const renderDetailScreen = ({ navigation, route }) => {
         const content = (
             <Gated>
-                <detail.Content params={route.params} />
+                <detail.Content
+                    params={route.params}
+                    showList={() => isSideBySide || navigation.popTo(list.name)}
+                />
             </Gated>
         );
         if (isSideBySide) return content;
@@ -77,15 +93,11 @@ const ListAndDetail = ({ list, detail }) => {
             }}
         >
             <Stack.Screen name={list.name}>{renderListScreen}</Stack.Screen>
-            <Stack.Screen name={detail.name}>{renderDetailScreen}</Stack.Screen>
+            <Stack.Screen name={detail.name} listeners={detailListeners}>
+                {renderDetailScreen}
+            </Stack.Screen>
         </Stack.Navigator>
     );
 };
 
 export default ListAndDetail;
-
-const styles = StyleSheet.create({
-    panes: { flex: 1, flexDirection: "row" },
-    listPane: { width: "45%", maxWidth: 480, borderRightWidth: StyleSheet.hairlineWidth },
-    detailPane: { flex: 1 },
-});

@@ -10,10 +10,13 @@ import BrandScreen from "../Components/BrandScreen.jsx";
 import { useBreakpoints } from "../Components/useBreakpoints.js";
 import { useColors } from "../Components/useColors.js";
 import { FONTS } from "../Config/typography.js";
+import { resetAddress } from "../Device/address";
 import DifferencesScreen from "../Screens/dashboard/DifferencesScreen.jsx";
 import MrrScreen from "../Screens/dashboard/MrrScreen.jsx";
 import LockScreen from "../Screens/lock/LockScreen.jsx";
 import PlansScreen from "../Screens/plans/PlansScreen.jsx";
+import { openSaleInList, openSaleList } from "../Screens/transactions/navigation.js";
+import SaleScreen from "../Screens/transactions/SaleScreen.jsx";
 import { useAlerts } from "../stores/alerts.js";
 import { useLock } from "../stores/lock.js";
 import { jumpToPeriod } from "../stores/places.js";
@@ -56,11 +59,12 @@ const Navigator = props => {
     useEffect(() => {
         if (!isReady || !tapped) return;
         useAlerts.setState({ tapped: null });
-        if (!tapped.saleId) jumpToPeriod("today");
-        const params = tapped.saleId
-            ? { screen: "SaleDetail", initial: false, params: { id: tapped.saleId } }
-            : { screen: "SaleList", pop: true };
-        navigation.navigate("Tabs", { screen: "Transactions", params }, { pop: true });
+        if (tapped.saleId) {
+            openSaleInList(navigation, { id: tapped.saleId });
+        } else {
+            jumpToPeriod("today");
+            openSaleList(navigation);
+        }
     }, [isReady, navigation, tapped]);
 
     return (
@@ -77,6 +81,7 @@ const Navigator = props => {
                 <Stack.Screen name="Mrr" component={MrrScreen} />
                 <Stack.Screen name="Differences" component={DifferencesScreen} />
                 <Stack.Screen name="Plans" component={PlansScreen} />
+                <Stack.Screen name="Sale" component={SaleScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );
@@ -86,6 +91,8 @@ const Navigator = props => {
 const SellerRoutes = () => {
     const { isLocked, isCovered } = useLock();
     const place = useRef(undefined);
+    // A sign-in returns to the address that it began at, which must not be the last seller's.
+    useEffect(() => resetAddress, []);
     if (isLocked) return <LockScreen />;
     return (
         <>

@@ -12,8 +12,8 @@ import DashboardScreen from "../Screens/dashboard/DashboardScreen.jsx";
 import ProductDetail from "../Screens/products/ProductDetail.jsx";
 import ProductList from "../Screens/products/ProductList.jsx";
 import SettingsScreen from "../Screens/settings/SettingsScreen.jsx";
-import SaleDetail from "../Screens/transactions/SaleDetail.jsx";
 import SaleList from "../Screens/transactions/SaleList.jsx";
+import SelectedSale from "../Screens/transactions/SelectedSale.jsx";
 import { scrollToTop } from "../stores/places.js";
 import ListAndDetail from "./ListAndDetail.jsx";
 import { TAB_ICONS, testIdOfTab } from "./tabIcons.js";
@@ -23,6 +23,7 @@ const IS_WEB = Platform.OS === "web";
 
 const Transactions = () => (
     <ListAndDetail
+        kind="sale"
         list={{
             name: "SaleList",
             title: "Transactions",
@@ -30,12 +31,13 @@ const Transactions = () => (
             icon: TAB_ICONS.Transactions,
             prompt: "Select a sale to see its buyer.",
         }}
-        detail={{ name: "SaleDetail", title: "Transaction", Content: SaleDetail }}
+        detail={{ name: "SaleDetail", title: "Transaction", Content: SelectedSale }}
     />
 );
 
 const Products = () => (
     <ListAndDetail
+        kind="product"
         list={{
             name: "ProductList",
             title: "Products",

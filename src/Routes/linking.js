@@ -24,6 +24,7 @@ export const LINKING = {
             Mrr: "app/mrr",
             Differences: "app/figures",
             Plans: "app/plans",
+            Sale: "app/sale/:id",
         },
     },
 };

@@ -5,7 +5,7 @@ import { fetchSale } from "../Api/sales.js";
 import { findSale, readProducts, salesAround } from "../Sync/browse.js";
 import { storeBuyers } from "../Sync/buyers.js";
 import { figuresIn, readFigures } from "../Sync/figures.js";
-import { hasBuyer } from "../Sync/lists.js";
+import { hasBuyer, LISTS } from "../Sync/lists.js";
 import { RETRY } from "../Sync/loop.js";
 import { useSync } from "./sync.js";
 
@@ -64,16 +64,30 @@ export const useBuyerFirst = (sale, position) => {
     );
 };
 
+const useCachedSale = ({ id, createdAt }) =>
+    useCached(["sales", id], cache => findSale(cache, { id, createdAt }));
+
+/** A sale's order in the list of sales, or null while the list does not reach back to it. */
+export const useOrderInList = params => {
+    const sale = useCachedSale(params);
+    const listedFrom = useCached(
+        ["figures", "completeFrom"],
+        async cache => (await cache.read()).completeFrom,
+    );
+    return sale && listedFrom && listedFrom <= sale.createdAt ? LISTS.sales.orderOf(sale) : null;
+};
+
 /** A sale from the cache, which is also read again, as its buyer can be edited or erased. Null if there is none. */
 export const useSale = ({ id, createdAt }) => {
     const sync = useSync(state => state.sync);
-    const cached = useCached(["sales", id], cache => findSale(cache, { id, createdAt }));
+    const cached = useCachedSale({ id, createdAt });
     const fetched = useQuery({
         queryKey: ["fetchedSale", id],
         queryFn: async () => {
             const basis = await sync.cache.read();
             const sale = await fetchSale(sync.request, id);
-            if (sale) await storeBuyers(sync.cache, basis, [sale]);
+            // A sale that cannot be stored can still be shown. The sync's own banner tells of a full device.
+            if (sale) await storeBuyers(sync.cache, basis, [sale]).catch(() => {});
             return sale;
         },
         enabled: sync !== null,
@@ -81,7 +95,7 @@ export const useSale = ({ id, createdAt }) => {
         retryDelay: failures => retryDelayMs(failures + 1, RETRY),
     });
     return {
-        sale: cached ?? fetched.data,
+        sale: cached ? { ...cached, buyer: cached.buyer ?? fetched.data?.buyer } : fetched.data,
         hasFailed: fetched.isError,
         retry: () => fetched.refetch(),
     };

@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import Card from "../../Components/Card.jsx";
 import NoSales from "../../Components/NoSales.jsx";
 import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
-import { useBreakpoints } from "../../Components/useBreakpoints.js";
 import { usePullToRefresh } from "../../Components/usePullToRefresh.jsx";
 import { SIZE } from "../../Config/sizes.js";
 import { useAccess } from "../../stores/access.js";
@@ -19,8 +17,6 @@ const DashboardScreen = () => {
     const sellerName = useSession(({ session }) => session?.sellerName);
     const figures = useFigures();
     const access = useAccess();
-    const isFocused = useIsFocused();
-    const { isSideBySide } = useBreakpoints();
     return (
         <Screen title="Dashboard" subtitle={`Welcome, ${sellerName}`} isSynced>
             <NearLimitBanner />
@@ -35,7 +31,7 @@ const DashboardScreen = () => {
                     </Card>
                 )}
                 {figures && <FigureNotes figures={figures} />}
-                {isSideBySide && isFocused && access === "open" && <Overview />}
+                {access === "open" && <Overview />}
             </Page>
         </Screen>
     );

@@ -1,22 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import SectionTitle from "../../Components/SectionTitle.jsx";
+import { useBreakpoints } from "../../Components/useBreakpoints.js";
 import { SPACE } from "../../Config/sizes.js";
 import { useProductNames, useSalesAround } from "../../stores/records.js";
 import { NEWEST } from "../../Sync/browse.js";
+import { openSaleInList } from "../transactions/navigation.js";
 import SaleRow from "../transactions/SaleRow.jsx";
 import MrrGroups from "./MrrGroups.jsx";
 
 const NEWEST_COUNT = 5;
 
-/** What a wide Dashboard has room for under its figures: the newest sales, and MRR's groups. */
+/** What stands under the Dashboard's figures: the newest sales, and where there is room MRR's groups. */
 const Overview = () => {
     const navigation = useNavigation();
+    const { isSideBySide } = useBreakpoints();
     const names = useProductNames();
     const { figures, sales } = useSalesAround(NEWEST) ?? {};
     if (!figures?.all.rowCount) return null;
     const open = params =>
-        navigation.navigate("Transactions", { screen: "SaleDetail", initial: false, params });
+        isSideBySide
+            ? openSaleInList(navigation, { ...params, isFromOtherTab: true })
+            : navigation.navigate("Sale", params);
     return (
         <View testID="overview" style={styles.columns}>
             <View style={styles.sales}>
@@ -34,7 +39,7 @@ const Overview = () => {
                         ))}
                 </View>
             </View>
-            {figures.mrr.certainty !== "unknown" && (
+            {isSideBySide && figures.mrr.certainty !== "unknown" && (
                 <View style={styles.groups}>
                     <SectionTitle>MRR by recurrence</SectionTitle>
                     <MrrGroups mrr={figures.mrr} />

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import Card from "../../Components/Card.jsx";
 import EmptyState from "../../Components/EmptyState.jsx";
 import Field from "../../Components/Field.jsx";
@@ -6,14 +7,23 @@ import Page from "../../Components/Page.jsx";
 import Tag from "../../Components/Tag.jsx";
 import { formatMoney } from "../../Config/money.js";
 import { formatNumber, recurrenceName } from "../../Config/wording.js";
+import { jumpTo, revealSelection, usePlaces } from "../../stores/places.js";
 import { useFigures, useProducts } from "../../stores/records.js";
-import { isCounted, priceOf } from "./wording.js";
+import { formatListPrice, GROUP_NAMES, groupOf, isCounted } from "./wording.js";
+
+const jumpToProduct = product => {
+    usePlaces.setState({ productGroup: groupOf(product) });
+    jumpTo(groupOf(product), { key: product.id });
+};
 
 const ProductDetail = ({ params }) => {
     const products = useProducts();
     const mrr = useFigures(figures => figures.mrr);
+    const product = products?.find(({ id }) => id === params.id);
+    useEffect(() => {
+        if (product) revealSelection("product", product.id, () => jumpToProduct(product));
+    }, [product]);
     if (!products || !mrr) return <EmptyState title="Loading the product…" />;
-    const product = products.find(({ id }) => id === params.id);
     if (!product) {
         return (
             <EmptyState
@@ -30,15 +40,12 @@ const ProductDetail = ({ params }) => {
                 caption={product.isSubscription ? "Membership" : "One-time purchase"}
             >
                 <Tag
-                    label={product.published ? "Published" : "Draft"}
+                    label={GROUP_NAMES[groupOf(product)]}
                     tone={product.published ? "green" : "grey"}
                 />
             </Headline>
             <Card isGroup>
-                <Field
-                    name={product.isSubscription ? "Lowest price" : "Price"}
-                    value={priceOf(product)}
-                />
+                <Field name="Price" value={formatListPrice(product)} />
                 <Field
                     name="Sales"
                     value={
@@ -54,7 +61,7 @@ const ProductDetail = ({ params }) => {
                 )}
                 {product.isSubscription && (
                     <Field
-                        name="Active subscribers"
+                        name="Active members"
                         value={
                             mrr.certainty !== "unknown"
                                 ? formatNumber(mrr.activeByProduct[product.id] ?? 0)

@@ -1,32 +1,23 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import EmptyState from "../../Components/EmptyState.jsx";
 import Label from "../../Components/Label.jsx";
 import ListRow from "../../Components/ListRow.jsx";
-import RowList from "../../Components/RowList.jsx";
+import PlacedRowList from "../../Components/PlacedRowList.jsx";
 import Segmented from "../../Components/Segmented.jsx";
 import { formatMoney } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { formatCount } from "../../Config/wording.js";
 import { usePlaces } from "../../stores/places.js";
 import { useFigures, useProducts } from "../../stores/records.js";
-import { isCounted, priceOf } from "./wording.js";
+import { formatListPrice, GROUP_NAMES, groupOf, isCounted } from "./wording.js";
 
-const GROUPS = { published: "Published", draft: "Draft" };
-
-const Group = ({ products, isRead, selectedId, onSelect }) => {
-    const [start] = useState(() => {
-        const { key, offset } = usePlaces.getState().products ?? {};
-        const index = products.findIndex(({ id }) => id === key);
-        return index === -1 ? { index: 0, offset: 0 } : { index, offset };
-    });
-
+const Group = ({ group, products, isRead, selectedId, onSelect }) => {
     const renderItem = ({ item: product }) => (
         <ListRow
             testID="product-row"
             title={product.name}
             amount={formatMoney(product.revenueCents)}
-            subtitle={priceOf(product)}
+            subtitle={formatListPrice(product)}
             note={
                 isCounted(product) ? formatCount(product.countedSales, "sale") : "Counting sales…"
             }
@@ -36,16 +27,13 @@ const Group = ({ products, isRead, selectedId, onSelect }) => {
     );
 
     return (
-        <RowList
+        <PlacedRowList
+            name={group}
             testID="product-list"
             data={products}
             renderItem={renderItem}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
-            start={start}
-            onMove={({ index, offset }) =>
-                usePlaces.setState({ products: { key: products[index]?.id, offset } })
-            }
             ListEmptyComponent={
                 isRead ? (
                     <EmptyState
@@ -70,7 +58,7 @@ const ProductList = selection => {
             <View style={styles.top}>
                 <Segmented
                     label="Product status"
-                    options={GROUPS}
+                    options={GROUP_NAMES}
                     value={group}
                     onChange={productGroup => usePlaces.setState({ productGroup })}
                 />
@@ -82,10 +70,8 @@ const ProductList = selection => {
             </View>
             {products && (
                 <Group
-                    key={group}
-                    products={products.filter(
-                        ({ published }) => published === (group === "published"),
-                    )}
+                    group={group}
+                    products={products.filter(product => groupOf(product) === group)}
                     isRead={isRead}
                     {...selection}
                 />

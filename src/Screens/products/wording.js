@@ -1,11 +1,16 @@
 import { formatMoney } from "../../Config/money.js";
 import { recurrencePeriod } from "../../Config/wording.js";
 
-/** A product's price is in its own currency. A membership's is that of its lowest tier. */
-export const priceOf = ({ priceCents, currency, priceRecurrence, isPayWhatYouWant }) => {
+export const GROUP_NAMES = { published: "Published", draft: "Draft" };
+
+export const groupOf = ({ published }) => (published ? "published" : "draft");
+
+/** A product's price is in its own currency, and is that of its cheapest tier or version. */
+export const formatListPrice = product => {
+    const { priceCents, currency, priceRecurrence, isPayWhatYouWant, hasHigherPrices } = product;
     const price = formatMoney(priceCents, currency);
     const shown = isPayWhatYouWant ? `${price.replace(/\.00$/, "")}+` : price;
-    return `${shown} ${recurrencePeriod(priceRecurrence)}`.trim();
+    return `${hasHigherPrices ? "from " : ""}${shown} ${recurrencePeriod(priceRecurrence)}`.trim();
 };
 
 /** A product's sales are counted once all of history has been read. */

@@ -5,16 +5,25 @@ import Label from "../../Components/Label.jsx";
 import { countryName } from "../../Config/wording.js";
 import { hasBuyer } from "../../Sync/lists.js";
 import BuyerEmail from "./BuyerEmail.jsx";
+import { useWait } from "./useWait.js";
+
+const WAITS = {
+    loading: "Loading buyer…",
+    offline: "This buyer isn't saved on this device yet, and will show when you are back online.",
+    late: "Gumroad hasn't sent this buyer yet. They will show here as soon as it does.",
+};
 
 /** A sale's buyer, who can arrive after the sale itself. */
 const Buyer = ({ sale, hasFailed, onRetry }) => {
-    if (!hasBuyer(sale)) {
+    const wait = useWait(hasBuyer(sale) ? null : sale.id);
+    if (wait) {
+        const canRetry = hasFailed && wait !== "offline";
         return (
             <Card>
-                <Label tone="muted">
-                    {hasFailed ? "The buyer couldn't be loaded." : "Loading buyer…"}
+                <Label variant="small" tone="muted">
+                    {canRetry ? "The buyer couldn't be loaded." : WAITS[wait]}
                 </Label>
-                {hasFailed && <Button label="Try again" onPress={onRetry} />}
+                {canRetry && <Button label="Try again" onPress={onRetry} />}
             </Card>
         );
     }

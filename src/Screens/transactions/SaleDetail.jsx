@@ -13,16 +13,16 @@ import Buyer from "./Buyer.jsx";
 import Membership from "./Membership.jsx";
 import { productNameOf } from "./productName.js";
 import SaleTag from "./SaleTag.jsx";
+import { useWait } from "./useWait.js";
 
 const refundOf = ({ isRefunded, refundedCents }) => {
     if (isRefunded) return "Yes";
     return refundedCents > 0 ? `${formatMoney(refundedCents)} of it` : "No";
 };
 
-const SaleDetail = ({ params }) => {
-    const { sale, hasFailed, retry } = useSale(params);
-    const names = useProductNames();
-    if (hasFailed && !sale) {
+const MissingSale = ({ id, sale, hasFailed, retry }) => {
+    const wait = useWait(id);
+    if (hasFailed) {
         return (
             <EmptyState
                 icon="cloud-off-outline"
@@ -33,7 +33,6 @@ const SaleDetail = ({ params }) => {
             </EmptyState>
         );
     }
-    if (sale === undefined) return <EmptyState title="Loading the sale…" />;
     if (sale === null) {
         return (
             <EmptyState
@@ -43,8 +42,14 @@ const SaleDetail = ({ params }) => {
             />
         );
     }
+    const hint = wait === "late" && "Gumroad is slow to answer.";
+    return <EmptyState title="Loading the sale…" hint={hint} />;
+};
+
+const SaleCards = ({ sale, hasFailed, retry }) => {
+    const names = useProductNames();
     return (
-        <Page testID="sale-detail">
+        <>
             <Headline title={formatMoney(sale.priceCents)} caption={productNameOf(sale, names)}>
                 <SaleTag sale={sale} />
             </Headline>
@@ -73,6 +78,16 @@ const SaleDetail = ({ params }) => {
                     <Field name="Order ID" value={sale.orderId ?? "Not given"} />
                 )}
             </Card>
+        </>
+    );
+};
+
+/** Its page stays while one sale gives way to another, so that it keeps the keyboard's focus. */
+const SaleDetail = ({ params }) => {
+    const found = useSale(params);
+    return (
+        <Page testID={found.sale ? "sale-detail" : undefined}>
+            {found.sale ? <SaleCards {...found} /> : <MissingSale id={params.id} {...found} />}
         </Page>
     );
 };

@@ -1,13 +1,14 @@
 import { useMemo, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import EmptyState from "../../Components/EmptyState.jsx";
 import Label from "../../Components/Label.jsx";
 import ListRow from "../../Components/ListRow.jsx";
+import { startOf } from "../../Components/listStart.js";
 import NoSales from "../../Components/NoSales.jsx";
 import RowList from "../../Components/RowList.jsx";
 import SectionTitle from "../../Components/SectionTitle.jsx";
 import { SPACE } from "../../Config/sizes.js";
-import { usePlaces } from "../../stores/places.js";
+import { placeIn, savePlace, useJumpKey } from "../../stores/places.js";
 import { useFigures, useProductNames, useSalesAround } from "../../stores/records.js";
 import { chunkOrderAt, NEWEST } from "../../Sync/browse.js";
 import { LISTS } from "../../Sync/lists.js";
@@ -15,15 +16,13 @@ import SaleRow from "./SaleRow.jsx";
 import { indexOfPosition, itemsOf, keyOf, sectionsOf } from "./sections.js";
 
 const ITEMS_PER_STEP = 500;
-const BLANK = "\u00a0";
 const { orderOf } = LISTS.sales;
 
 /**
- * At the top, a new sale should push the others down rather than arrive out of sight. iOS keeps a stale
- * anchor if anchoring is switched off and on, so there it stays on, and scrolls back up by itself.
+ * FlashList guesses an undrawn item's height from others of its type, and a new guess moves all the rows
+ * below. So each heading has a type to itself.
  */
-const anchoringOf = isAtTop =>
-    Platform.OS === "ios" ? { autoscrollToTopThreshold: SPACE.md } : { disabled: isAtTop };
+const typeOf = ({ title, note }) => title ?? note ?? "sale";
 
 const sectionFor = (figures, period) =>
     sectionsOf(figures).find(section => section.period === period);
@@ -36,13 +35,12 @@ const orderAt = (place, figures) => {
 const startAt = (place, { figures, start, sales }) => {
     const found = place?.key ? sales.findIndex(sale => orderOf(sale) <= place.key) : -1;
     if (found === -1) return { index: sectionFor(figures, place?.period)?.index ?? 0, offset: 0 };
-    return { index: indexOfPosition(sectionsOf(figures), start + found), offset: place.offset };
+    return startOf(place, indexOfPosition(sectionsOf(figures), start + found));
 };
 
 const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) => {
     const { figures } = around;
     const [start] = useState(() => startAt(place, around));
-    const [isAtTop, setIsAtTop] = useState(start.index === 0);
     // FlashList lays out every item that it is given, so it is given more only as the seller scrolls.
     const [reach, setReach] = useState(0);
     const length = Math.max(
@@ -64,8 +62,7 @@ const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) =>
         const top = item.sale
             ? { key: orderOf(item.sale), offset: move.offset }
             : { period: section?.period };
-        usePlaces.setState({ sales: move.isAtTop ? null : top });
-        setIsAtTop(move.isAtTop);
+        savePlace("sales", move.isAtTop ? null : top);
         const position = item.position ?? section?.from ?? 0;
         onNeed(move.isAtTop ? NEWEST : chunkOrderAt(figures.salesIndex, position));
     };
@@ -79,7 +76,7 @@ const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) =>
                 </Label>
             );
         }
-        if (!sale) return <ListRow title={BLANK} subtitle={BLANK} aria-hidden />;
+        if (!sale) return <ListRow aria-hidden />;
         return (
             <SaleRow
                 testID="sale-row"
@@ -99,8 +96,7 @@ const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) =>
             data={items}
             renderItem={renderItem}
             keyExtractor={keyOf}
-            getItemType={({ position }) => (position === undefined ? "words" : "sale")}
-            maintainVisibleContentPosition={anchoringOf(isAtTop)}
+            getItemType={typeOf}
             start={start}
             onMove={noteMove}
             onEndReached={() => setReach(items.length + ITEMS_PER_STEP)}
@@ -117,7 +113,7 @@ const ScrolledList = ({ around, onNeed, place, names, selectedId, onSelect }) =>
 
 /** Opens where the seller last was, or at the period that they have jumped to. */
 const PlacedList = ({ figures, ...props }) => {
-    const [place] = useState(() => usePlaces.getState().sales);
+    const [place] = useState(() => placeIn("sales"));
     const [order, setOrder] = useState(() => orderAt(place, figures));
     const around = useSalesAround(order);
     const names = useProductNames();
@@ -126,9 +122,9 @@ const PlacedList = ({ figures, ...props }) => {
 };
 
 const SaleList = selection => {
-    const jumpCount = usePlaces(places => places.jumpCount);
+    const jumpKey = useJumpKey("sales");
     const figures = useFigures();
-    return figures && <PlacedList key={jumpCount} figures={figures} {...selection} />;
+    return figures && <PlacedList key={jumpKey} figures={figures} {...selection} />;
 };
 
 export default SaleList;

@@ -1,0 +1,1 @@
+export const resetAddress = () => history.replaceState(null, "", "/");
