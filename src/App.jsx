@@ -4,6 +4,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { StatusBar, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import DoubleTapGuard from "./Components/DoubleTapGuard.jsx";
 import Toasts from "./Components/Toasts.jsx";
 import { useColors } from "./Components/useColors.js";
 import { applyTheme } from "./Device/appearance";
@@ -27,6 +28,7 @@ const App = () => {
                         <RootRoutes />
                     </ErrorBoundary>
                     <Toasts />
+                    <DoubleTapGuard />
                 </QueryClientProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,8 +1,9 @@
 import { Pressable, StyleSheet } from "react-native";
 import { SIZE } from "../Config/sizes.js";
+import { noteTap } from "../stores/lastTap.js";
 
-/** A control that is large enough for a thumb and shows that it is pressed. */
-const Tappable = ({ style, ...props }) => (
+/** A control that is large enough for a thumb, shows that it is pressed, and takes a double tap as one. */
+const Tappable = ({ style, onPress, ...props }) => (
     <Pressable
         role="button"
         style={({ pressed }) => [
@@ -10,6 +11,10 @@ const Tappable = ({ style, ...props }) => (
             style,
             (pressed || props.disabled) && styles.dimmed,
         ]}
+        onPress={event => {
+            noteTap(event);
+            onPress?.(event);
+        }}
         {...props}
     />
 );
