@@ -81,7 +81,7 @@ test("a tap with the app closed leads through the lock to an uncached sale, once
 
     let pass;
     keychain.prompt.mockReturnValue(new Promise(resolve => (pass = resolve)));
-    relaunch(() => tapNotification(alert));
+    relaunch(() => tapNotification(alert, { isClosed: true }));
     await setAppState("active");
     await screen.findByText("Locked");
     expect(isRendered(buyer.email)).toBe(false);

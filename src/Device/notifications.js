@@ -26,8 +26,14 @@ export const ALERT_REACH = "Only while the app is on screen";
 
 export const CAN_ASK_TO_NOTIFY = true;
 
-/** Must run as the bundle loads, as Android can deliver a tap before any screen exists. */
-export const listenInBackground = () => notifee.onBackgroundEvent(handleEvent);
+/**
+ * Must run as the bundle loads. Android can deliver a tap before any screen exists. On iOS the tap that launched
+ * the app is one event, lost if nobody listens: notifee looks for it in launch options, which a scene does not get.
+ */
+export const listenForTaps = () => {
+    notifee.onBackgroundEvent(handleEvent);
+    notifee.onForegroundEvent(handleEvent);
+};
 
 export const askToNotify = async () => isGranted(await notifee.requestPermission());
 
@@ -66,9 +72,7 @@ export const onNotificationTap = listener => {
     if (waitingTap) listener(waitingTap);
     waitingTap = null;
     notifee.getInitialNotification().then(initial => reportTap(initial?.notification));
-    const stop = notifee.onForegroundEvent(handleEvent);
     return () => {
         tapListener = null;
-        stop();
     };
 };

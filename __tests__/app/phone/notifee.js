@@ -9,6 +9,7 @@ export { AuthorizationStatus, EventType };
 
 export const tray = {};
 
+const foregroundListeners = new Set();
 let onBackground;
 
 export const resetTray = () =>
@@ -16,7 +17,6 @@ export const resetTray = () =>
         shown: new Map(),
         // Each channel as it was first made, which is how it stays. 0.1.0 left a silent one.
         channels: new Map([["sales", {}]]),
-        listeners: new Set(),
         launchedBy: null,
         isAllowed: true,
     });
@@ -27,13 +27,17 @@ const settings = async () => ({
         : AuthorizationStatus.DENIED,
 });
 
-/** With the app closed, the tap is reported twice: as an event, and as the initial notification. */
-export const tapNotification = notification => {
+/**
+ * Android reports a tap that launches the app twice: as a background event, and as the initial notification.
+ * iOS, under the scene life cycle, has no initial notification, and sends one event to whoever listens by then.
+ */
+export const tapNotification = (notification, { isClosed = false } = {}) => {
     if (Platform.OS === "android" && !notification.android.pressAction) return;
     const event = { type: EventType.PRESS, detail: { notification } };
-    if (tray.listeners.size > 0) return tray.listeners.forEach(listener => listener(event));
-    tray.launchedBy = event;
-    if (Platform.OS === "android") onBackground(event);
+    if (isClosed && Platform.OS === "android") {
+        tray.launchedBy = event;
+        onBackground(event);
+    } else foregroundListeners.forEach(listener => listener(event));
 };
 
 export default {
@@ -55,14 +59,11 @@ export default {
     async getInitialNotification() {
         const event = tray.launchedBy;
         tray.launchedBy = null;
-        if (event && Platform.OS === "ios") {
-            setTimeout(() => tray.listeners.forEach(listener => listener(event)));
-        }
         return event?.detail ?? null;
     },
     onBackgroundEvent: listener => (onBackground = listener),
     onForegroundEvent(listener) {
-        tray.listeners.add(listener);
-        return () => tray.listeners.delete(listener);
+        foregroundListeners.add(listener);
+        return () => foregroundListeners.delete(listener);
     },
 };
