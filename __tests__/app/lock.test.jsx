@@ -1,6 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { passTime } from "../support/clock.js";
+import { HOUR_MS, passTime } from "../support/clock.js";
 import {
     isOn,
     isRendered,
@@ -30,20 +30,65 @@ const leaveFor = async seconds => {
     await setAppState("active");
 };
 
+/** Holds back the answer to the next prompt, and fails those after it. Returns the function that lets it arrive. */
+const holdPrompt = () => {
+    let pass;
+    keychain.prompt.mockReturnValueOnce(new Promise(resolve => (pass = resolve)));
+    keychain.prompt.mockRejectedValue(cancelled());
+    return () => act(async () => pass());
+};
+
 test("61 seconds away prompts once, though the prompt itself makes the app inactive", async () => {
     await launchWithLock();
     await press("tab-transactions");
     await press("sale-row");
-    let pass;
-    keychain.prompt.mockReturnValueOnce(new Promise(resolve => (pass = resolve)));
+    const pass = holdPrompt();
     await leaveFor(61);
     await screen.findByText("Locked");
     expect(isRendered(TOTAL)).toBe(false);
 
     await setAppState("inactive", "active");
-    pass();
+    await pass();
     await screen.findByTestId("sale-detail");
     await setAppState("inactive", "active");
+    expect(keychain.prompt).toHaveBeenCalledTimes(1);
+});
+
+describe.each([
+    ["unlocks", launchWithLock, () => leaveFor(61)],
+    ["turns the lock on", launchSignedIn, () => toggle(SETTING, true)],
+])(
+    "a prompt that %s, passed just before an hour away, leaves the app locked",
+    (_, open, prompt) => {
+        test.each(["on leaving", "on waking", "after the return"])(
+            "its answer arrives %s",
+            async when => {
+                await open();
+                const pass = holdPrompt();
+                await prompt();
+                await setAppState("inactive", "background");
+                if (when === "on leaving") await pass();
+                passTime(HOUR_MS);
+                if (when === "on waking") await pass();
+                await setAppState("active");
+                if (when === "after the return") await pass();
+                await screen.findByText("Not unlocked. Try again.");
+                expect(isRendered(TOTAL)).toBe(false);
+                expect(keychain.prompt).toHaveBeenCalledTimes(2);
+            },
+        );
+    },
+);
+
+test("a passcode screen that sends the app to the background unlocks with one prompt", async () => {
+    await launchWithLock();
+    const pass = holdPrompt();
+    await leaveFor(61);
+    await setAppState("background");
+    passTime(20_000);
+    await pass();
+    await setAppState("active");
+    await showsTotal(TOTAL);
     expect(keychain.prompt).toHaveBeenCalledTimes(1);
 });
 

@@ -28,8 +28,9 @@ const clocks = () => ({ wall: Date.now(), steady: performance.now() });
 
 /** The steady clock can stop while a phone sleeps and the wall clock can be set, so both must agree. */
 const hasBeenAwayTooLong = () => {
-    const { leftAt, returnedAt } = useLock.getState();
-    if (!isLockOn() || !leftAt || returnedAt !== null) return false;
+    const { isPrompting, leftAt, returnedAt } = useLock.getState();
+    // The prompt may be the one that turns the lock on.
+    if (!(isLockOn() || isPrompting) || !leftAt || returnedAt !== null) return false;
     const wall = Date.now() - leftAt.wall;
     const steady = performance.now() - leftAt.steady;
     return Math.max(wall, steady) >= AWAY_LIMIT_MS || wall < steady - CLOCK_TOLERANCE_MS;
@@ -38,7 +39,7 @@ const hasBeenAwayTooLong = () => {
 export const isLockedNow = () => useLock.getState().isLocked || hasBeenAwayTooLong();
 
 const whilePrompting = async prompt => {
-    useLock.setState({ isPrompting: true });
+    useLock.setState({ isPrompting: true, isPromptDue: false, leftAt: null });
     try {
         return await prompt();
     } finally {
@@ -50,23 +51,28 @@ const OPEN = { isLocked: false, isPromptDue: false, failures: 0 };
 
 export const unlock = async () => {
     if (useLock.getState().isPrompting) return;
-    useLock.setState({ isPromptDue: false });
     const outcome = await whilePrompting(verifyOwner);
-    useLock.setState(({ failures }) => ({
-        leftAt: null,
-        ...(outcome === "passed"
-            ? OPEN
-            : { failures: outcome === "hopeless" ? MOST_FAILURES : failures + 1 }),
-    }));
+    const { failures, isPromptDue } = useLock.getState();
+    // An answer that arrives after a long absence says nothing of who holds the device now.
+    const isStale = isPromptDue || hasBeenAwayTooLong();
+    if (outcome !== "passed") {
+        useLock.setState({ failures: outcome === "hopeless" ? MOST_FAILURES : failures + 1 });
+    } else if (!isStale) useLock.setState(OPEN);
+    lockIfDue();
+};
+
+const lockIfDue = () => {
+    if (!isLockOn() || !useLock.getState().isPromptDue) return;
+    useLock.setState({ isLocked: true });
+    if (AppState.currentState === "active") unlock();
 };
 
 const checkAvailability = async () =>
     useLock.setState({ isAvailable: await hasBiometrics().catch(() => false) });
 
 const onAppState = state => {
-    const { isPrompting, isLocked, isPromptDue, leftAt, returnedAt } = useLock.getState();
-    // The system's prompt itself takes the app out of the foreground.
-    if (state === "background" && !isPrompting) {
+    const { isPromptDue, leftAt, returnedAt } = useLock.getState();
+    if (state === "background") {
         // An always-on display can report a moment of "active", which must not restart the count.
         const isStillAway =
             leftAt && (returnedAt === null || performance.now() - returnedAt < GLANCE_MS);
@@ -74,33 +80,25 @@ const onAppState = state => {
     }
     if (state !== "active") return useLock.setState({ isCovered: isLockOn() });
 
-    const mustLock = !isPrompting && hasBeenAwayTooLong();
     useLock.setState({
-        isCovered: false,
-        isLocked: isLocked || mustLock,
+        isPromptDue: isPromptDue || hasBeenAwayTooLong(),
         returnedAt: returnedAt ?? performance.now(),
     });
-    if (mustLock || isPromptDue) unlock();
+    lockIfDue();
+    useLock.setState({ isCovered: false });
     checkAvailability();
 };
 
 /** Starts the lock for a session, locked if it is on. Returns the function that stops it. */
 export const watchLock = () => {
-    const isOn = isLockOn();
-    useLock.setState({
-        isLocked: isOn,
-        isPromptDue: isOn,
-        isCovered: false,
-        failures: 0,
-        leftAt: null,
-    });
+    useLock.setState({ ...OPEN, isPromptDue: isLockOn(), isCovered: false, leftAt: null });
     checkAvailability();
     const subscription = AppState.addEventListener("change", onAppState);
     // Another tab, which is unlocked, can turn the lock off.
     const stopFollowing = useSettings.subscribe(({ biometricLock }) => {
         if (!biometricLock) useLock.setState({ ...OPEN, isCovered: false });
     });
-    if (isOn && AppState.currentState === "active") unlock();
+    lockIfDue();
     return () => {
         subscription.remove();
         stopFollowing();
@@ -114,6 +112,7 @@ export const setBiometricLock = reportingFailure(
             throw new Error("The owner was not verified.");
         }
         await saveSettings({ biometricLock: isOn });
+        lockIfDue();
         // The lock is off whether or not its marker goes, and turning it on replaces that.
         if (!isOn) await forgetOwner().catch(() => {});
     },
