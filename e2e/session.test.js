@@ -20,6 +20,16 @@ test("a denial says so, and going back from the consent page changes nothing", a
     await app.signIn();
 });
 
+test("when the trip to the consent page is stopped, sign-in can be tapped again", async t => {
+    const { app } = await openApp(t, smallShop(), { serviceWorkers: "block" });
+    await app.page.route("**/oauth/authorize*", route => route.abort("aborted"), { times: 1 });
+    const stopped = app.page.waitForEvent("requestfailed");
+    await app.tap("sign-in");
+    await stopped;
+    assert.equal(await app.byText(FAILED).count(), 0);
+    await app.signIn();
+});
+
 test("a wrong state, and a callback opened again, sign nobody in", async t => {
     const shop = smallShop();
     const { app, stack } = await openApp(t, shop);
@@ -153,6 +163,33 @@ test("turning the lock on again replaces its passkey", async t => {
         await app.byRole("switch", "Biometric lock").click();
     }
     assert.equal(await reader.passkeyCount(), 1);
+});
+
+test("a prompt that is passed just before an hour away leaves the app locked", async t => {
+    const { app } = await openApp(t, smallShop());
+    await app.page.clock.install();
+    const { knowsFinger } = await app.addFingerprintReader();
+    await app.signIn();
+    await app.switchOn("Biometric lock");
+    await app.page.addInitScript(() => {
+        const get = navigator.credentials.get.bind(navigator.credentials);
+        const held = new Promise(resolve => (window.letAnswerArrive = resolve));
+        navigator.credentials.get = async options => {
+            window.answer = await get(options);
+            return held.then(() => window.answer);
+        };
+    });
+    await app.page.goto(`${app.url}/app/sales`);
+    await eventually(async () => assert.ok(await app.page.evaluate(() => "answer" in window)));
+    await app.setVisibility("hidden");
+    await app.page.evaluate(() => window.letAnswerArrive());
+    await app.byId("unlock").waitFor({ state: "detached" });
+
+    await knowsFinger(false);
+    await app.page.clock.fastForward("01:00:00");
+    await app.setVisibility("visible");
+    await app.sees("Not unlocked. Try again.");
+    assert.doesNotMatch(await app.page.content(), /example\.com/);
 });
 
 test("a revoked token ends the session, in every tab, and wipes the cache", async t => {

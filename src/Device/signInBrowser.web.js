@@ -4,6 +4,7 @@ const CALLBACK_PATH = "/auth/callback";
 // Not in the tab's own storage, as consent can be given in another window.
 const ATTEMPTS_KEY = "sales-dashboard.sign-ins";
 const ATTEMPT_LIFE_MS = 60 * 60_000;
+const LEAVING_MS = 2000;
 
 const readAttempts = () =>
     (parseJson(localStorage.getItem(ATTEMPTS_KEY)) ?? []).filter(
@@ -20,7 +21,10 @@ const base64Url = bytes =>
 
 const randomText = () => base64Url(crypto.getRandomValues(new Uint8Array(32)));
 
-/** Leaves for Gumroad's consent page. Resolves, with null, only if the seller comes back without answering. */
+/**
+ * Leaves for Gumroad's consent page. A page is not told when that trip is stopped, so if it is still
+ * running a moment later this resolves with null, as for a cancel. The attempt stays good.
+ */
 export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
     const attempt = {
         state: randomText(),
@@ -41,9 +45,7 @@ export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
         code_challenge_method: "S256",
     });
     location.assign(`${authorizationUrl}?${query}`);
-    return new Promise(resolve =>
-        addEventListener("pageshow", () => resolve(null), { once: true }),
-    );
+    return new Promise(resolve => setTimeout(resolve, LEAVING_MS, null));
 };
 
 /** The grant that Gumroad has just sent this tab back with, or null. Throws on a refusal or a forgery. */
