@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ago, DAY_MS } from "../__tests__/support/clock.js";
+import { ago, DAY_MS, HOUR_MS, passTime, restoreClock } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
 import { eventually } from "../__tests__/support/stack.js";
 import { dollars, truthOf } from "../__tests__/support/truth.js";
@@ -12,9 +12,9 @@ import { openApp, signedIn } from "./support/fixture.js";
 
 test("a 429 keeps the figures, and a notice stands through the retries until one succeeds", async t => {
     const shop = smallShop();
-    const { app, stack } = await signedIn(t, shop, { timings: { taskRetry: TIMINGS.taskRetry } });
+    const { app, stack } = await signedIn(t, shop, { timings: { jobRetry: TIMINGS.jobRetry } });
     await app.showsFiguresOf(shop);
-    stack.behaviour.fault = "429";
+    Object.assign(stack.behaviour, { fault: "429", retryAfterSeconds: 0.1 });
     await app.tap("refresh");
     for (const seconds of [2, 4, 8]) {
         await app.sees(`Couldn't sync. Retrying in ${seconds} s…`);
@@ -135,15 +135,22 @@ test("figures never flash up during a first sync that ends over the limit", asyn
     assert.equal(await app.page.evaluate(() => window.sawFigure), false);
 });
 
-test("Today rolls over at midnight with no sync", async t => {
+test("offline past midnight, Today is not known and the past 30 days stand, until the app can sync", async t => {
     const shop = emptyShop();
+    shop.sell(shop.book, { price: 700, ...ago(29 * DAY_MS) });
     shop.sell(shop.book);
     const { app } = await openApp(t, shop);
+    t.after(restoreClock);
     await app.page.clock.install();
     await app.signIn();
     await app.holds("total-today", "$10.00");
     await app.context.setOffline(true);
-    await app.page.clock.fastForward("13:00:00");
+    passTime(13 * HOUR_MS);
+    await app.page.clock.fastForward(13 * HOUR_MS);
+    await app.holds("card-today", /^—\n[^]*Not known yet$/);
+    await app.holds("total-month", "$17.00");
+
+    await app.context.setOffline(false);
     await app.holds("total-today", "$0.00");
     await app.holds("total-month", "$10.00");
 });

@@ -115,7 +115,7 @@ export class SalesPager {
     }
 
     /** A screenful is read by id, which is quickest, and any more by the page. */
-    #readBuyers(send, rows, isSpare) {
+    async #readBuyers(send, rows, isSpare) {
         const { ledger, reader, buyers } = this.#parts;
         const isLacking = ({ id }) => !buyers.get(id);
         const limit = pLimit(SCREENFUL);
@@ -125,13 +125,14 @@ export class SalesPager {
         };
         const readEach = some => allEnded(some.filter(isLacking).map(row => limit(readById, row)));
         if (!isSpare && rows.filter(isLacking).length <= SCREENFUL) return readEach(rows);
-        return allEnded(
-            stretchesOf(rows, isLacking).map(async stretch => {
-                await readStretch(ledger, reader, send, stretch);
-                // Gumroad can skip a row at a page's edge.
-                await readEach(stretch);
-            }),
+        const stretches = stretchesOf(rows, isLacking);
+        const reads = stretches.map(stretch => readStretch(ledger, reader, send, stretch));
+        const outcomes = await Promise.allSettled(reads);
+        // Gumroad can skip a row at a page's edge, and orders the sales of one second its own way.
+        await readEach(
+            stretches.filter((_, place) => outcomes[place].status === "fulfilled").flat(),
         );
+        await Promise.all(reads);
     }
 
     /** The rows up to the first that has no buyer yet, as the ledger now has them. */
