@@ -6,7 +6,19 @@ dayjs.extend(utc);
 
 export const MONTHS = { monthly: 1, quarterly: 3, biannually: 6, yearly: 12, every_two_years: 24 };
 const TRIAL_SECONDS = 7 * DAY_SECONDS;
-const LEAST_CHARGES = { usd: 99, gbp: 59, eur: 79, jpy: 99, krw: 111_000 };
+// Gumroad has no forints. They stand for the next currency that it adds.
+const LEAST_CHARGES = {
+    usd: 99,
+    gbp: 59,
+    eur: 79,
+    jpy: 99,
+    krw: 111_000,
+    sek: 999,
+    vnd: 25_618,
+    huf: 35_000,
+};
+
+export const withoutTax = (listedCents, taxRate) => Math.round(listedCents / (1 + taxRate));
 
 export const periodAfter = (at, recurrence) =>
     dayjs.unix(at).utc().add(MONTHS[recurrence], "month").unix();
@@ -22,10 +34,12 @@ export class Subscription {
     chargeInProgress = null;
     // A downgrade, or the seller's new price, which waits for the next renewal.
     nextPlan = null;
+    // When they asked to cancel, and when the membership ends or ended. A restart clears these.
+    times = {};
 
-    /** `percentOff` is a lasting discount code. `pays` is a pay-what-you-want price. */
-    constructor(shop, product, { percentOff = 0, ...choices }) {
-        Object.assign(this, { id: shop.newId(), shop, product, percentOff });
+    /** `percentOff` is a lasting discount code, `pays` a pay-what-you-want price, and `taxRate` a tax inside the price. */
+    constructor(shop, product, { percentOff = 0, taxRate = 0, ...choices }) {
+        Object.assign(this, { id: shop.newId(), shop, product, percentOff, taxRate });
         this.plan = {
             tier: Object.keys(product.tiers ?? {})[0],
             recurrence: "monthly",
@@ -49,11 +63,10 @@ export class Subscription {
         return this.charges.findLast(({ type }) => type !== "trial");
     }
 
+    /** A period runs from the time that its charge bears, however long the charge took. */
     get dueAt() {
         const { lastPaid } = this;
-        return lastPaid
-            ? periodAfter(lastPaid.settledAt, lastPaid.plan.recurrence)
-            : this.trialEndsAt;
+        return lastPaid ? periodAfter(lastPaid.at, lastPaid.plan.recurrence) : this.trialEndsAt;
     }
 
     /** Whether Gumroad will charge this member when they fall due. */
@@ -111,9 +124,10 @@ export class Subscription {
         if (this.dueAt <= nowInSeconds() && this.plan.price > 0) this.renew();
     }
 
-    setStatus(status) {
+    setStatus(status, { at = nowInSeconds() } = {}) {
         if (status === this.status) return;
         this.status = status;
+        this.times = this.#timesAfter(status, at);
         const resource = {
             alive: "subscription_restarted",
             pending_cancellation: "cancellation",
@@ -122,9 +136,25 @@ export class Subscription {
         if (resource !== null) this.shop.emit("ping", resource ?? "subscription_ended", this);
     }
 
+    #timesAfter(status, at) {
+        const { times } = this;
+        return (
+            {
+                alive: {},
+                pending_cancellation: {
+                    cancelRequestedAt: at,
+                    cancelledAt: Math.max(at, this.dueAt ?? at),
+                },
+                cancelled: { cancelRequestedAt: at, ...times, cancelledAt: at },
+                failed_payment: { ...times, failedAt: at },
+                fixed_subscription_period_ended: { ...times, endedAt: at },
+            }[status] ?? times
+        );
+    }
+
     #creditAt(at) {
         const endOfDay = at - (at % DAY_SECONDS) + DAY_SECONDS;
-        const period = this.dueAt - this.lastPaid.settledAt;
+        const period = this.dueAt - this.lastPaid.at;
         return Math.round((this.plan.price * Math.max(0, this.dueAt - endOfDay)) / period);
     }
 
@@ -142,7 +172,7 @@ export class Subscription {
     }
 
     #charge(amount, details) {
-        const { product, plan, firstCharge } = this;
+        const { product, plan, firstCharge, taxRate } = this;
         const inCents = minorUnits => Math.round(minorUnits * product.usdRate);
         const sale = this.shop.sell(product, {
             subscription: this,
@@ -150,8 +180,12 @@ export class Subscription {
             quantity: plan.quantity,
             isRenewal: true,
             price: inCents(amount),
-            plan: { recurrence: plan.recurrence, cents: details.price ?? inCents(plan.price) },
-            ...(firstCharge && { buyer: firstCharge.buyer }),
+            taxRate,
+            plan: {
+                recurrence: plan.recurrence,
+                cents: withoutTax(details.price ?? inCents(plan.price), taxRate),
+            },
+            ...(firstCharge && { buyer: firstCharge.buyer, isBusiness: firstCharge.isBusiness }),
             ...details,
         });
         if (details.isPending) this.chargeInProgress = sale;

@@ -2,6 +2,8 @@
 import { nowInSeconds } from "./clock.js";
 
 const SYMBOLS = { usd: "$", eur: "€", gbp: "£", jpy: "¥", krw: "₩" };
+const SYMBOLS_AFTER = { sek: "kr", vnd: "₫" };
+const WHOLE_UNIT_CURRENCIES = ["jpy", "vnd"];
 const PERIODS = {
     monthly: " a month",
     quarterly: " every 3 months",
@@ -23,20 +25,32 @@ export const isActive = subscription =>
 
 const timestamp = at => new Date(at * 1000).toISOString().replace(".000", "");
 
+const timestampOrNull = at => (at ? timestamp(at) : null);
+
 const majorUnits = (minor, currency) =>
-    decimals.format(currency === "jpy" ? minor : minor / 100).replace(/\.00$/, "");
+    decimals
+        .format(WHOLE_UNIT_CURRENCIES.includes(currency) ? minor : minor / 100)
+        .replace(/\.00$/, "");
+
+const symbolOf = currency => SYMBOLS[currency] ?? SYMBOLS_AFTER[currency] ?? currency.toUpperCase();
 
 const formattedPrice = (minor, currency, recurrence) => {
-    const price = SYMBOLS[currency] + majorUnits(minor, currency);
+    const amount = majorUnits(minor, currency);
+    const price = SYMBOLS[currency]
+        ? SYMBOLS[currency] + amount
+        : `${amount} ${symbolOf(currency)}`;
     return (price === "$0.99" ? "99¢" : price) + (PERIODS[recurrence] ?? "");
 };
 
-/** Converted as for the product's currency today, but at the sale's own rate. */
-const refundableOf = ({ price, refundedCents, hasOldProcessor, product, currency, usdRate }) => {
+/** A business with a tax id is let off the tax that is inside the listed price. */
+const paidTaxOf = ({ listedTaxCents, isBusiness }) => (isBusiness ? 0 : listedTaxCents);
+
+/** What is left of the price and of the tax inside it, in the sale's own currency. */
+const refundableOf = sale => {
+    const { price, refundedCents, hasOldProcessor, usdRate } = sale;
     const cents = hasOldProcessor ? 0 : price - refundedCents;
-    if (product.currency === "usd") return cents;
-    const scaleOf = name => (name === "jpy" ? 100 : 1);
-    return Math.round(((cents / usdRate) * scaleOf(currency)) / scaleOf(product.currency));
+    const taxCents = cents && Math.round((paidTaxOf(sale) * cents) / price);
+    return Math.round((cents + taxCents) / usdRate);
 };
 
 export const pageKeyOf = sale => `${timestamp(sale.at).replace(/\D/g, "")}000000-${sale.orderId}`;
@@ -55,8 +69,10 @@ export const userJson = shop => ({
 
 export const saleJson = (shop, sale) => {
     const { product, subscription, buyer } = sale;
-    const { recurrence } = subscription?.plan ?? {};
-    const price = formattedPrice(Math.round(sale.price / sale.usdRate), sale.currency, recurrence);
+    // A first row has the recurrence that the member signed up with, and the others their present one.
+    const { recurrence } = (sale === subscription?.firstCharge ? sale : subscription)?.plan ?? {};
+    const formatted = cents =>
+        formattedPrice(Math.round(cents / sale.usdRate), sale.currency, recurrence);
     const isRefunded = sale.price > 0 && sale.refundedCents === sale.price;
     const { trialEndsAt } = subscription ?? {};
     return {
@@ -76,11 +92,12 @@ export const saleJson = (shop, sale) => {
         product_name: product.name,
         product_permalink: product.id.slice(0, 5),
         price: sale.price,
+        price_including_listed_tax_cents: sale.price + sale.listedTaxCents,
         gumroad_fee: Math.round(sale.price / 10),
         currency: sale.currency,
-        currency_symbol: SYMBOLS[sale.currency],
-        formatted_display_price: price,
-        formatted_total_price: price,
+        currency_symbol: symbolOf(sale.currency),
+        formatted_display_price: formatted(sale.price + sale.listedTaxCents),
+        formatted_total_price: formatted(sale.price + paidTaxOf(sale)),
         amount_refundable_in_currency: majorUnits(refundableOf(sale), sale.currency),
         quantity: sale.quantity,
         paid: sale.price > 0,
@@ -129,6 +146,19 @@ const tierJson = ([name, prices]) => ({
     ),
 });
 
+const versionJson = ([name, difference]) => ({
+    ...tierJson([name, {}]),
+    price_difference: difference,
+    recurrence_prices: null,
+});
+
+const variantsJson = ({ tiers, versions }) => {
+    if (tiers) return [{ title: "Tier", options: Object.entries(tiers).map(tierJson) }];
+    return versions
+        ? [{ title: "Version", options: Object.entries(versions).map(versionJson) }]
+        : [];
+};
+
 export const productJson = (shop, product) => {
     const { tiers } = product;
     const sums = shop.search.productSums(product);
@@ -148,7 +178,7 @@ export const productJson = (shop, product) => {
         sales_count: tiers ? product.subscriptions.filter(isActive).length : sums.count,
         sales_usd_cents: sums.cents,
         thumbnail_url: null,
-        variants: tiers ? [{ title: "Tier", options: Object.entries(tiers).map(tierJson) }] : [],
+        variants: variantsJson(product),
         ...product.wireOverrides,
     };
 };
@@ -161,13 +191,14 @@ export const subscriberJson = subscription => ({
     product_name: subscription.product.name,
     purchase_ids: subscription.charges.map(sale => sale.id).sort(),
     created_at: timestamp(subscription.firstCharge.at),
-    user_requested_cancellation_at: null,
+    user_requested_cancellation_at: timestampOrNull(subscription.times.cancelRequestedAt),
     charge_occurrence_count: subscription.product.tiers ? null : 3,
     recurrence: subscription.plan.recurrence,
-    cancelled_at: null,
-    ended_at: null,
-    failed_at: null,
-    free_trial_ends_at: subscription.trialEndsAt ? timestamp(subscription.trialEndsAt) : null,
+    quantity: subscription.plan.quantity,
+    cancelled_at: timestampOrNull(subscription.times.cancelledAt),
+    ended_at: timestampOrNull(subscription.times.endedAt),
+    failed_at: timestampOrNull(subscription.times.failedAt),
+    free_trial_ends_at: timestampOrNull(subscription.trialEndsAt),
     status: subscription.status,
     ...subscription.wireOverrides,
 });

@@ -12,7 +12,7 @@ import { salesPages } from "../../server/gumroad/salesPages.js";
 import { Priority } from "../../server/gumroad/rateLimiter.js";
 import { getSummary } from "../../server/gumroad/summary.js";
 import { Transport } from "../../server/gumroad/transport.js";
-import { priceOf } from "../../server/members/price.js";
+import { memberPriceOf } from "../../server/members/price.js";
 import { PriceList } from "../../server/members/priceList.js";
 import { TIMINGS } from "../../server/timings.js";
 import { ago, DAY_MS } from "../support/clock.js";
@@ -212,7 +212,7 @@ test("subscribers match their charges, and their newest one is recent enough to 
                 id,
             );
         }
-        const { priceCents, standing } = priceOf(member, charges, prices, nowInSeconds());
+        const { priceCents, standing } = memberPriceOf(member, charges, prices, nowInSeconds());
         assert.ok(
             priceCents >= 0 &&
                 (standing !== "notCharged" || priceCents === 0 || prices.hasFreeTier),

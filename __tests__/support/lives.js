@@ -4,6 +4,7 @@ import { Shop } from "../../sandbox/shop.js";
 import { setClock } from "./clock.js";
 
 const SLOW_CHARGE_SECONDS = 26 * 3600;
+const TAX_RATES = [0.081, 0.1, 0.18, 0.19, 0.2, 0.21, 0.255];
 const RECURRENCES = [
     "monthly",
     "monthly",
@@ -25,6 +26,8 @@ export const MIXES = {
         seats: 0.05,
         slowCard: 0.03,
         failure: 0.03,
+        taxInside: 1 / 3,
+        business: 0.1,
     },
     restless: {
         whimDays: 50,
@@ -34,6 +37,8 @@ export const MIXES = {
         seats: 0.2,
         slowCard: 0.15,
         failure: 0.1,
+        taxInside: 1 / 3,
+        business: 0.3,
     },
 };
 
@@ -125,6 +130,8 @@ export class Lives {
             ...plan,
             ...(habits.namesPrice && { pays: this.#ownPrice(club, plan) }),
             percentOff: this.#happens("discount") ? this.#pick([10, 20, 25, 50]) : 0,
+            taxRate: this.#happens("taxInside") ? this.#pick(TAX_RATES) : 0,
+            isBusiness: this.#happens("business"),
             type: this.#happens("trial") ? "trial" : "sale",
         });
         Object.assign(member, habits);

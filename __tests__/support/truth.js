@@ -25,11 +25,13 @@ export const countedSalesOf = (shop, product) => totalOfProduct(shop, product).c
 
 export const revenueCentsOf = (shop, product) => totalOfProduct(shop, product).totalCents;
 
+export const perMonth = (cents, recurrence) => Math.round(cents / MONTHS[recurrence]);
+
 /** What a member who is alive pays each month. Like any cheaper plan, a free one counts once the paid time is over. */
 export const monthlyCentsOf = (member, now = Date.now()) => {
     const { plan } = member.lastPaid ?? member.charges.at(-1) ?? {};
     if (!plan || (member.plan.price === 0 && member.dueAt * 1000 < now)) return 0;
-    return Math.round(plan.cents / MONTHS[plan.recurrence]);
+    return perMonth(plan.cents, plan.recurrence);
 };
 
 export const aliveMembersOf = shop =>

@@ -3,7 +3,15 @@ import { afterEach, beforeEach, describe, test } from "node:test";
 import { registerPush } from "../../src/Api/push.js";
 import { formatFigure } from "../../src/Config/money.js";
 import { tagOf } from "../../src/Revenue/worth.js";
-import { DAY_MS, HOUR_MS, passTime, restoreClock, setClock } from "../support/clock.js";
+import {
+    ago,
+    DAY_MS,
+    HOUR_MS,
+    MINUTE_MS,
+    passTime,
+    restoreClock,
+    setClock,
+} from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { emptyShop, synced } from "../support/shops.js";
 import { stackFor } from "../support/stack.js";
@@ -30,10 +38,11 @@ const clubWith = async (t, isFollowed, tiers, details) => {
     const shop = emptyShop();
     const club = shop.addProduct({ name: "Guild", tiers, ...details });
     const followed = isFollowed ? await synced(t, shop) : null;
-    const mrr = async () => {
+    const syncedDevice = async () => {
         await followed?.stack.settled();
-        return mrrOn((followed ?? (await synced(t, shop))).device);
+        return (followed ?? (await synced(t, shop))).device;
     };
+    const mrr = async () => mrrOn(await syncedDevice());
     const passDays = async days => {
         for (let left = days; left > 0; left -= LONGEST_UNUSED_DAYS) {
             if (followed) await mrr();
@@ -41,7 +50,7 @@ const clubWith = async (t, isFollowed, tiers, details) => {
         }
     };
     const passToRenewalOf = member => passDays((member.dueAt * 1000 + 5000 - Date.now()) / DAY_MS);
-    return { shop, club, mrr, passDays, passToRenewalOf };
+    return { shop, club, mrr, syncedDevice, passDays, passToRenewalOf };
 };
 
 for (const isFollowed of [true, false]) {
@@ -135,6 +144,21 @@ for (const isFollowed of [true, false]) {
             assert.equal(await mrr(), "$25.00");
         });
 
+        test("an upgrade with tax inside the price is exact on any day of the month", async t => {
+            const tiers = { Basic: { monthly: 1200 }, Pro: { monthly: 2400 } };
+            const { shop, club, syncedDevice, passDays } = await clubWith(t, isFollowed, tiers);
+            const members = Array.from({ length: 25 }, (_, place) =>
+                shop.subscribe(club, { taxRate: 0.2, isBusiness: place % 5 === 0 }),
+            );
+            for (const member of members) {
+                await passDays(1);
+                member.changePlan({ tier: "Pro" });
+            }
+            const device = await syncedDevice();
+            assert.equal(await mrrOn(device), "$500.00");
+            for (const row of await device.rows("subscribers")) assert.equal(row.amountCents, 2000);
+        });
+
         test("an upgrade that was charged Gumroad's minimum is an estimate until the renewal", async t => {
             const tiers = { Fan: { monthly: 300 } };
             const { shop, club, mrr, passToRenewalOf } = await clubWith(t, isFollowed, tiers);
@@ -161,14 +185,17 @@ test("an upgrade that reads as the list price with a credit, and as the old disc
 
 test("a discounted price is not divided by the recurrence that came with a move to a free tier", async t => {
     const tiers = { Pro: everyRecurrence(800), Free: everyRecurrence(0) };
-    const { shop, club, mrr, passDays } = await clubWith(t, false, tiers);
+    const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(t, false, tiers);
     const member = shop.subscribe(club, { recurrence: "biannually", percentOff: 10 });
+    await passToRenewalOf(member);
+    await passDays(2);
+    member.renew();
     await passDays(15);
     member.changePlan({ tier: "Free", recurrence: "quarterly" });
     assert.match(await mrr(), /^≈/);
 });
 
-test("a list price that is also another recurrence's at half off is an estimate after a move to a free tier", async t => {
+test("a first charge states its own recurrence, though its price is another's on the list", async t => {
     const tiers = {
         Pro: { monthly: 800, biannually: 4000, yearly: 8000 },
         Free: everyRecurrence(0),
@@ -177,7 +204,7 @@ test("a list price that is also another recurrence's at half off is an estimate 
     const member = shop.subscribe(club, { recurrence: "yearly", percentOff: 50 });
     await passDays(100);
     member.changePlan({ tier: "Free", recurrence: "monthly" });
-    assert.match(await mrr(), /^≈/);
+    assert.equal(await mrr(), "$3.33");
 });
 
 test("a named price is not divided by the recurrence that a free tier's own row came with", async t => {
@@ -188,10 +215,10 @@ test("a named price is not divided by the recurrence that a free tier's own row 
     member.renew();
     await passDays(15);
     member.changePlan({ tier: "Free", recurrence: "quarterly" });
-    assert.match(await mrr(), /^≈/);
+    assert.equal(await mrr(), "$10.00");
 });
 
-test("an upgrade after a slow renewal is not taken for the round price that a quick one would give", async t => {
+test("the credit for a slow renewal runs from the time that it bears", async t => {
     const { shop, club, mrr, passDays, passToRenewalOf } = await clubWith(t, false, {
         Pro: { quarterly: 8500 },
     });
@@ -202,7 +229,51 @@ test("an upgrade after a slow renewal is not taken for the round price that a qu
     shop.settle(renewal);
     await passDays(30);
     member.changePlan({ quantity: 2 });
-    assert.match(await mrr(), /^≈ \$5[67]$/);
+    assert.equal(await mrr(), "$56.67");
+});
+
+for (const [currency, usdRate, price, least] of [
+    ["sek", 0.1, 5000, 999],
+    ["huf", 0.003, 200_000, 35_000],
+]) {
+    test(`an upgrade that was charged the minimum in ${currency} is an estimate`, async t => {
+        const tiers = { Basic: { monthly: price }, Pro: { monthly: price + price / 10 } };
+        const { shop, club, mrr } = await clubWith(t, false, tiers, { currency, usdRate });
+        const charge = shop.subscribe(club).changePlan({ tier: "Pro" });
+        assert.equal(charge.price, Math.round(least * usdRate));
+        assert.match(await mrr(), /^≈ \$[67]$/);
+    });
+}
+
+test("a second upgrade from before Gumroad gave small credits is exact", async t => {
+    setClock("2026-03-01T09:30:00Z");
+    const { shop, club, mrr, passDays } = await clubWith(t, false, { Fan: { yearly: 3000 } });
+    const member = shop.subscribe(club, { recurrence: "yearly", pays: 5055 });
+    for (const pays of [7077, 19_099]) {
+        await passDays(20);
+        member.changePlan({ pays });
+    }
+    assert.equal(await mrr(), "$15.92");
+});
+
+test("a member who has more seats than they have been charged for is an estimate", async t => {
+    const { shop, club, mrr, passDays } = await clubWith(t, true, { Team: { monthly: 1000 } });
+    const member = shop.subscribe(club);
+    await passDays(10);
+    const charge = member.changePlan({ quantity: 3 }, { isPending: true });
+    assert.equal(await mrr(), "≈ $10");
+    shop.settle(charge);
+    assert.equal(await mrr(), "$30.00");
+});
+
+test("the next read of the members mends what a clock that ran ahead did to them", async t => {
+    const { shop, club, mrr } = await clubWith(t, true, { Pro: { monthly: 2500 } });
+    shop.subscribe(club, ago(20 * DAY_MS));
+    assert.equal(await mrr(), "$25.00");
+    passTime(31 * DAY_MS);
+    assert.equal(await mrr(), "$0.00");
+    passTime(2 * MINUTE_MS - 31 * DAY_MS);
+    assert.equal(await mrr(), "$25.00");
 });
 
 test("a named price of $10.00 is not taken for the list's $9.99", async t => {
@@ -222,7 +293,7 @@ test("an upgrade whose charge is round by chance is not taken for a full price",
     const member = shop.subscribe(club, { recurrence: "yearly", pays: 25_800 });
     await passDays(190);
     assert.equal(member.changePlan({ pays: 84_627 }).price, 72_300);
-    assert.match(await mrr(), /^≈/);
+    assert.equal(await mrr(), "$70.52");
 });
 
 test("a change of plan by a member who began with a trial is no new trial", async t => {
@@ -278,8 +349,9 @@ test("the members who explain MRR are counted apart, each with their monthly amo
     leaving.setStatus("cancelled");
     await stack.settled();
     await device.pull();
-    const { totalCents, asides } = (await device.figures()).mrr;
+    const { totalCents, asides, activeByProduct } = (await device.figures()).mrr;
     assert.equal(totalCents, 1000);
+    assert.deepEqual(activeByProduct, { [shop.club.id]: 1 });
     assert.deepEqual(asides, {
         trial: { count: 1, mrrCents: 1000 },
         cancelling: { count: 1, mrrCents: 1000 },

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { registerPush } from "../../src/Api/push.js";
 import { formatMoney } from "../../src/Config/money.js";
-import { tagOf } from "../../src/Revenue/worth.js";
+import { tagOf, worthOf } from "../../src/Revenue/worth.js";
 import { ago, DAY_MS, HOUR_MS, MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
 import { isSalesPage } from "../support/stack.js";
@@ -20,6 +20,7 @@ test("prices keep their own currency, and revenue is in dollars", async t => {
     const shop = emptyShop();
     const yen = shop.addProduct({ name: "Yen", price: 1000, currency: "jpy", usdRate: 0.7 });
     shop.addProduct({ name: "Won", price: 1_500_000, currency: "krw" });
+    shop.addProduct({ name: "Dong", price: 250_000, currency: "vnd" });
     shop.sell(yen);
     const { device } = await synced(t, shop);
 
@@ -30,7 +31,22 @@ test("prices keep their own currency, and revenue is in dollars", async t => {
     };
     assert.deepEqual(shown("Yen"), ["¥1,000", "$7.00"]);
     assert.deepEqual(shown("Won"), ["₩15,000", "$0.00"]);
+    assert.deepEqual(shown("Dong"), ["₫250,000", "$0.00"]);
     assert.deepEqual(await allTime(device), ["$7.00", 1]);
+});
+
+test("a product with versions is priced at its cheapest", async t => {
+    const shop = emptyShop();
+    const products = [
+        { price: 0, versions: { Personal: 2900, Studio: 9900 } },
+        { price: 1000, versions: { Deluxe: 2000, Plus: 500 } },
+        { price: 1000, versions: { Plain: null } },
+    ].map(details => shop.addProduct({ name: "Font", ...details }));
+    const rows = await (await synced(t, shop)).device.rows("products");
+    assert.deepEqual(
+        products.map(({ id }) => rows.find(row => row.id === id).priceCents),
+        [2900, 1500, 1000],
+    );
 });
 
 test("partial refunds add up once, though a webhook repeats", async t => {
@@ -61,7 +77,8 @@ test("a partial refund is read from thousands, cents signs and other currencies"
     );
 });
 
-const CURRENCIES = { usd: 1, gbp: 1.25, eur: 1.1, jpy: 0.625 };
+// At these rates $100 is a whole price in each: £80, €90, ¥16,000, 1,000 kr and ₫2,500,000.
+const CURRENCIES = { usd: 1, gbp: 1.25, eur: 10 / 9, jpy: 0.625, sek: 0.1, vnd: 0.004 };
 
 test("a partial refund is right whatever currency the product has moved to", async t => {
     const shop = emptyShop();
@@ -75,12 +92,22 @@ test("a partial refund is right whatever currency the product has moved to", asy
             });
             const sale = shop.sell(product, { price: 10_000 });
             Object.assign(product, { currency: later, usdRate: CURRENCIES[later] });
-            // Through yen Gumroad rounds to whole units of the sale's currency, which $50 is not in euros.
-            shop.refund(sale, currency === "eur" ? 4500 : 5000);
+            shop.refund(sale, 5000);
         }
     }
     const { device } = await synced(t, shop);
+    assert.deepEqual([...new Set((await device.rows("sales")).map(worthOf))], [5000]);
     await device.assertEquals(shop);
+});
+
+test("tax inside the price is no revenue, before or after a partial refund", async t => {
+    const shop = emptyShop();
+    shop.sell(shop.book, { taxRate: 0.2 });
+    for (const isBusiness of [false, true]) {
+        shop.refund(shop.sell(shop.book, { taxRate: 0.2, isBusiness }), 333);
+    }
+    const { device } = await synced(t, shop);
+    assert.deepEqual(await allTime(device), ["$18.33", 3]);
 });
 
 test("a sale in another currency says what the buyer was charged", async t => {
@@ -235,3 +262,17 @@ test("only alive subscribers count, whatever status Gumroad invents", async t =>
     assert.deepEqual(held.sort(), ["alive", "cancelled", "failed_payment", "other"]);
     assert.equal(await mrr(device), "$10.00");
 });
+
+for (const status of [null, "paused"]) {
+    test(`members whose status is ${status} make MRR an estimate`, async t => {
+        const shop = emptyShop();
+        shop.subscribe(shop.club);
+        for (let joined = 0; joined < 5; joined++) {
+            shop.subscribe(shop.club).wireOverrides = { status };
+        }
+        const { device } = await synced(t, shop);
+        const { certainty, totalCents, asides } = (await device.figures()).mrr;
+        assert.deepEqual([certainty, totalCents], ["estimate", 1000]);
+        assert.deepEqual(asides, { unknown: { count: 5, mrrCents: 5000 } });
+    });
+}

@@ -13,16 +13,17 @@ const STATUSES = new Map([
 ]);
 const UNKNOWN_STATUS = { status: "other", state: "unknown" };
 
-const tierRow = z.object({
+/** A membership's tier, or a version of any other product. */
+const optionRow = z.object({
     name: text,
+    price_difference: z.number().nullable().catch(null),
     is_pay_what_you_want: z.boolean().catch(false),
     recurrence_prices: z.record(text, z.object({ price_cents: z.number() })).nullish(),
 });
 
-const tierPricesOf = variants =>
+const tierPricesOf = options =>
     Object.fromEntries(
-        variants
-            .flatMap(category => category.options)
+        options
             .filter(tier => tier.recurrence_prices)
             .map(({ name, recurrence_prices: prices }) => [
                 name,
@@ -38,6 +39,10 @@ const lowestTierOf = tiers =>
         .flatMap(prices => Object.entries(prices))
         .sort(([, a], [, b]) => a - b)[0];
 
+/** Gumroad shows a product with versions at the price of its cheapest. */
+const lowestDifferenceOf = options =>
+    options.flatMap(option => option.price_difference ?? []).sort((a, b) => a - b)[0] ?? 0;
+
 const productRow = z
     .object({
         id,
@@ -52,24 +57,24 @@ const productRow = z
         is_tiered_membership: z.boolean().catch(false),
         subscription_duration: optionalText,
         recurrences: z.array(text).nullable().catch(null),
-        variants: z.array(z.object({ options: z.array(tierRow) })).catch([]),
+        variants: z.array(z.object({ options: z.array(optionRow) })).catch([]),
     })
     .transform(row => {
-        const tiers = tierPricesOf(row.variants);
+        const options = row.variants.flatMap(category => category.options);
+        const tiers = tierPricesOf(options);
         const [priceRecurrence, priceCents] = lowestTierOf(tiers) ?? [
             row.subscription_duration,
-            row.price,
+            (row.price ?? 0) + lowestDifferenceOf(options),
         ];
         return {
             id: row.id,
             isDeleted: row.deleted,
             name: row.name ?? "Unnamed product",
             published: row.published,
-            priceCents: priceCents ?? 0,
+            priceCents,
             priceRecurrence,
             isPayWhatYouWant:
-                row.customizable_price ||
-                row.variants.some(({ options }) => options.some(tier => tier.is_pay_what_you_want)),
+                row.customizable_price || options.some(tier => tier.is_pay_what_you_want),
             currency: row.currency.toUpperCase(),
             isSubscription: row.is_tiered_membership || row.subscription_duration !== null,
             recurrences: JSON.stringify(
@@ -86,6 +91,7 @@ const subscriberRow = z
         id,
         product_id: id,
         recurrence,
+        quantity: z.int().positive().nullable().catch(null),
         free_trial_ends_at: seconds.nullable().catch(null),
         status: optionalText,
         purchase_ids: z.array(id),
@@ -94,6 +100,7 @@ const subscriberRow = z
         id: row.id,
         productId: row.product_id,
         recurrence: row.recurrence,
+        quantity: row.quantity,
         ...(STATUSES.get(row.status) ?? UNKNOWN_STATUS),
         trialEndsAt: row.free_trial_ends_at,
         chargeIds: JSON.stringify(row.purchase_ids.toSorted()),
@@ -105,13 +112,6 @@ const getPage = async (send, request, name, schema) => {
     const isGone = name === "subscribers" && /product was not found/.test(json.message);
     const { rows, nextKey } = isGone ? { rows: [], nextKey: null } : pageOf(json, name);
     return { ...readableRows(schema, rows), nextKey, readSequence };
-};
-
-const getOne = async (send, name, rowId, schema) => {
-    const { json, readSequence } = await send({
-        path: `/v2/${name}s/${encodeURIComponent(rowId)}`,
-    });
-    return { ...readableRows(schema, json[name] ? [json[name]] : []), readSequence };
 };
 
 export const getProductsPage = (send, key) =>
@@ -128,7 +128,12 @@ export const getSubscribersPage = (send, productId, key) =>
         subscriberRow,
     );
 
-export const getProduct = (send, productId) => getOne(send, "product", productId, productRow);
-
-export const getSubscriber = (send, subscriberId) =>
-    getOne(send, "subscriber", subscriberId, subscriberRow);
+export const getSubscriber = async (send, subscriberId) => {
+    const { json, readSequence } = await send({
+        path: `/v2/subscribers/${encodeURIComponent(subscriberId)}`,
+    });
+    return {
+        ...readableRows(subscriberRow, json.subscriber ? [json.subscriber] : []),
+        readSequence,
+    };
+};

@@ -1,5 +1,11 @@
 // The least that Gumroad charges, in each currency's minor units (its config/currencies.json).
 const LEAST_CHARGES = {
+    USD: 99,
+    JPY: 99,
+    AUD: 99,
+    CAD: 99,
+    SGD: 99,
+    NZD: 99,
     GBP: 59,
     EUR: 79,
     INR: 7300,
@@ -13,10 +19,23 @@ const LEAST_CHARGES = {
     KRW: 111_000,
     PLN: 379,
     CZK: 2149,
+    SEK: 999,
+    NOK: 949,
+    DKK: 649,
+    MXN: 1699,
+    SAR: 372,
+    AED: 364,
+    TRY: 4812,
+    COP: 307_474,
+    RON: 449,
+    THB: 3270,
+    MYR: 403,
+    VND: 25_618,
+    IDR: 1_743_007,
 };
-const USUAL_LEAST_CHARGE = 99;
 
-export const leastChargeIn = currency => LEAST_CHARGES[currency] ?? USUAL_LEAST_CHARGE;
+/** In a currency that Gumroad has added since, any charge may be the least. */
+export const leastChargeIn = currency => LEAST_CHARGES[currency] ?? Infinity;
 
 /** The amount in "€1,200.50 a month" or "99¢", in major units; null when there is none above 0. */
 export const amountIn = text => {
@@ -26,4 +45,4 @@ export const amountIn = text => {
 
 /** "€12" for "€12 a month", and null for a price in US dollars. */
 export const foreignPriceIn = text =>
-    text && !/^(\$|\d+¢)/.test(text) ? text.replace(/ (a|every|x) .*/, "") : null;
+    text && !/^(\$|\d+¢)/.test(text) ? text.replace(/ (a|every|x|once)\b.*/, "") : null;

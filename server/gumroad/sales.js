@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { nowInSeconds, utcDayOf } from "../days.js";
 import { amountIn, foreignPriceIn } from "./currencies.js";
-import { productCurrenciesFor, refundedCentsOf } from "./refunds.js";
+import { refundedCentsOf } from "./refunds.js";
 import { cutText, id, optionalText, pageOf, recurrence, seconds, text } from "./replies.js";
 
 // Gumroad opened in 2011.
@@ -18,6 +18,7 @@ const saleRow = z.object({
     id,
     created_at: seconds,
     price: z.int().nonnegative(),
+    price_including_listed_tax_cents: z.int().nonnegative().nullish(),
     product_id: id,
     refunded: flag,
     partially_refunded: flag,
@@ -34,6 +35,7 @@ const saleRow = z.object({
     quantity: z.int().positive().catch(1),
     variants: z.record(z.string(), text).catch({}),
     daystamp: optionalText,
+    formatted_display_price: optionalText,
     formatted_total_price: optionalText,
     amount_refundable_in_currency: optionalText,
     product_name: optionalText,
@@ -54,8 +56,11 @@ const utcOffsetOf = row => {
     return local - (row.created_at - (row.created_at % 60));
 };
 
-const saleOf = (row, productCurrency) => {
-    const refundedCents = refundedCentsOf(row, productCurrency);
+const saleOf = row => {
+    const refundedCents = refundedCentsOf(row);
+    const listedTaxCents = Math.max(0, (row.price_including_listed_tax_cents ?? 0) - row.price);
+    // The total of a business buyer, who is let off the tax, is less than what was listed.
+    const listedPrice = listedTaxCents ? row.formatted_display_price : row.formatted_total_price;
     const options = Object.values(row.variants);
     return {
         id: row.id,
@@ -63,6 +68,7 @@ const saleOf = (row, productCurrency) => {
         day: utcDayOf(row.created_at + utcOffsetOf(row)),
         kind: row.free_trial_ends_on && !row.recurring_charge ? "trial" : "sale",
         priceCents: row.price,
+        listedTaxCents,
         refundedCents: refundedCents ?? 0,
         isRefundUnstated: refundedCents === null,
         isRefunded: row.refunded,
@@ -73,7 +79,7 @@ const saleOf = (row, productCurrency) => {
         tier: row.subscription_id && (options[0] ?? DEFAULT_TIER),
         quantity: row.quantity,
         isUpgrade: row.is_upgrade_purchase,
-        listingAmount: amountIn(row.formatted_total_price),
+        listingAmount: amountIn(listedPrice),
         foreignPrice: row.price > 0 ? foreignPriceIn(row.formatted_total_price) : null,
         // The member's recurrence as this is read, which need not be the one that the row was for.
         seenRecurrence: row.subscription_duration,
@@ -94,12 +100,10 @@ const saleOf = (row, productCurrency) => {
 const isShadow = row => row.is_bundle_product_purchase || row.is_gift_receiver_purchase;
 
 /** `seenIds`, `newestAt` and `oldestAt` are of all the rows, those that are skipped or unreadable too. */
-const salesOf = async (send, rows, newerThanAll) => {
+const salesOf = (rows, newerThanAll) => {
     const page = { sales: [], unreadable: [], seenIds: [], skippedIds: [], oldestAt: newerThanAll };
-    const parsed = rows.map(raw => saleRow.safeParse(raw).data);
-    const currencies = await productCurrenciesFor(send, parsed.filter(Boolean));
-    for (const [place, raw] of rows.entries()) {
-        const row = parsed[place];
+    for (const raw of rows) {
+        const row = saleRow.safeParse(raw).data;
         const rowId = id.safeParse(raw?.id).data;
         // A row with no time of its own is no newer than the one before it.
         page.oldestAt = seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
@@ -111,7 +115,7 @@ const salesOf = async (send, rows, newerThanAll) => {
         }
         page.utcOffset ??= utcOffsetOf(row);
         if (isShadow(row)) page.skippedIds.push(row.id);
-        else page.sales.push(saleOf(row, currencies.get(row.product_id)));
+        else page.sales.push(saleOf(row));
     }
     return page;
 };
@@ -125,7 +129,7 @@ export const getSalesPage = async (send, { after, before, orderId, key, reachedA
     const { rows, nextKey } = pageOf(json, "sales");
     const now = nowInSeconds();
     return {
-        ...(await salesOf(send, rows, Math.min(reachedAt ?? now, now))),
+        ...salesOf(rows, Math.min(reachedAt ?? now, now)),
         nextKey,
         readSequence,
     };
@@ -135,7 +139,7 @@ export const getSalesPage = async (send, { after, before, orderId, key, reachedA
 export const getSale = async (send, saleId, sellerBuyerId) => {
     const { json, readSequence } = await send({ path: `/v2/sales/${encodeURIComponent(saleId)}` });
     return {
-        ...(await salesOf(send, json.sale ? [json.sale] : [], nowInSeconds())),
+        ...salesOf(json.sale ? [json.sale] : [], nowInSeconds()),
         isOwnPurchase: Boolean(sellerBuyerId) && json.sale?.purchaser_id === sellerBuyerId,
         readSequence,
     };

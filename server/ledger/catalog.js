@@ -1,6 +1,6 @@
 import { nowInSeconds } from "../days.js";
 import { highestIn } from "../db/database.js";
-import { reviewSubscriptions } from "./members.js";
+import { isOutdated, reviewSubscriptions } from "./members.js";
 import { addMissingProductTotals } from "./productTotals.js";
 
 export const CATALOG_JSON = {
@@ -54,9 +54,7 @@ const REVIEWS = {
             "id",
             rows.map(({ id }) => id),
         );
-        const outdated = stored.filter(
-            ({ holdsUntil }) => holdsUntil !== null && holdsUntil <= now,
-        );
+        const outdated = stored.filter(member => isOutdated(member, now));
         const ids = [...changes.map(({ row }) => row), ...outdated].map(({ id }) => id);
         await reviewSubscriptions(transaction, ids, now);
     },

@@ -1,7 +1,8 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { nowInSeconds } from "../days.js";
 import { batchesOf } from "../db/database.js";
-import { oldestFirst, priceOf } from "../members/price.js";
+import { oldestFirst } from "../members/plan.js";
+import { memberPriceOf } from "../members/price.js";
 import { PriceList } from "../members/priceList.js";
 
 const SHOWN_COLUMNS = ["amountCents", "paidRecurrence", "standing", "isEstimate"];
@@ -25,7 +26,7 @@ const lacksACharge = ({ isImported }, member, rows) => {
 const repriced = (transaction, member, rows, prices, readAt) => {
     // Only a read of the member proves that no charge has been made since.
     const pricedAt = readAt ?? member.pricedAt ?? nowInSeconds();
-    const price = priceOf(member, rows, prices, pricedAt);
+    const price = memberPriceOf(member, rows, prices, pricedAt);
     const row = {
         ...member,
         amountCents: price.priceCents,
@@ -38,6 +39,10 @@ const repriced = (transaction, member, rows, prices, readAt) => {
     const isChanged = SHOWN_COLUMNS.some(column => row[column] !== member[column]);
     return { ...row, change: isChanged ? transaction.nextChange() : row.change };
 };
+
+/** Whether time has overtaken what was worked out for a member. So has a clock that was ahead, and is set back. */
+export const isOutdated = ({ pricedAt, holdsUntil }, now) =>
+    now < pricedAt || (holdsUntil !== null && holdsUntil <= now);
 
 /**
  * Works out again what these subscriptions' rows mean, and what their members pay. `readAt` is given

@@ -5,10 +5,8 @@ import { DAY_SECONDS, HOUR_SECONDS } from "../days.js";
 
 dayjs.extend(utc);
 
-/** The renewal of an Indian card stays in progress for about 26 hours, and its period runs from the end of that. */
-export const SLOW_CHARGE_SECONDS = { shortest: 25 * HOUR_SECONDS, longest: 27 * HOUR_SECONDS };
-/** So a renewal can be listed twice that long after the period of the last one seems to end. */
-export const LATEST_RENEWAL_SECONDS = 2 * SLOW_CHARGE_SECONDS.longest;
+/** The renewal of an Indian card stays in progress, and unlisted, for about 26 hours. */
+export const LATEST_RENEWAL_SECONDS = 27 * HOUR_SECONDS;
 /** A member who is alive, and longer past due than this, is not being charged. */
 export const GRACE_SECONDS = 10 * DAY_SECONDS;
 

@@ -1,5 +1,6 @@
 import { minorUnitsPerMajor } from "../../src/Revenue/currency.js";
 import { leastChargeIn } from "../gumroad/currencies.js";
+import { listedCentsOf } from "./tax.js";
 
 /** Gumroad takes a whole percentage off each seat, and rounds what it takes. */
 export const afterDiscount = (seatPrice, percentOff) =>
@@ -7,7 +8,7 @@ export const afterDiscount = (seatPrice, percentOff) =>
 
 /**
  * A membership's prices today. They are evidence of what a member pays, and never the answer.
- * Amounts are in the minor units of the product's currency, in which Gumroad prorates.
+ * Amounts are as Gumroad prorates them: in minor units of the product's currency, with any tax that is inside.
  */
 export class PriceList {
     constructor({ tiers = "{}", recurrences = "[]", currency = "USD" } = {}) {
@@ -23,14 +24,14 @@ export class PriceList {
         return this.tiers[charge.tier] ?? {};
     }
 
-    amountOf({ priceCents, listingAmount }) {
-        if (this.currency === "USD" || !listingAmount) return priceCents;
-        return Math.round(listingAmount * minorUnitsPerMajor(this.currency));
+    amountOf(charge) {
+        if (this.currency === "USD" || !charge.listingAmount) return listedCentsOf(charge);
+        return Math.round(charge.listingAmount * minorUnitsPerMajor(this.currency));
     }
 
     /** How far an amount that is worked out from `charge` can be off, as Gumroad converts it through USD cents. */
     roundingOf(charge) {
-        const unitsPerCent = this.amountOf(charge) / charge.priceCents;
+        const unitsPerCent = this.amountOf(charge) / listedCentsOf(charge);
         return unitsPerCent > 1 ? 2 * Math.round(unitsPerCent / 2) : 0;
     }
 

@@ -8,23 +8,40 @@ import {
 } from "./periods.js";
 import { afterDiscount } from "./priceList.js";
 
-// Gumroad says only which recurrence a member has now. It changes before the charge for it is listed,
-// and with no charge at all on a move to a free tier. A `plan` here is a charge with its full `amount`.
+// But for their first row, Gumroad says only which recurrence a member has now. That changes before the
+// charge for it is listed, and with no charge at all on a move to a free tier.
 
 const ALL = Object.keys(MONTHS_BY_RECURRENCE);
 const USUAL_PERCENTS_OFF = [5, 10, 15, 20, 25, 30, 40, 50];
 
 const unique = lists => [...new Set(lists.flat())];
 
-/** The recurrences that the tier's prices show, and the time since a charge for the same plan. */
-export const recurrencesShownBy = ({ charge, amount }, previous, prices) =>
-    ALL.filter(
-        recurrence =>
-            prices.isSame(charge, amount, prices.pricesFor(charge)[recurrence] * charge.quantity) ||
-            (previous &&
-                !charge.isUpgrade &&
-                prices.isSame(charge, amount, previous.amount) &&
-                isJustAfterPeriod(previous.charge, recurrence, charge.createdAt, GRACE_SECONDS)),
+/**
+ * The recurrence of one of a member's `rows`, if Gumroad has stated it. Their first row states its own. If
+ * they began with a trial, each later plan opens with an uncharged row, which does so until the next.
+ */
+export const statedRecurrenceOf = (row, rows) => {
+    const planRows = rows.filter(({ kind }) => kind === "trial");
+    const opening = planRows.findLast(({ createdAt }) => createdAt <= row.createdAt) ?? row;
+    if (opening === rows[0] && !opening.isRecurringCharge) return opening.seenRecurrence;
+    const next = planRows.find(({ createdAt }) => createdAt > row.createdAt);
+    const isSeenInTime = !next || opening.seenAt < next.createdAt;
+    return opening.kind === "trial" && isSeenInTime ? opening.seenRecurrence : null;
+};
+
+/**
+ * If `charge` renewed the `previous` one on time and unchanged, the time between them is the recurrence of
+ * both. A late one proves nothing, as a member who has left can come back on any day.
+ */
+export const recurrenceBetween = (previous, charge) =>
+    charge.isUpgrade || charge.tier !== previous.tier || charge.quantity !== previous.quantity
+        ? undefined
+        : ALL.find(one => isJustAfterPeriod(previous, one, charge.createdAt, HOUR_SECONDS));
+
+/** The recurrences whose list price is the plan's. */
+export const recurrencesShownBy = ({ charge, amount }, prices) =>
+    ALL.filter(recurrence =>
+        prices.isSame(charge, amount, prices.pricesFor(charge)[recurrence] * charge.quantity),
     );
 
 const nearestInPrice = ({ charge, amount }, prices) =>

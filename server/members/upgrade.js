@@ -1,9 +1,9 @@
 import { DAY_SECONDS, HOUR_SECONDS, startOf } from "../days.js";
-import { endOfPeriod, isJustAfterPeriod, SLOW_CHARGE_SECONDS } from "./periods.js";
+import { endOfPeriod, isJustAfterPeriod } from "./periods.js";
 import { afterDiscount } from "./priceList.js";
 
-// Until then, Gumroad could credit a second upgrade on the smaller amount that the first was charged.
-const SMALL_CREDITS = { from: startOf("2026-01-01"), until: startOf("2026-08-01") };
+// Between these days, Gumroad credited a second upgrade on the smaller amount that the first was charged.
+const SMALL_CREDITS = { from: startOf("2026-05-18"), until: startOf("2026-07-23") };
 
 /** Gumroad's credit for what is left of a period after the UTC day of the upgrade. */
 const creditFor = (amount, paidAt, recurrence, upgradedAt) => {
@@ -19,7 +19,7 @@ const CHANCE = {
     otherRecurrence: 0.3,
     againstEvidence: 0.03,
     noCredit: 0.3,
-    slowCharge: 0.1,
+    givenBackLater: 0.5,
 };
 const FIT = { listPrice: 1500, sameDiscount: 150, roundAgain: 150, round: 10, onTime: 100 };
 // The weight of all prices that no reading gives, when the old one is itself an estimate.
@@ -28,18 +28,7 @@ const SURE_SHARE = 0.98;
 
 const rounded = price => 100 * Math.round(price / 100);
 
-/** How long after its time the `old` plan's charge can have succeeded, which is when its period began. */
-const delaysOf = (old, prices) => {
-    const { createdAt, seenAt, isRecurringCharge } = old.charge;
-    const none = { shortest: 0, longest: 0, chance: CHANCE.likeliest };
-    // Only a renewal can be slow. The member is there for a first charge, and for one with a credit.
-    const isRenewal = isRecurringCharge !== 0 && prices.amountOf(old.charge) === old.amount;
-    const wasSeenAtOnce = seenAt && seenAt < createdAt + HOUR_SECONDS;
-    if (!isRenewal || wasSeenAtOnce) return [none];
-    return [none, { ...SLOW_CHARGE_SECONDS, chance: CHANCE.slowCharge }];
-};
-
-/** Each way in which the charge can have come about, with the `least` and `most` that its full price then is. */
+/** Each way in which the charge can have come about, with the `full` price that it then has. */
 const readingsOf = (charge, old, prices) => {
     const paid = prices.amountOf(charge);
     const { createdAt, isRefunded, isChargedBack, isDisputeWon } = old.charge;
@@ -47,36 +36,25 @@ const readingsOf = (charge, old, prices) => {
         charge.createdAt >= SMALL_CREDITS.from && charge.createdAt < SMALL_CREDITS.until;
     const credited = new Set([old.amount, mayBeSmall ? prices.amountOf(old.charge) : old.amount]);
     const otherChance = old.shown.length > 0 ? CHANCE.againstEvidence : CHANCE.otherRecurrence;
-    const readingOf = (amount, recurrence, delay) => {
-        const isLikeliest = recurrence === old.recurrences[0] || old.shown.includes(recurrence);
-        // At a month's end, a later start can give an earlier end.
-        const credits = [delay.shortest, delay.longest].map(seconds =>
-            creditFor(amount, createdAt + seconds, recurrence, charge.createdAt),
-        );
-        return {
-            recurrence,
-            chance: (isLikeliest ? CHANCE.likeliest : otherChance) * delay.chance,
-            least: paid + Math.min(...credits),
-            most: paid + Math.max(...credits),
-        };
-    };
-    const readings = [...credited]
-        .flatMap(amount =>
-            old.recurrences.flatMap(recurrence =>
-                delaysOf(old, prices).map(delay => readingOf(amount, recurrence, delay)),
-            ),
-        )
-        // A cheaper plan waits for the renewal, so it is never charged with a credit.
-        .filter(
-            ({ least, most }) =>
-                least === paid || most >= old.amount || prices.isSame(charge, most, old.amount),
-        );
     // A dispute that has since been won may have been open at the time of the upgrade.
     const mayBeGivenBack = isRefunded || isChargedBack || isDisputeWon;
+    const readingOf = (amount, recurrence) => {
+        const isLikeliest = recurrence === old.recurrences[0] || old.shown.includes(recurrence);
+        const full = paid + creditFor(amount, createdAt, recurrence, charge.createdAt);
+        const chance = isLikeliest ? CHANCE.likeliest : otherChance;
+        return { recurrence, full, chance: chance * (mayBeGivenBack ? CHANCE.givenBackLater : 1) };
+    };
+    const readings = [...credited]
+        .flatMap(amount => old.recurrences.map(recurrence => readingOf(amount, recurrence)))
+        // A cheaper plan waits for the renewal, so it is never charged with a credit.
+        .filter(
+            ({ full }) =>
+                full === paid || full >= old.amount || prices.isSame(charge, full, old.amount),
+        );
     // No credit is given for a charge that was given back, or to a member on a free tier.
     if (mayBeGivenBack || prices.hasFreeTier || readings.length === 0) {
         const [recurrence] = old.recurrences;
-        readings.push({ recurrence, chance: CHANCE.noCredit, least: paid, most: paid });
+        readings.push({ recurrence, chance: CHANCE.noCredit, full: paid });
     }
     return readings;
 };
@@ -85,12 +63,11 @@ const readingsOf = (charge, old, prices) => {
  * The price that a reading comes to, and its `fit` with the prices that the member could be expected to have.
  * It `isNamed` if the member seems to choose their own, as they could then have chosen any.
  */
-const recognise = ({ recurrence, least, most }, charge, old, prices) => {
-    const nearestTo = price => Math.min(Math.max(Math.round(price), least), most);
+const recognise = ({ recurrence, full }, charge, old, prices) => {
     const reachedOf = seatPrices =>
         seatPrices
             .map(seatPrice => seatPrice * charge.quantity)
-            .find(price => prices.isSame(charge, nearestTo(price), price));
+            .find(price => prices.isSame(charge, full, price));
     const listPrices = Object.values(prices.pricesFor(charge));
     const oldSeatPrice = old.amount / old.charge.quantity;
     const oldListPrice = prices.pricesFor(old.charge)[recurrence];
@@ -100,32 +77,29 @@ const recognise = ({ recurrence, least, most }, charge, old, prices) => {
         return { amount: listPrice, fit: FIT.listPrice, isNamed };
     }
     const sameEachSeat = charge.quantity !== old.charge.quantity && reachedOf([oldSeatPrice]);
-    if (sameEachSeat) return { amount: nearestTo(sameEachSeat), fit: FIT.listPrice };
+    if (sameEachSeat) return { amount: full, fit: FIT.listPrice };
     const percentOff = Math.round(100 * (1 - oldSeatPrice / oldListPrice));
     const discounted = listPrices.flatMap(price => [
         afterDiscount(price, percentOff),
         price - (oldListPrice - oldSeatPrice),
     ]);
     const sameDiscount = oldSeatPrice < oldListPrice && reachedOf(discounted);
-    if (sameDiscount) return { amount: nearestTo(sameDiscount), fit: FIT.sameDiscount };
+    if (sameDiscount) return { amount: full, fit: FIT.sameDiscount };
     const rounding = prices.roundingOf(charge);
     const isRound = price => Math.abs(price - rounded(price)) <= rounding;
     const roundFit = (isRound(old.amount) ? FIT.roundAgain : FIT.round) / (1 + 2 * rounding);
-    const amount = nearestTo(rounded((least + most) / 2));
-    return { amount, fit: isRound(amount) ? roundFit : 1, isNamed: true };
+    return { amount: full, fit: isRound(full) ? roundFit : 1, isNamed: true };
 };
 
 const weigh = (reading, charge, old, prices) => {
-    const { recurrence, chance, least, most } = reading;
+    const { recurrence, chance, full } = reading;
     const paid = prices.amountOf(charge);
     const { amount, fit, isNamed } = recognise(reading, charge, old, prices);
-    // The wider a reading, the likelier it is to hold an expected price by chance.
-    const fitForWidth = Math.max(1, fit / (1 + most - least));
     const isOnTime = isJustAfterPeriod(old.charge, recurrence, charge.createdAt, HOUR_SECONDS);
     return {
         // With no credit there is nothing to round, so $10.00 is not taken for a list price of $9.99.
-        amount: most === paid ? paid : amount,
-        weight: chance * fitForWidth * (isOnTime ? FIT.onTime : 1),
+        amount: full === paid ? paid : amount,
+        weight: chance * fit * (isOnTime ? FIT.onTime : 1),
         // A named price can bear out the likeliest reading, but not overrule it.
         canSettle: !isNamed || isOnTime || chance === CHANCE.likeliest,
     };
@@ -137,7 +111,7 @@ const weightOf = weighed => weighed.reduce((total, { weight }) => total + weight
 export const amountAfterUpgrade = (charge, old, prices) => {
     const paid = prices.amountOf(charge);
     const readings = readingsOf(charge, old, prices);
-    if (readings.every(({ most }) => most === paid)) return { amount: paid, isSure: true };
+    if (readings.every(({ full }) => full === paid)) return { amount: paid, isSure: true };
 
     const weighed = readings.map(reading => weigh(reading, charge, old, prices));
     const [best] = weighed

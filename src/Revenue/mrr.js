@@ -7,7 +7,7 @@ export const MONTHS_BY_RECURRENCE = {
 };
 
 /** The members whom the MRR screen lists under its groups, to explain the total. */
-const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged"];
+const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged", "unknown"];
 
 const groupOfOne = ({ recurrence, isEstimate }, cents) => ({
     count: 1,
@@ -24,7 +24,7 @@ const mrrOfOne = member => {
         totalCents: isCounted ? share.mrrCents : 0,
         unpricedCount: Number(isAlive && amountCents === null),
         byRecurrence: isCounted ? { [recurrence]: share } : {},
-        activeByProduct: isAlive ? { [productId]: 1 } : {},
+        activeByProduct: isCounted ? { [productId]: 1 } : {},
         asides: {
             ...(ASIDES.includes(standing) && {
                 [standing]: groupOfOne(member, lastAmountCents),

@@ -67,7 +67,7 @@ const periodFrom = async (cache, start) => {
 const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     const mrr = addMrr(indexes.subscribers.map(({ sums }) => sums));
     if (!subscribers.isRead) return { ...mrr, ...UNKNOWN, readAt: null };
-    const isShort = subscribers.hasUnreadable || mrr.unpricedCount > 0;
+    const isShort = subscribers.hasUnreadable || mrr.unpricedCount > 0 || mrr.asides.unknown;
     const doubt = isShort ? "unpricedMembers" : mrr.asides.estimated ? "estimatedMembers" : null;
     return { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
 };

@@ -11,6 +11,7 @@ const NOTES = {
     cancelling: "not counted",
     failing: "not counted",
     notCharged: "not counted, shown at what they last paid",
+    unknown: "not counted, as Gumroad gives no status that we know",
 };
 
 /** The members who explain why MRR moved, or is about to. */
