@@ -16,8 +16,12 @@ const RowTitle = ({ children: name }) => {
     const [start, ending] = Platform.OS === "web" ? splitName(name) : [];
     return ending ? (
         <Label variant="strong" style={[styles.title, styles.parts]}>
-            <Text numberOfLines={1}>{start}</Text>
-            <Text style={styles.ending}>{ending}</Text>
+            <Text numberOfLines={1} style={styles.title}>
+                {start}
+            </Text>
+            <Text numberOfLines={1} style={styles.ending}>
+                {ending}
+            </Text>
         </Label>
     ) : (
         <Label variant="strong" numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
@@ -31,6 +35,6 @@ export default RowTitle;
 const styles = StyleSheet.create({
     // It takes only the room that it needs, or a name written from the right would end against the amount.
     title: { flexShrink: 1 },
-    parts: { display: "flex", overflow: "hidden" },
-    ending: { flexShrink: 0 },
+    parts: { display: "flex" },
+    ending: { flexShrink: 0, maxWidth: "50%", whiteSpace: "pre" },
 });
