@@ -6,28 +6,7 @@ import { generateShop } from "../sandbox/generatedShop.js";
 import { DESKTOP, PHONE, TABLET } from "./support/browser.js";
 import { openApp, signedIn } from "./support/fixture.js";
 import { busyShop, scrollBy, staysAt } from "./support/lists.js";
-
-const withLock = async (t, shop, options) => {
-    const { app, stack } = await openApp(t, shop, options);
-    await app.page.clock.install();
-    const { knowsFinger } = await app.addFingerprintReader();
-    await app.signIn();
-    await app.switchOn("Biometric lock");
-    const lock = async () => {
-        await knowsFinger(false);
-        await app.setVisibility("hidden");
-        await app.page.clock.fastForward("02:00");
-        await app.setVisibility("visible");
-        await app.sees("Not unlocked. Try again.");
-    };
-    const lockAndUnlock = async () => {
-        await lock();
-        await knowsFinger(true);
-        await app.tap("unlock");
-        await app.byId("tab-dashboard").waitFor();
-    };
-    return { app, stack, lock, lockAndUnlock };
-};
+import { withLock } from "./support/withLock.js";
 
 test("the list of sales keeps its place through late sales, the lock and every layout", async t => {
     const shop = busyShop();

@@ -6,4 +6,6 @@ export const useEscapeKey = () => {};
 
 export const usePaneFocus = () => ({});
 
+export const useFocusReturn = () => undefined;
+
 export const useFocusMemory = () => undefined;

@@ -92,6 +92,18 @@ export const usePaneFocus = selection => {
     return { listPane, detailPane };
 };
 
+/** A ref for a button that opens something. If focus is dropped when that closes, the button takes it. */
+export const useFocusReturn = isOpen => {
+    const button = useRef(null);
+    const wasOpen = useRef(isOpen);
+    useEffect(() => {
+        const hasClosed = wasOpen.current && !isOpen;
+        wasOpen.current = isOpen;
+        if (hasClosed && document.activeElement === document.body) button.current?.focus();
+    }, [isOpen]);
+    return button;
+};
+
 /**
  * A ref for a screen. When that screen comes to the front and focus has been dropped, focus returns
  * to where it was in it, or else goes to its Back button.

@@ -12,7 +12,8 @@ import DashboardScreen from "../Screens/dashboard/DashboardScreen.jsx";
 import ProductDetail from "../Screens/products/ProductDetail.jsx";
 import ProductList from "../Screens/products/ProductList.jsx";
 import SettingsScreen from "../Screens/settings/SettingsScreen.jsx";
-import SaleList from "../Screens/transactions/SaleList.jsx";
+import SearchableSales from "../Screens/transactions/SearchableSales.jsx";
+import SearchButton from "../Screens/transactions/SearchButton.jsx";
 import SelectedSale from "../Screens/transactions/SelectedSale.jsx";
 import { scrollToTop } from "../stores/places.js";
 import ListAndDetail from "./ListAndDetail.jsx";
@@ -27,7 +28,8 @@ const Transactions = () => (
         list={{
             name: "SaleList",
             title: "Transactions",
-            Content: SaleList,
+            Content: SearchableSales,
+            action: <SearchButton />,
             icon: TAB_ICONS.Transactions,
             prompt: "Select a sale to see its buyer.",
         }}

@@ -8,6 +8,8 @@ import { withStorageErrors } from "./storageError.js";
 const CHUNKS_IN_MEMORY = 24;
 const LIST_NAMES = Object.keys(LISTS);
 
+const storageKeyOf = ({ key }) => `chunk ${key}`;
+
 /** The cache began afresh, so whatever was under way must too. */
 export class CacheWasReset extends Error {}
 
@@ -67,23 +69,24 @@ export class Cache {
 
     async #store(state, indexes, chunks) {
         const values = { state, ...indexes };
-        for (const { entry, rows } of chunks) values[`chunk ${entry.key}`] = rows;
+        for (const { entry, rows } of chunks) values[storageKeyOf(entry)] = rows;
         await this.storage.setMany(
             Object.fromEntries(
                 Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
             ),
         );
         Object.assign(this, { state, indexes: { ...this.indexes, ...indexes } });
-        for (const { entry, rows } of chunks) this.#chunks.set(this.#memoryKeyOf(entry), rows);
+        for (const { entry, rows } of chunks) this.#chunks.set(this.memoryKeyOf(entry), rows);
         this.onChange(Object.keys(indexes));
     }
 
-    #memoryKeyOf({ key, revision }) {
+    /** Names a chunk as it now is, for whoever keeps something of it in memory. */
+    memoryKeyOf({ key, revision }) {
         return `${this.state.generation} ${key} ${revision}`;
     }
 
-    async #loadRows({ key }) {
-        const read = () => this.storage.getItem(`chunk ${key}`);
+    async #loadRows(entry) {
+        const read = () => this.storage.getItem(storageKeyOf(entry));
         const text = await read().catch(async () => {
             // If the storage answers for another value and again not for this one, this one is damaged.
             await this.storage.getItem("state");
@@ -94,13 +97,30 @@ export class Cache {
 
     /** A chunk's rows. Only for use inside `read`. */
     async rowsOf(entry) {
-        const rows = this.#chunks.get(this.#memoryKeyOf(entry)) ?? (await this.#loadRows(entry));
+        const rows = this.#chunks.get(this.memoryKeyOf(entry)) ?? (await this.#loadRows(entry));
         if (rows?.length !== entry.size) {
             await this.#beginAfresh();
             throw new CacheWasReset();
         }
-        this.#chunks.set(this.#memoryKeyOf(entry), rows);
+        this.#chunks.set(this.memoryKeyOf(entry), rows);
         return rows;
+    }
+
+    /**
+     * Hands `visit` the rows and the entry of each of these chunks. They come in one read, and push none
+     * that the screens use out of memory. Only for use inside `read`.
+     */
+    async scan(entries, visit) {
+        const keys = entries
+            .filter(entry => !this.#chunks.has(this.memoryKeyOf(entry)))
+            .map(storageKeyOf);
+        // What this fails to bring is left to `rowsOf`, which tells a damaged chunk from failing storage.
+        const texts = keys.length ? await this.storage.getMany(keys).catch(() => ({})) : {};
+        for (const entry of entries) {
+            const text = texts[storageKeyOf(entry)];
+            const rows = text && readRows(text);
+            visit(rows?.length === entry.size ? rows : await this.rowsOf(entry), entry);
+        }
     }
 
     /** The stored rows, by id, that these rows name. */

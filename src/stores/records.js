@@ -55,11 +55,14 @@ export const useSalesAround = order =>
         { placeholderData: keepPreviousData },
     );
 
-/** While a sale is shown, at `position` in the list, its buyer comes first. */
+/** While a sale is shown at a `position` in the list of all sales, its buyer comes first. */
 export const useBuyerFirst = (sale, position) => {
     const sync = useSync(state => state.sync);
     useEffect(
-        () => (hasBuyer(sale) ? undefined : sync?.wantBuyerOf(sale, position)),
+        () =>
+            hasBuyer(sale) || position === undefined
+                ? undefined
+                : sync?.wantBuyerOf(sale, position),
         [sync, sale, position],
     );
 };

@@ -12,6 +12,7 @@ import { useProductNames, useSale } from "../../stores/records.js";
 import Buyer from "./Buyer.jsx";
 import Membership from "./Membership.jsx";
 import { productNameOf } from "./productName.js";
+import SaleLinks from "./SaleLinks.jsx";
 import SaleTag from "./SaleTag.jsx";
 import { useWait } from "./useWait.js";
 
@@ -46,7 +47,7 @@ const MissingSale = ({ id, sale, hasFailed, retry }) => {
     return <EmptyState title="Loading the sale…" hint={hint} />;
 };
 
-const SaleCards = ({ sale, hasFailed, retry }) => {
+const SaleCards = ({ sale, hasFailed, retry, showList }) => {
     const names = useProductNames();
     return (
         <>
@@ -78,16 +79,21 @@ const SaleCards = ({ sale, hasFailed, retry }) => {
                     <Field name="Order ID" value={sale.orderId ?? "Not given"} />
                 )}
             </Card>
+            <SaleLinks sale={sale} showList={showList} />
         </>
     );
 };
 
 /** Its page stays while one sale gives way to another, so that it keeps the keyboard's focus. */
-const SaleDetail = ({ params }) => {
+const SaleDetail = ({ params, showList }) => {
     const found = useSale(params);
     return (
         <Page testID={found.sale ? "sale-detail" : undefined}>
-            {found.sale ? <SaleCards {...found} /> : <MissingSale id={params.id} {...found} />}
+            {found.sale ? (
+                <SaleCards {...found} showList={showList} />
+            ) : (
+                <MissingSale id={params.id} {...found} />
+            )}
         </Page>
     );
 };

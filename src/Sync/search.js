@@ -1,0 +1,120 @@
+import { worthOf } from "../Revenue/worth.js";
+import { sizeOf } from "./chunks.js";
+import { hasBuyer } from "./lists.js";
+import { matcherOf, searchTextOf } from "./searchTerms.js";
+import { BEGINNING_OF_TIME } from "./state.js";
+
+// Few enough that a key, or a write by the sync, never waits long for its turn.
+const CHUNKS_PER_STEP = 16;
+
+/** All that search keeps in memory of a chunk of sales. */
+const digestOf = sales => ({
+    texts: sales.map(searchTextOf),
+    worths: sales.map(worthOf),
+    buyerCount: sales.filter(hasBuyer).length,
+});
+
+const matchesIn = ({ texts, worths }, isMatch) => {
+    const matches = { rows: [], totalCents: 0, sales: null };
+    for (let row = 0; row < texts.length; row++) {
+        if (!isMatch(texts[row])) continue;
+        matches.rows.push(row);
+        matches.totalCents += worths[row];
+    }
+    return matches;
+};
+
+const sum = (items, numberOf) => items.reduce((total, item) => total + numberOf(item), 0);
+
+/**
+ * Searches the cached sales. The first search reads them all, newest first, and keeps a digest of each
+ * chunk in memory. Later ones read only chunks that have changed or that hold a result. Nothing is stored.
+ */
+export class SaleSearch {
+    #cache;
+    // By each chunk's memory key: its `digest`, and its `matches` for the terms of `termsKey`.
+    #chunks = new Map();
+    #hasReadAll = false;
+
+    constructor(cache) {
+        this.#cache = cache;
+    }
+
+    /**
+     * Resolves with the newest `limit` matching `sales`, and the `count` and `totalCents` of all. Unless
+     * `isComplete`, only `searchedCount` sales had a buyer to search, of `saleCount`, which is null while
+     * sales are still arriving. `onProgress` hears the results so far while the first search reads.
+     * With no `terms` it finds nothing, and only does that reading.
+     */
+    async find(terms, { limit, signal, onProgress }) {
+        // What is in memory answers a key at once.
+        let chunkCount = this.#chunks.size > 0 ? 0 : CHUNKS_PER_STEP;
+        for (; ; chunkCount = CHUNKS_PER_STEP) {
+            const results = await this.#cache.read(async () => {
+                if (signal?.aborted) throw new Error("Another search has taken over.");
+                await this.#digestMore(chunkCount);
+                return this.#collect(terms, limit);
+            });
+            this.#hasReadAll ||= !results.isReading;
+            if (!results.isReading) return results;
+            // Once all have been read, a chunk that is rewritten must not drop out of the list for a moment.
+            if (!this.#hasReadAll) onProgress?.(results);
+        }
+    }
+
+    #chunkOf(entry) {
+        return this.#chunks.get(this.#cache.memoryKeyOf(entry));
+    }
+
+    async #digestMore(chunkCount) {
+        const cache = this.#cache;
+        const present = new Set(cache.indexes.sales.map(entry => cache.memoryKeyOf(entry)));
+        this.#chunks.forEach((_chunk, key) => present.has(key) || this.#chunks.delete(key));
+        const unread = cache.indexes.sales.filter(entry => !this.#chunkOf(entry));
+        await cache.scan(unread.slice(0, chunkCount), (sales, entry) =>
+            this.#chunks.set(cache.memoryKeyOf(entry), { entry, digest: digestOf(sales) }),
+        );
+    }
+
+    async #collect(terms, limit) {
+        const { indexes, state } = this.#cache;
+        const chunks = indexes.sales.map(entry => this.#chunkOf(entry)).filter(Boolean);
+        const termsKey = JSON.stringify(terms);
+        const isMatch = terms ? matcherOf(terms) : () => false;
+        for (const chunk of chunks) {
+            if (chunk.termsKey === termsKey) continue;
+            Object.assign(chunk, { termsKey, matches: matchesIn(chunk.digest, isMatch) });
+        }
+        const hasEverySale = state.completeFrom === BEGINNING_OF_TIME && !state.isBehind;
+        const saleCount = hasEverySale ? sizeOf(indexes.sales) : null;
+        const searchedCount = sum(chunks, ({ digest }) => digest.buyerCount);
+        return {
+            terms,
+            sales: await this.#newestSales(chunks, limit),
+            count: sum(chunks, ({ matches }) => matches.rows.length),
+            totalCents: sum(chunks, ({ matches }) => matches.totalCents),
+            searchedCount,
+            saleCount,
+            isReading: chunks.length < indexes.sales.length,
+            isComplete: searchedCount === saleCount,
+        };
+    }
+
+    async #newestSales(chunks, limit) {
+        const shown = [];
+        let count = 0;
+        for (const chunk of chunks) {
+            if (count >= limit) break;
+            if (chunk.matches.rows.length > 0) shown.push(chunk);
+            count += chunk.matches.rows.length;
+        }
+        const unread = shown.filter(({ matches }) => !matches.sales).map(({ entry }) => entry);
+        while (unread.length > 0) {
+            await this.#cache.scan(unread.splice(0, CHUNKS_PER_STEP), (sales, entry) => {
+                const { matches } = this.#chunkOf(entry);
+                matches.sales = matches.rows.map(row => sales[row]);
+            });
+        }
+        return shown.flatMap(({ matches }) => matches.sales).slice(0, limit);
+    }
+}
