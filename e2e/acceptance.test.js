@@ -179,26 +179,20 @@ test("trial: Launch shows as a trial, and the figures come back", async t => {
     assert.equal(await app.byId("banner-over-limit").count(), 0);
 });
 
-test("restore: Lifetime comes back after the app's data is wiped", async t => {
-    const { app } = await signedIn(t, emptyShop());
+test("restore: Lifetime comes back after a reinstall", async t => {
+    const { app, anotherDevice } = await signedIn(t, emptyShop());
     await app.tap("tab-settings");
     await app.tap("restore");
     await app.sees("No purchases to restore.");
     await app.buy("lifetime");
+    await app.context.close();
 
-    await app.page.goto(`${app.url}/health`);
-    await app.page.evaluate(async () => {
-        localStorage.clear();
-        const wipe = name =>
-            new Promise(resolve => (indexedDB.deleteDatabase(name).onsuccess = resolve));
-        await Promise.all(["settings", "cache"].map(wipe));
-    });
-    await app.page.goto(app.url);
-    await app.signIn();
-    await app.tap("tab-settings");
-    await app.holds("current-plan", /Free/);
-    await app.tap("restore");
-    await app.holds("current-plan", /Lifetime/);
+    const reinstalled = await anotherDevice();
+    await reinstalled.signIn();
+    await reinstalled.tap("tab-settings");
+    await reinstalled.holds("current-plan", /Free/);
+    await reinstalled.tap("restore");
+    await reinstalled.holds("current-plan", /Lifetime/);
 });
 
 test("biometric lock: two minutes away locks, and a cancel keeps the data hidden", async t => {

@@ -24,6 +24,19 @@ test("a cancelled or failed purchase changes nothing, and small plans are marked
     await app.holds("current-plan", /Free\n.*\$1,000 of \$150/);
 });
 
+test("a failure is no longer told once the retry has succeeded, and Lifetime is offered no upgrade", async t => {
+    const { app } = await signedIn(t, emptyShop());
+    const failure = app.byText("The purchase failed. Nothing was charged.");
+    for (const testId of ["tab-settings", "upgrade", "plan-lifetime", "store-fail"]) {
+        await app.tap(testId);
+    }
+    await failure.waitFor();
+    for (const testId of ["plan-lifetime", "store-confirm"]) await app.tap(testId);
+    await app.holds("current-plan", /Lifetime/);
+    assert.equal(await failure.isVisible(), false);
+    assert.equal(await app.page.getByText(/upgrade/i).count(), 0);
+});
+
 test("a trial turns active, and once cancelled falls back to Free", async t => {
     const { app } = await openApp(t, emptyShop());
     await app.page.clock.install();
@@ -81,7 +94,7 @@ test("a double tap buys nothing, a plan that is too small says so, and there is 
     await app.holds("total-all", "$1,000.00");
 
     for (const testId of ["tab-settings", "upgrade", "plan-launch"]) await app.tap(testId);
-    await app.page.getByText(/^Launch is too small for you[^]*no second trial/).waitFor();
+    await app.page.getByText(/^Launch is too small[^]*trial goes on as Launch until/).waitFor();
     await app.byRole("button", "Buy anyway").waitFor();
     assert.equal(await app.page.getByText("3-day free trial").count(), 0);
 });

@@ -13,14 +13,12 @@ import {
     pullToRefresh,
     relaunch,
     setAppState,
-    signIn,
     switchOn,
     toggle,
 } from "./phone/app.jsx";
 import { backend } from "./phone/backend.js";
 import { keychain } from "./phone/keychain.js";
 import { tapNotification, tray } from "./phone/notifee.js";
-import { wipeAppData } from "./phone/storage.js";
 
 const SETTING = "Sale notifications";
 const buyer = { email: "second@example.com" };
@@ -134,18 +132,4 @@ test("haptics mark a refresh, a copy, a purchase and an error, and none play onc
     await toggle("Haptics", false);
     await pullToRefresh();
     expect(trigger).toHaveBeenCalledTimes(4);
-});
-
-test("a receipt outlasts a reinstall in the keychain, and counts only once restored", async () => {
-    await launchSignedIn();
-    for (const testId of ["tab-settings", "upgrade", "plan-lifetime", "store-confirm"]) {
-        await press(testId);
-    }
-    await screen.findByTestId("current-plan");
-    relaunch(wipeAppData);
-    await signIn();
-    await press("tab-settings");
-    await screen.findByText("Free");
-    await press("restore");
-    await screen.findByText("Lifetime");
 });

@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { NativeModules, Platform } from "react-native";
 import {
+    isOn,
     isRendered,
     launch,
     launchSignedIn,
@@ -88,6 +89,22 @@ test("a token that cannot be decrypted leads to sign-in, with no old figures", a
     );
     await screen.findByTestId("sign-in");
     expect(databases.cache.values.size).toBe(0);
+});
+
+test("stored values of the wrong shape give way to the defaults, and hold up no sign-out", async () => {
+    await launchSignedIn();
+    const store = (key, value) => databases.settings.values.set(key, JSON.stringify(value));
+    relaunch(() => {
+        store("settings", { theme: "constructor", haptics: false, saleAlerts: [], pushToken: {} });
+        keychain.items.set("sales-dashboard.signed-out", { password: "[null, 7]" });
+    });
+    await press("tab-settings");
+    expect(await screen.findByRole("radio", { name: "System" })).toBeChecked();
+    expect([isOn("Haptics"), isOn("Sale notifications")]).toEqual([false, false]);
+
+    relaunch(() => store("session", { sellerId: 1, sellerName: {} }));
+    await screen.findByTestId("sign-in");
+    await tokensAtGumroad(0);
 });
 
 test("a read while the phone is locked is tried again, and wipes nothing", async () => {

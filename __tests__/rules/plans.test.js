@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { isReceipt } from "../../common/receipt.js";
+import { formatDate } from "../../src/Config/dates.js";
+import { STORE_PRODUCTS } from "../../src/Config/storePrices.js";
 import { estimateBetween } from "../../src/Revenue/estimate.js";
 import { accessOf, activePlanOf, planLabelOf } from "../../src/Revenue/plans.js";
-import { entitlementOf, receiptAfter } from "../../src/Revenue/receipts.js";
+import { betterReceiptOf, entitlementOf, receiptAfter, receiptCancelled } from "../../src/Revenue/receipts.js";
+import { describePurchase } from "../../src/Screens/plans/wording.js";
 import { DAY_MS } from "../support/clock.js";
 
 const BOUGHT = Date.parse("2026-01-10T12:00Z");
@@ -39,7 +43,7 @@ test("a limited plan shows nothing while the last 30 days could turn out either 
 test("an estimate decides the limit only when it leaves no doubt", () => {
     const [from, noon, to] = ["2026-01-01T00:00Z", "2026-01-01T12:00Z", "2026-01-02T00:00Z"];
     const accessWith = (totalCents, start) =>
-        accessOf("free", estimateBetween([{ from, to, totalCents, count: 1 }], start, null));
+        accessOf("free", estimateBetween([{ from, to, totalCents, count: 1 }], start, to));
     assert.equal(accessWith(10_000, from), "open");
     assert.equal(accessWith(14_500, from), "unknown");
     assert.equal(accessWith(15_500, from), "unknown");
@@ -98,4 +102,58 @@ test("buying again, or buying a smaller plan, keeps the time that was paid for",
 test("Lifetime never expires, and no receipt is Free", () => {
     assert.equal(labelAfter(36_500, { planId: "lifetime" }), "Lifetime");
     assert.equal(activePlanOf(entitlementOf(null, BOUGHT)), "free");
+});
+
+test("of two receipts the larger plan is better, and of two copies of one the later", () => {
+    const now = BOUGHT + 10 * DAY_MS;
+    const lifetime = receiptAfter(null, "lifetime", BOUGHT - DAY_MS);
+    const growth = receiptAfter(null, "growth", BOUGHT);
+    const launch = receiptAfter(null, "launch", BOUGHT + 1);
+    const cancelled = receiptCancelled(growth, now);
+    const pairs = [
+        [lifetime, receiptAfter(null, "indie", BOUGHT)],
+        [growth, launch],
+        [launch, receiptCancelled(growth, BOUGHT + DAY_MS)],
+        [cancelled, growth],
+        [receiptAfter(growth, "launch", BOUGHT + DAY_MS), growth],
+        // Bought again on a device whose clock is behind.
+        [receiptAfter(cancelled, "growth", now - DAY_MS), cancelled],
+        [growth, null],
+    ];
+    for (const [better, worse] of pairs) {
+        assert.equal(betterReceiptOf(better, worse, now), better);
+        assert.equal(betterReceiptOf(worse, better, now), better);
+    }
+});
+
+test("whatever the store sells gives a receipt that can be read back", () => {
+    const indie = receiptAfter(null, "indie", BOUGHT);
+    for (const { planId } of STORE_PRODUCTS) {
+        assert.ok(isReceipt(receiptAfter(indie, planId, BOUGHT + 10 * DAY_MS)), planId);
+    }
+});
+
+test("a purchase says what will happen, and when", () => {
+    const growth = receiptAfter(null, "growth", BOUGHT);
+    const [trialEnd, monthEnd] = [3, 34].map(days => formatDate(BOUGHT + days * DAY_MS));
+    const cancelledOn = day => receiptCancelled(growth, BOUGHT + day * DAY_MS);
+    const cases = [
+        [null, "launch", 0, `Free for 3 days, then $2.99 a month from ${trialEnd}.`],
+        [growth, "launch", 1, `Your trial goes on as Launch until ${trialEnd}, then costs $2.99`],
+        [growth, "launch", 9, `You keep Growth until ${monthEnd}. Launch starts then, at $2.99`],
+        [growth, "indie", 9, `Indie starts now, and renews on ${monthEnd} at $9.99 a month.`],
+        [growth, "lifetime", 1, "Lifetime starts now, for $149.00 once. Your Growth trial ends"],
+        [growth, "lifetime", 9, "Your Growth subscription ends now, and will not renew."],
+        [cancelledOn(8), "growth", 9, `Growth goes on, and renews on ${monthEnd} at $5.99`],
+        [cancelledOn(1), "growth", 9, "Growth starts now, at $5.99 a month. There is no second"],
+    ];
+    for (const [held, planId, day, expected] of cases) {
+        const now = BOUGHT + day * DAY_MS;
+        const text = describePurchase({
+            product: { ...STORE_PRODUCTS.find(one => one.planId === planId), hasTrial: !held },
+            before: entitlementOf(held, now),
+            after: entitlementOf(receiptAfter(held, planId, now), now),
+        });
+        assert.ok(text.includes(expected), text);
+    }
 });

@@ -1,6 +1,7 @@
 // Runs a stack for Jest, which cannot load the backend itself. The parent calls these by message.
+import assert from "node:assert/strict";
 import { emptyShop } from "./shops.js";
-import { approve, Stack } from "./stack.js";
+import { approve, eventually, Stack } from "./stack.js";
 
 let shop;
 let stack;
@@ -20,6 +21,7 @@ const CALLS = {
     behave: behaviour => void Object.assign(stack.behaviour, behaviour),
     revokeApp: () => stack.sandbox.revokeApp(shop),
     tokenCount: () => stack.sandbox.grants.tokensOf(shop).length,
+    waitForReceipt: () => eventually(async () => assert.ok(await stack.backend.db("receipts").first())),
     stopBackend: () => stack.stopBackend(),
     startBackend: () => stack.startBackend(),
 };

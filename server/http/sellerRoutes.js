@@ -3,6 +3,7 @@ import { sessionEnded } from "../errors.js";
 import { LONGEST_CURSOR } from "../feed/cursor.js";
 import { endsWithin } from "../promises.js";
 import { holdRequest } from "./longPoll.js";
+import { receiptRoutes } from "./receiptRoutes.js";
 
 const saleId = z.string().min(1).max(200);
 const since = z
@@ -35,7 +36,7 @@ const PUSH = { body: z.object({ token: z.string().min(1).max(4096) }) };
 /** Every route here acts for the seller whose session the bearer token names, and for no other. */
 export const sellerRoutes = async (
     app,
-    { sessions, admission, sellers, relay, mailboxes, timings },
+    { db, sessions, admission, sellers, relay, mailboxes, timings },
 ) => {
     const tokenOf = ({ headers }) => headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     app.decorateRequest("session", null);
@@ -108,6 +109,8 @@ export const sellerRoutes = async (
         await relay.unregister(session, body.token);
         return reply.code(204).send();
     });
+
+    app.register(receiptRoutes, { db });
 
     app.delete("/auth/session", async ({ session }, reply) => {
         await sessions.end(session);

@@ -1,4 +1,5 @@
-import { parseJson } from "../../common/json.js";
+import { parseJsonListOf } from "../../common/json.js";
+import { hasFields, isText } from "../../common/shapes.js";
 
 const CALLBACK_PATH = "/auth/callback";
 // Not in the tab's own storage, as consent can be given in another window.
@@ -6,8 +7,10 @@ const ATTEMPTS_KEY = "sales-dashboard.sign-ins";
 const ATTEMPT_LIFE_MS = 60 * 60_000;
 const LEAVING_MS = 2000;
 
+const isAttempt = hasFields({ state: isText, startedAt: Number.isFinite });
+
 const readAttempts = () =>
-    (parseJson(localStorage.getItem(ATTEMPTS_KEY)) ?? []).filter(
+    parseJsonListOf(isAttempt, localStorage.getItem(ATTEMPTS_KEY)).filter(
         ({ startedAt }) => Date.now() - startedAt < ATTEMPT_LIFE_MS,
     );
 
@@ -30,6 +33,8 @@ export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
         state: randomText(),
         codeVerifier: randomText(),
         redirectUri: location.origin + CALLBACK_PATH,
+        // The seller may have opened a link while signed out.
+        returnTo: location.href,
         startedAt: Date.now(),
     };
     writeAttempts([...readAttempts(), attempt]);
@@ -52,8 +57,8 @@ export const askForGrant = async ({ authorizationUrl, clientId, scope }) => {
 export const takeReturnedGrant = () => {
     if (location.pathname !== CALLBACK_PATH) return null;
     const answer = new URLSearchParams(location.search);
-    history.replaceState(null, "", "/");
     const attempt = readAttempts().find(({ state }) => state === answer.get("state"));
+    history.replaceState(null, "", attempt?.returnTo ?? "/");
     // An attempt outlasts a denial, as the seller can go back and approve.
     if (!attempt || !answer.get("code")) {
         throw Object.assign(new Error("Gumroad gave no grant for this attempt."), {

@@ -1,3 +1,4 @@
+/** From the smallest to the largest. */
 export const PLANS = {
     free: { name: "Free", limitCents: 15_000 },
     launch: { name: "Launch", limitCents: 100_000 },

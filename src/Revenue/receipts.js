@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { NO_ENTITLEMENT, PLANS } from "./plans.js";
+import { activePlanOf, NO_ENTITLEMENT, PLANS } from "./plans.js";
 
 export const TRIAL_DAYS = 3;
 const TRIAL_MS = TRIAL_DAYS * 86_400_000;
@@ -35,6 +35,17 @@ export const entitlementOf = (receipt, now) => {
     };
 };
 
+const lastChangeOf = ({ changedAt, cancelledAt, purchasedAt }) => changedAt ?? cancelledAt ?? purchasedAt ?? 0;
+
+/** Each change is dated after the one before, even by a clock that is behind. */
+const withChange = (held, change, now) => ({
+    ...held,
+    ...change,
+    changedAt: Math.max(now, lastChangeOf(held) + 1),
+});
+
+export const receiptCancelled = (held, now) => withChange(held, { cancelledAt: now }, now);
+
 /** The receipt after `planId` is bought. Only the first purchase has a trial, and none cuts paid time short. */
 export const receiptAfter = (held, planId, now) => {
     if (held?.planId === "lifetime") return held;
@@ -45,5 +56,16 @@ export const receiptAfter = (held, planId, now) => {
     const isSmaller = PLANS[planId].limitCents < PLANS[plan].limitCents;
     const paidFor =
         isSmaller && status === "active" ? { planId: plan, until: Date.parse(expiresAt) } : null;
-    return { ...held, planId, cancelledAt: null, paidFor };
+    return withChange(held, { planId, cancelledAt: null, paidFor }, now);
+};
+
+/**
+ * Of two purchases, the one that grants the larger plan at `now`, or else the newer. Of two copies of one
+ * purchase, the one changed last, so that an old copy never undoes a cancellation. `held` wins a tie.
+ */
+export const betterReceiptOf = (held, other, now) => {
+    if (!held || !other) return held ?? other;
+    const rankOf = receipt => Object.keys(PLANS).indexOf(activePlanOf(entitlementOf(receipt, now)));
+    const gain = held.purchasedAt === other.purchasedAt ? 0 : rankOf(other) - rankOf(held);
+    return (gain || lastChangeOf(other) - lastChangeOf(held)) > 0 ? other : held;
 };

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { fetchReceipt, saveReceipt } from "../Api/receipt.js";
 import { Billing } from "../Device/billing.js";
 import { planLabelOf } from "../Revenue/plans.js";
 import { haptic } from "./settings.js";
@@ -8,6 +9,14 @@ export const useEntitlement = create(() => ({ entitlement: null }));
 
 export const watchEntitlement = () =>
     Billing.onEntitlementChange(entitlement => useEntitlement.setState({ entitlement }));
+
+/** Lets Billing keep this seller's receipt on the backend. Returns the function that stops that. */
+export const connectBilling = (sellerId, request) =>
+    Billing.identify({
+        sellerId,
+        fetchCopy: () => fetchReceipt(request),
+        saveCopy: receipt => saveReceipt(request, receipt),
+    });
 
 /** Resolves with the entitlement if the plan was bought. */
 export const buyPlan = reportingFailure(
@@ -20,7 +29,7 @@ export const buyPlan = reportingFailure(
 );
 
 export const restorePurchases = reportingFailure(
-    "Couldn't restore purchases. Try again.",
+    "Couldn't restore purchases.",
     async () => {
         const entitlement = await Billing.restore();
         if (!entitlement) showToast("No purchases to restore.");

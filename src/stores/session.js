@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { parseJson } from "../../common/json.js";
+import { parseJsonAs } from "../../common/json.js";
+import { hasFields, isText } from "../../common/shapes.js";
 import { createSession, fetchAuthConfig } from "../Api/auth.js";
 import { createRequest } from "../Api/request.js";
 import { BACKEND_URL, IS_BACKEND_URL_SAFE } from "../Config/backend.js";
@@ -12,6 +13,7 @@ import { askForGrant } from "../Device/signInBrowser";
 import { appStorage, cacheStorage, exclusive } from "../Device/storage.js";
 import { wipeCache } from "../Sync/cache.js";
 import { watchAlerts } from "./alerts.js";
+import { connectBilling } from "./entitlement.js";
 import { watchLock } from "./lock.js";
 import { forgetPlaces } from "./places.js";
 import { haptic, loadSettings, saveSettings, SETTINGS_KEY, useSettings } from "./settings.js";
@@ -47,7 +49,9 @@ const publicRequest = () => createRequest({ baseUrl: BACKEND_URL });
 
 const runningToken = () => useSession.getState().running?.token;
 
-const readRecord = async () => parseJson(await appStorage.getItem(KEY));
+const isRecord = hasFields({ sellerId: isText, sellerName: isText, signedInAt: isText });
+
+const readRecord = async () => parseJsonAs(isRecord, await appStorage.getItem(KEY));
 
 const ownerOf = record => record && `${record.sellerId} ${record.signedInAt}`;
 
@@ -61,13 +65,14 @@ const run = (record, token) => {
     const owner = ownerOf(record);
     // A late 401 for an earlier token must not end the session that followed it.
     const onSessionEnded = () => runningToken() === token && end({ notice: SESSION_ENDED });
+    const request = createRequest({ baseUrl: BACKEND_URL, token, onSessionEnded });
     const stopSync = startSync({
         owner,
-        request: createRequest({ baseUrl: BACKEND_URL, token, onSessionEnded }),
+        request,
         isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
     });
     askToKeepData();
-    const stops = [stopSync, watchLock(), watchAlerts(), forgetPlaces];
+    const stops = [stopSync, watchLock(), watchAlerts(), connectBilling(record.sellerId, request), forgetPlaces];
     const running = { token, stop: () => stops.forEach(stop => stop()) };
     useSession.setState({ status: "signedIn", session: record, running, notice: null });
 };

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { parseJson } from "../../common/json.js";
+import { isBoolean, isOneOf, isText } from "../../common/shapes.js";
 import { playHaptic } from "../Device/haptics.js";
 import { tellOtherTabs } from "../Device/otherTabs";
 import { appStorage } from "../Device/storage.js";
@@ -12,11 +13,19 @@ const DEFAULTS = {
     saleAlerts: false,
     pushToken: null,
 };
+const CHECKS = { theme: isOneOf(["system", "light", "dark"]), pushToken: isText };
 
 export const useSettings = create(() => DEFAULTS);
 
-export const loadSettings = async () =>
-    useSettings.setState({ ...DEFAULTS, ...parseJson(await appStorage.getItem(SETTINGS_KEY)) });
+/** A stored value of the wrong kind gives way to its default, but never turns the lock off. */
+export const loadSettings = async () => {
+    const stored = parseJson(await appStorage.getItem(SETTINGS_KEY)) ?? {};
+    const usable = Object.keys(DEFAULTS)
+        .filter(name => (CHECKS[name] ?? isBoolean)(stored[name]))
+        .map(name => [name, stored[name]]);
+    const biometricLock = Boolean(stored.biometricLock);
+    useSettings.setState({ ...DEFAULTS, ...Object.fromEntries(usable), biometricLock });
+};
 
 /** A change shows at once, and is taken back if it cannot be stored. */
 export const saveSettings = async changes => {

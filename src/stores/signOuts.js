@@ -1,4 +1,5 @@
-import { parseJson } from "../../common/json.js";
+import { parseJsonListOf } from "../../common/json.js";
+import { hasFields, isAbsentOr, isText } from "../../common/shapes.js";
 import { deleteSession } from "../Api/auth.js";
 import { unregisterPush } from "../Api/push.js";
 import { createRequest } from "../Api/request.js";
@@ -9,7 +10,9 @@ import { exclusive } from "../Device/storage.js";
 // Tokens that have been signed out on the device, kept only until the backend has heard.
 const ENTRY = "signed-out";
 
-const readUntold = async () => parseJson(await readSecret(ENTRY)) ?? [];
+const isSignOut = hasFields({ token: isText, pushToken: isAbsentOr(isText) });
+
+const readUntold = async () => parseJsonListOf(isSignOut, await readSecret(ENTRY));
 
 const updateUntold = change =>
     exclusive(ENTRY, async () => {

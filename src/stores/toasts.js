@@ -13,13 +13,19 @@ const show = (title, isError) => {
 
 export const showToast = message => show(message, false);
 
-export const showError = message => {
+const showError = message => {
     haptic("warning");
     show(message, true);
 };
 
+const describeFailure = (message, error) =>
+    error?.notice ?? (error?.kind === "offline" ? `${message} Check your connection.` : message);
+
 /** Wraps what a control does, so that a failure is always shown: in `message`, unless it has a `notice` of its own. */
 export const reportingFailure =
     (message, action) =>
-    (...values) =>
-        action(...values).catch(error => showError(error?.notice ?? message));
+    (...values) => {
+        // What was said of the last try must not be taken for the outcome of this one.
+        Notifier.clearQueue(true);
+        return action(...values).catch(error => showError(describeFailure(message, error)));
+    };

@@ -6,7 +6,7 @@ import { formatMoney } from "../../Config/money.js";
 import { SPACE } from "../../Config/sizes.js";
 import { isOverLimit, PLANS } from "../../Revenue/plans.js";
 import { TRIAL_DAYS } from "../../Revenue/receipts.js";
-import { priceOf } from "./price.js";
+import { formatPlanPrice } from "./wording.js";
 
 const PlanCard = ({ product, mtrCents, isCurrent, ...props }) => {
     const { planId, isSubscription, hasTrial } = product;
@@ -16,7 +16,7 @@ const PlanCard = ({ product, mtrCents, isCurrent, ...props }) => {
             <View style={[styles.line, styles.spread]}>
                 <Label variant="heading">{name}</Label>
                 <Label variant="amount" tone="blue">
-                    {priceOf(product)}
+                    {formatPlanPrice(product)}
                 </Label>
             </View>
             <Label variant="small" tone="muted">

@@ -21,6 +21,8 @@ import { reportingFailure } from "../../stores/toasts.js";
 import ToggleRow from "./ToggleRow.jsx";
 
 const THEMES = { system: "System", light: "Light", dark: "Dark" };
+const UPGRADE_ROW = { icon: "arrow-up-circle-outline", title: "Upgrade", caption: "See, change or cancel a plan" };
+const PLANS_ROW = { icon: "infinity", title: "Plans", caption: "Yours has no limit, and never ends" };
 
 const save = reportingFailure("The setting couldn't be saved, so it is as it was.", saveSettings);
 
@@ -31,7 +33,7 @@ const SettingsScreen = ({ navigation }) => {
     const isDenied = useAlerts(alerts => alerts.isDenied);
     // Biometrics also read as missing during a lockout, so a lock that is on stays in hand.
     const canLock = useLock(lock => lock.isAvailable !== false) || biometricLock;
-    const { usageText } = useMtr();
+    const { plan, usageText } = useMtr();
     const [isConfirming, setIsConfirming] = useState(false);
 
     return (
@@ -93,9 +95,7 @@ const SettingsScreen = ({ navigation }) => {
                     />
                     <IconRow
                         testID="upgrade"
-                        icon="arrow-up-circle-outline"
-                        title="Upgrade"
-                        caption="See, change or cancel a plan"
+                        {...(plan === "lifetime" ? PLANS_ROW : UPGRADE_ROW)}
                         onPress={() => navigation.navigate("Plans")}
                     />
                     <IconRow
@@ -103,7 +103,7 @@ const SettingsScreen = ({ navigation }) => {
                         icon="restore"
                         tone="green"
                         title="Restore purchases"
-                        caption="Looks for your plan in this device's test store"
+                        caption="Finds a plan that you bought on any device"
                         onPress={restorePurchases}
                     />
                 </Card>
