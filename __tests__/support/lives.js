@@ -62,14 +62,15 @@ const CLUBS = [
 export class Lives {
     #agenda = [];
 
-    constructor({ seed, members, days, mix }) {
+    constructor({ seed, members, days, mix, isInDollars = false }) {
         Object.assign(this, {
             mix,
             random: seededRandom(seed),
             endAt: nowInSeconds() + days * DAY,
         });
         this.shop = new Shop({ key: `lives-${seed}`, name: "Lives" });
-        const clubs = CLUBS.map(({ monthly, ...details }) => {
+        const offered = CLUBS.filter(({ currency }) => !isInDollars || !currency);
+        const clubs = offered.map(({ monthly, ...details }) => {
             const tiers = Object.fromEntries(
                 monthly.map((price, n) => [`Tier ${n}`, pricesFrom(price)]),
             );
@@ -94,6 +95,11 @@ export class Lives {
         setClock((next?.at ?? this.endAt) * 1000);
         next?.act();
         return Boolean(next);
+    }
+
+    /** The time of the next event, or Infinity. */
+    get nextAt() {
+        return this.#agenda.at(-1)?.at ?? Infinity;
     }
 
     #after(seconds, act) {

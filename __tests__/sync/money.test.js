@@ -44,8 +44,14 @@ test("a product with versions is priced at its cheapest", async t => {
     ].map(details => shop.addProduct({ name: "Font", ...details }));
     const rows = await (await synced(t, shop)).device.rows("products");
     assert.deepEqual(
-        products.map(({ id }) => rows.find(row => row.id === id).priceCents),
-        [2900, 1500, 1000],
+        products
+            .map(({ id }) => rows.find(row => row.id === id))
+            .map(row => [row.priceCents, row.hasHigherPrices]),
+        [
+            [2900, true],
+            [1500, true],
+            [1000, false],
+        ],
     );
 });
 

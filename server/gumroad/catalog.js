@@ -33,15 +33,19 @@ const tierPricesOf = options =>
             ]),
     );
 
-/** A tiered membership's own price is 0, so its lowest tier stands in. */
-const lowestTierOf = tiers =>
-    Object.values(tiers)
-        .flatMap(prices => Object.entries(prices))
-        .sort(([, a], [, b]) => a - b)[0];
-
-/** Gumroad shows a product with versions at the price of its cheapest. */
-const lowestDifferenceOf = options =>
-    options.flatMap(option => option.price_difference ?? []).sort((a, b) => a - b)[0] ?? 0;
+/**
+ * Each `[recurrence, price]` that a product is sold at, the lowest first. A tiered membership's own price
+ * is 0, and any other product's versions each add to its price.
+ */
+const offersOf = (row, options, tiers) => {
+    const tierOffers = Object.values(tiers).flatMap(prices => Object.entries(prices));
+    const differences = options.flatMap(option => option.price_difference ?? []);
+    const versionOffers = (differences.length > 0 ? differences : [0]).map(difference => [
+        row.subscription_duration,
+        (row.price ?? 0) + difference,
+    ]);
+    return (tierOffers.length > 0 ? tierOffers : versionOffers).sort(([, a], [, b]) => a - b);
+};
 
 const productRow = z
     .object({
@@ -62,10 +66,8 @@ const productRow = z
     .transform(row => {
         const options = row.variants.flatMap(category => category.options);
         const tiers = tierPricesOf(options);
-        const [priceRecurrence, priceCents] = lowestTierOf(tiers) ?? [
-            row.subscription_duration,
-            (row.price ?? 0) + lowestDifferenceOf(options),
-        ];
+        const offers = offersOf(row, options, tiers);
+        const [priceRecurrence, priceCents] = offers[0];
         return {
             id: row.id,
             isDeleted: row.deleted,
@@ -73,6 +75,7 @@ const productRow = z
             published: row.published,
             priceCents,
             priceRecurrence,
+            hasHigherPrices: offers.some(([, price]) => price > priceCents),
             isPayWhatYouWant:
                 row.customizable_price || options.some(tier => tier.is_pay_what_you_want),
             currency: row.currency.toUpperCase(),
@@ -86,13 +89,20 @@ const productRow = z
         };
     });
 
+const optionalTime = seconds.nullable().catch(null);
+
 const subscriberRow = z
     .object({
         id,
         product_id: id,
         recurrence,
         quantity: z.int().positive().nullable().catch(null),
-        free_trial_ends_at: seconds.nullable().catch(null),
+        created_at: optionalTime,
+        free_trial_ends_at: optionalTime,
+        user_requested_cancellation_at: optionalTime,
+        cancelled_at: optionalTime,
+        failed_at: optionalTime,
+        ended_at: optionalTime,
         status: optionalText,
         purchase_ids: z.array(id),
     })
@@ -102,7 +112,10 @@ const subscriberRow = z
         recurrence: row.recurrence,
         quantity: row.quantity,
         ...(STATUSES.get(row.status) ?? UNKNOWN_STATUS),
+        joinedAt: row.created_at,
         trialEndsAt: row.free_trial_ends_at,
+        cancelRequestedAt: row.user_requested_cancellation_at,
+        endsAt: row.ended_at ?? row.cancelled_at ?? row.failed_at,
         chargeIds: JSON.stringify(row.purchase_ids.toSorted()),
     }));
 

@@ -1,7 +1,25 @@
+import { isoOf } from "../../common/iso.js";
 import { nowInSeconds } from "../days.js";
 import { highestIn } from "../db/database.js";
-import { isOutdated, reviewSubscriptions } from "./members.js";
+import { outdatedIdsIn, reviewSubscriptions } from "./members.js";
 import { addMissingProductTotals } from "./productTotals.js";
+
+const optionalIso = seconds => (seconds ? isoOf(seconds) : undefined);
+
+/** What a list of members shows. A device holds thousands, so what does not apply is left out. */
+const memberDetailsJson = row => {
+    const [lastSale, movement] = [JSON.parse(row.lastSale), JSON.parse(row.movement)];
+    // A member can vanish from Gumroad's list before the end that they were given.
+    const hasLeftEarly = row.state === "left" && row.endsAt > row.pricedAt;
+    return {
+        tier: lastSale?.variant ?? undefined,
+        joinedAt: optionalIso(row.joinedAt),
+        trialEndsAt: optionalIso(row.standing === "trial" && row.trialEndsAt),
+        endsAt: optionalIso(!hasLeftEarly && row.endsAt),
+        ...(lastSale && { lastSale: { id: lastSale.id, createdAt: isoOf(lastSale.createdAt) } }),
+        ...(movement && { movement: { ...movement, at: optionalIso(movement.at) } }),
+    };
+};
 
 export const CATALOG_JSON = {
     products: row => ({
@@ -10,6 +28,7 @@ export const CATALOG_JSON = {
         published: Boolean(row.published),
         priceCents: row.priceCents,
         priceRecurrence: row.priceRecurrence,
+        hasHigherPrices: Boolean(row.hasHigherPrices),
         currency: row.currency,
         isSubscription: Boolean(row.isSubscription),
         recurrences: JSON.parse(row.recurrences),
@@ -29,6 +48,7 @@ export const CATALOG_JSON = {
         amountCents: row.standing === "notCharged" ? 0 : row.amountCents,
         lastAmountCents: row.amountCents,
         isEstimate: Boolean(row.isEstimate),
+        ...memberDetailsJson(row),
         change: row.change,
     }),
 };
@@ -49,13 +69,11 @@ const REVIEWS = {
     },
     subscribers: async (transaction, rows, changes) => {
         const now = nowInSeconds();
-        const stored = await transaction.whereIn(
-            "subscribers",
+        const read = transaction.from("subscribers").whereIn(
             "id",
             rows.map(({ id }) => id),
         );
-        const outdated = stored.filter(member => isOutdated(member, now));
-        const ids = [...changes.map(({ row }) => row), ...outdated].map(({ id }) => id);
+        const ids = [...changes.map(({ row }) => row.id), ...(await outdatedIdsIn(read, now))];
         await reviewSubscriptions(transaction, ids, now);
     },
 };

@@ -1,4 +1,6 @@
+import { nowInSeconds } from "../days.js";
 import { memberships } from "./catalog.js";
+import { outdatedIdsIn, reviewSubscriptions } from "./members.js";
 
 // The last whole read of each list: "products", each membership's members, and "subscribers" for them all.
 
@@ -22,7 +24,19 @@ export const unreadMemberships = async tables => (await membershipReadsIn(tables
 const markGone = async (transaction, table, rows, readSequence) => {
     const ids = await rows.whereNot(row => row.where(GONE[table])).pluck("id");
     const gone = ids.map(id => ({ id, ...GONE[table] }));
-    await transaction.record(table, gone, readSequence);
+    return transaction.record(table, gone, readSequence);
+};
+
+/**
+ * Marks these unlisted `members` as gone, and answers with the ids of those who were alive. No page will
+ * name any of them again, so it is here that they drop out of MRR's movement in time.
+ */
+const reviewUnlisted = async (transaction, members, readSequence) => {
+    const now = nowInSeconds();
+    const changes = await markGone(transaction, "subscribers", members.clone(), readSequence);
+    const ids = [...changes.map(({ row }) => row.id), ...(await outdatedIdsIn(members, now))];
+    await reviewSubscriptions(transaction, ids, now);
+    return changes.filter(({ before }) => before.state === "alive").map(({ row }) => row.id);
 };
 
 /** Open apps hear of every finished read, but fetch the list again only if it differs. */
@@ -48,23 +62,27 @@ const storeSubscribersRead = async transaction => {
 
 /**
  * Ends a whole read, which began at `readSequence`, of the products or of one membership's subscribers.
- * Gumroad drops what has ended from its lists unannounced.
+ * Gumroad drops what has ended from its lists unannounced. Resolves with the ids of the members who
+ * have vanished from a list with no sign that they would.
  */
 export const finishListRead = (ledger, { table, productId }, read) =>
     ledger.transact(async transaction => {
         const { readSequence } = read;
         const unseen = transaction.from(table).where("readSequence", "<", readSequence);
-        await markGone(
-            transaction,
-            table,
-            productId ? unseen.where({ productId }) : unseen,
-            readSequence,
-        );
+        let vanishedIds = [];
         if (table === "products") {
+            await markGone(transaction, table, unseen, readSequence);
             const deleted = transaction.from("products").where({ isDeleted: true }).select("id");
             const members = transaction.from("subscribers").whereIn("productId", deleted);
-            await markGone(transaction, "subscribers", members, readSequence);
+            await reviewUnlisted(transaction, members, readSequence);
+        } else {
+            vanishedIds = await reviewUnlisted(
+                transaction,
+                unseen.where({ productId }),
+                readSequence,
+            );
         }
         await storeRead(transaction, productId ? listIdOf(productId) : table, read);
         await storeSubscribersRead(transaction);
+        return vanishedIds;
     });

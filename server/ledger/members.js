@@ -1,16 +1,25 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { nowInSeconds } from "../days.js";
 import { batchesOf } from "../db/database.js";
+import { movementOf } from "../members/movement.js";
+import { firstPausesOf, updatedPausesOf } from "../members/pauses.js";
 import { oldestFirst } from "../members/plan.js";
 import { memberPriceOf } from "../members/price.js";
 import { PriceList } from "../members/priceList.js";
 
-const SHOWN_COLUMNS = ["amountCents", "paidRecurrence", "standing", "isEstimate"];
+const SHOWN_COLUMNS = [
+    "amountCents",
+    "paidRecurrence",
+    "standing",
+    "isEstimate",
+    "movement",
+    "lastSale",
+];
 
 /** Every uncharged row but a subscription's first is a change of plan, not a new trial. */
 const markPlanChanges = async (transaction, rowsOfEach) => {
     const marked = [...rowsOfEach]
-        .flatMap(rows => rows.toSorted(oldestFirst).slice(1))
+        .flatMap(rows => rows.slice(1))
         .filter(row => row.kind === "trial" && !row.isPlanChange)
         .map(row => ({ ...row, isPlanChange: true, change: transaction.nextChange() }));
     await transaction.put("sales", marked);
@@ -23,26 +32,48 @@ const lacksACharge = ({ isImported }, member, rows) => {
     return isImported && JSON.parse(member.chargeIds)?.some(id => !held.has(id));
 };
 
-const repriced = (transaction, member, rows, prices, readAt) => {
+/** From when the ledger has followed the members, and whether it has had a whole list of them. */
+const trackingIn = async transaction => {
+    const { trackedSince, joinedAt } = transaction.seller;
+    const wholeRead = transaction
+        .from("catalogReads")
+        .where({ id: "subscribers", hasUnreadable: false });
+    return {
+        trackedSince: Math.floor((trackedSince ?? joinedAt) / 1000),
+        wereAllListed: Boolean(await wholeRead.first()),
+    };
+};
+
+const repriced = (transaction, member, rows, { prices, tracking, readAt }) => {
     // Only a read of the member proves that no charge has been made since.
-    const pricedAt = readAt ?? member.pricedAt ?? nowInSeconds();
-    const price = memberPriceOf(member, rows, prices, pricedAt);
+    const now = readAt ?? member.pricedAt ?? nowInSeconds();
+    const price = memberPriceOf(member, rows, prices, now);
+    price.isEstimate ||= Boolean(lacksACharge(transaction, member, rows));
+    const storedPauses = JSON.parse(member.pauses) ?? firstPausesOf(member, tracking);
+    const pauses = updatedPausesOf(member, storedPauses, now);
+    const moved = movementOf({ ...member, pauses }, rows, prices, { price, now, ...tracking });
+    const limits = [price, moved].flatMap(({ holdsUntil }) => holdsUntil ?? []);
     const row = {
         ...member,
         amountCents: price.priceCents,
         paidRecurrence: price.recurrence,
         standing: price.standing,
-        isEstimate: Number(price.isEstimate || Boolean(lacksACharge(transaction, member, rows))),
-        holdsUntil: price.holdsUntil,
-        pricedAt,
+        isEstimate: Number(price.isEstimate),
+        pauses: JSON.stringify(pauses),
+        movement: JSON.stringify(moved.movement),
+        lastSale: JSON.stringify(rows.at(-1) ?? null, ["id", "createdAt", "variant"]),
+        holdsUntil: limits.length > 0 ? Math.min(...limits) : null,
+        pricedAt: now,
     };
     const isChanged = SHOWN_COLUMNS.some(column => row[column] !== member[column]);
     return { ...row, change: isChanged ? transaction.nextChange() : row.change };
 };
 
-/** Whether time has overtaken what was worked out for a member. So has a clock that was ahead, and is set back. */
-export const isOutdated = ({ pricedAt, holdsUntil }, now) =>
-    now < pricedAt || (holdsUntil !== null && holdsUntil <= now);
+/** The ids of those `members` whom time has overtaken. So has a clock that was ahead, and is set back. */
+export const outdatedIdsIn = (members, now) =>
+    members
+        .where(member => member.where("holdsUntil", "<=", now).orWhere("pricedAt", ">", now))
+        .pluck("id");
 
 /**
  * Works out again what these subscriptions' rows mean, and what their members pay. `readAt` is given
@@ -52,26 +83,21 @@ export const reviewSubscriptions = async (transaction, subscriptionIds, readAt) 
     const planChangeIds = [];
     for (const ids of batchesOf([...new Set(subscriptionIds)])) {
         const rowsById = new Map(ids.map(id => [id, []]));
-        for (const sale of await transaction.whereIn("sales", "subscriptionId", ids)) {
-            rowsById.get(sale.subscriptionId).push(sale);
-        }
+        const sales = await transaction.whereIn("sales", "subscriptionId", ids);
+        for (const sale of sales.sort(oldestFirst)) rowsById.get(sale.subscriptionId).push(sale);
         planChangeIds.push(...(await markPlanChanges(transaction, rowsById.values())));
 
         const members = await transaction.whereIn("subscribers", "id", ids);
         const productIds = [...new Set(members.map(({ productId }) => productId))];
         const products = await transaction.byId("products", productIds);
         const priceLists = new Map(productIds.map(id => [id, new PriceList(products.get(id))]));
+        const tracking = await trackingIn(transaction);
         await transaction.put(
             "subscribers",
-            members.map(member =>
-                repriced(
-                    transaction,
-                    member,
-                    rowsById.get(member.id),
-                    priceLists.get(member.productId),
-                    readAt,
-                ),
-            ),
+            members.map(member => {
+                const context = { prices: priceLists.get(member.productId), tracking, readAt };
+                return repriced(transaction, member, rowsById.get(member.id), context);
+            }),
         );
     }
     return planChangeIds;

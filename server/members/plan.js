@@ -43,9 +43,15 @@ const planAfter = (member, charges, { rows, prices, now }) => {
     const trialRows = rows.filter(({ kind }) => kind === "trial");
     let plan;
     for (const charge of charges) {
-        const priced = { charge, ...fullPriceBehind(charge, plan, trialRows, prices) };
-        const shown = recurrencesShownBy(priced, prices);
         const next = rows[rows.indexOf(charge) + 1];
+        const renewedAs = next && recurrenceBetween(charge, next);
+        const price = fullPriceBehind(charge, plan, trialRows, prices);
+        // A renewal is charged in full, so it settles a price that was in doubt.
+        const priced = {
+            charge,
+            ...(renewedAs && !price.isSure ? fullPriceIn(next, prices) : price),
+        };
+        const shown = recurrencesShownBy(priced, prices);
         const sightings = [
             { recurrence: charge.seenRecurrence, at: charge.seenAt },
             { recurrence: member.recurrence, at: now },
@@ -54,7 +60,9 @@ const planAfter = (member, charges, { rows, prices, now }) => {
                 recurrence && at >= charge.createdAt && (!next || at < next.createdAt),
         );
         const known =
-            statedRecurrenceOf(charge, rows) ?? (plan && recurrenceBetween(plan.charge, charge));
+            statedRecurrenceOf(charge, rows) ??
+            renewedAs ??
+            (plan && recurrenceBetween(plan.charge, charge));
         const evidence = { shown, sightings, present: member.recurrence, prices };
         plan = {
             ...priced,
@@ -65,14 +73,24 @@ const planAfter = (member, charges, { rows, prices, now }) => {
     return plan;
 };
 
-/** The member's newest plan. Their `rows` are oldest first, and they were last read at `now`. */
-export const newestPlanOf = (member, rows, prices, now) => {
-    const charges = rows.filter(({ kind }) => kind !== "trial");
-    if (charges.length === 0) {
-        // During a trial each change of plan has an uncharged row, at the plan's full price.
-        const charge = rows.at(-1);
-        return { charge, ...fullPriceIn(charge, prices), recurrences: [member.recurrence] };
-    }
+/** During a trial each plan has an uncharged row, at its full price. */
+const trialPlanOf = (member, charge, rows, prices) => {
+    const stated = charge === rows.at(-1) ? member.recurrence : statedRecurrenceOf(charge, rows);
+    const recurrences = stated
+        ? [stated]
+        : [...new Set([member.recurrence, ...prices.recurrences])];
+    return { charge, ...fullPriceIn(charge, prices), recurrences };
+};
+
+/**
+ * The member's newest plan, or the one that they had `at` a time; null if they had none.
+ * Their `rows` are oldest first, and they were last read at `now`.
+ */
+export const planOf = (member, rows, prices, { now, at = Infinity }) => {
+    const earlier = rows.filter(({ createdAt }) => createdAt <= at);
+    if (earlier.length === 0) return null;
+    const charges = earlier.filter(({ kind }) => kind !== "trial");
+    if (charges.length === 0) return trialPlanOf(member, earlier.at(-1), rows, prices);
     // The charge before the newest ordinary one is the last that can say anything.
     const first = Math.max(0, charges.findLastIndex(({ isUpgrade }) => !isUpgrade) - 1);
     return planAfter(member, charges.slice(first), { rows, prices, now });

@@ -33,10 +33,10 @@ export const statedRecurrenceOf = (row, rows) => {
  * If `charge` renewed the `previous` one on time and unchanged, the time between them is the recurrence of
  * both. A late one proves nothing, as a member who has left can come back on any day.
  */
-export const recurrenceBetween = (previous, charge) =>
-    charge.isUpgrade || charge.tier !== previous.tier || charge.quantity !== previous.quantity
+export const recurrenceBetween = (previous, { kind, isUpgrade, tier, quantity, createdAt }) =>
+    kind === "trial" || isUpgrade || tier !== previous.tier || quantity !== previous.quantity
         ? undefined
-        : ALL.find(one => isJustAfterPeriod(previous, one, charge.createdAt, HOUR_SECONDS));
+        : ALL.find(one => isJustAfterPeriod(previous, one, createdAt, HOUR_SECONDS));
 
 /** The recurrences whose list price is the plan's. */
 export const recurrencesShownBy = ({ charge, amount }, prices) =>

@@ -21,6 +21,12 @@ export const formatDollars = cents => wholeDollars.format(cents / 100);
 export const formatAmount = (cents, isEstimate) =>
     isEstimate ? `≈ ${formatDollars(cents)}` : formatMoney(cents);
 
+/** "+$5.00", "−$5.00" or "≈ +$5". */
+export const formatChange = (cents, isEstimate) => {
+    const sign = cents === 0 ? "" : cents > 0 ? "+" : "−";
+    return formatAmount(Math.abs(cents), isEstimate).replace("$", () => `${sign}$`);
+};
+
 /** Null for a figure that is not known. */
 export const formatFigure = ({ totalCents, certainty }) =>
     certainty === "unknown" ? null : formatAmount(totalCents, certainty === "estimate");

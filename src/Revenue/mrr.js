@@ -9,29 +9,73 @@ export const MONTHS_BY_RECURRENCE = {
 /** The members whom the MRR screen lists under its groups, to explain the total. */
 const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged", "unknown"];
 
-const groupOfOne = ({ recurrence, isEstimate }, cents) => ({
-    count: 1,
-    mrrCents: Math.round((cents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]),
-    ...(isEstimate && { isEstimate }),
+/** The ways in which a member can have moved MRR, over this many days. */
+const MOVEMENTS = ["new", "payingMore", "payingLess", "lost"];
+export const MOVEMENT_DAYS = 30;
+const DAY_MS = 86_400_000;
+
+export const monthlyCentsOf = (cents, recurrence) =>
+    Math.round((cents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]);
+
+const isCounted = ({ status, standing }) => status === "alive" && standing !== "notCharged";
+
+const countedCentsOf = member =>
+    isCounted(member) ? monthlyCentsOf(member.amountCents, member.recurrence) : 0;
+
+// MRR is told in lines: recurrences, asides and movements. A line's group is its `count` of members and their `mrrCents`.
+
+const groupOfOne = (mrrCents, isEstimate) =>
+    isEstimate ? { count: 1, mrrCents, isEstimate } : { count: 1, mrrCents };
+
+const recurrenceOfOne = member =>
+    isCounted(member)
+        ? { [member.recurrence]: groupOfOne(countedCentsOf(member), member.isEstimate) }
+        : {};
+
+const asidesOfOne = member => {
+    const { status, standing, lastAmountCents, recurrence, isEstimate } = member;
+    const asides = {};
+    if (ASIDES.includes(standing)) {
+        asides[standing] = groupOfOne(monthlyCentsOf(lastAmountCents, recurrence), isEstimate);
+    }
+    if (status === "alive" && isEstimate) {
+        asides.estimated = groupOfOne(countedCentsOf(member), true);
+    }
+    return asides;
+};
+
+const movementNameOf = (fromCents, toCents) => {
+    if (fromCents === 0) return "new";
+    if (toCents === 0) return "lost";
+    return toCents > fromCents ? "payingMore" : "payingLess";
+};
+
+const movementOfOne = member => {
+    if (!member.movement) return {};
+    const { fromCents, isEstimate } = member.movement;
+    const toCents = countedCentsOf(member);
+    return { [movementNameOf(fromCents, toCents)]: groupOfOne(toCents - fromCents, isEstimate) };
+};
+
+const mrrOfOne = member => ({
+    totalCents: countedCentsOf(member),
+    unpricedCount: Number(member.status === "alive" && member.amountCents === null),
+    byRecurrence: recurrenceOfOne(member),
+    activeByProduct: isCounted(member) ? { [member.productId]: 1 } : {},
+    asides: asidesOfOne(member),
+    movement: movementOfOne(member),
 });
 
-const mrrOfOne = member => {
-    const { status, standing, amountCents, lastAmountCents, recurrence, productId } = member;
-    const isAlive = status === "alive";
-    const isCounted = isAlive && standing !== "notCharged";
-    const share = groupOfOne(member, amountCents);
-    return {
-        totalCents: isCounted ? share.mrrCents : 0,
-        unpricedCount: Number(isAlive && amountCents === null),
-        byRecurrence: isCounted ? { [recurrence]: share } : {},
-        activeByProduct: isCounted ? { [productId]: 1 } : {},
-        asides: {
-            ...(ASIDES.includes(standing) && {
-                [standing]: groupOfOne(member, lastAmountCents),
-            }),
-            ...(isAlive && member.isEstimate && { estimated: share }),
-        },
-    };
+export const isMovement = line => MOVEMENTS.includes(line);
+
+/** A line's group in a sum of MRR, or undefined if it has no members. A sum that an earlier release cached lacks some. */
+export const groupIn = ({ byRecurrence, asides, movement }, line) =>
+    byRecurrence[line] ?? asides?.[line] ?? movement?.[line];
+
+/** What one member adds to a line, or undefined if they are not in it. */
+export const shareOf = (member, line) => {
+    if (isMovement(line)) return movementOfOne(member)[line];
+    return (ASIDES.includes(line) ? asidesOfOne : recurrenceOfOne)(member)[line];
 };
 
 const addGroups = (sum, groups = {}) => {
@@ -50,12 +94,14 @@ export const addMrr = summaries => {
         byRecurrence: {},
         activeByProduct: {},
         asides: {},
+        movement: {},
     };
     for (const summary of summaries) {
         sum.totalCents += summary.totalCents;
         sum.unpricedCount += summary.unpricedCount;
         addGroups(sum.byRecurrence, summary.byRecurrence);
         addGroups(sum.asides, summary.asides);
+        addGroups(sum.movement, summary.movement);
         for (const [productId, count] of Object.entries(summary.activeByProduct)) {
             sum.activeByProduct[productId] = (sum.activeByProduct[productId] ?? 0) + count;
         }
@@ -63,8 +109,8 @@ export const addMrr = summaries => {
     return sum;
 };
 
-/** Each alive subscriber's monthly share is rounded to a cent before the shares are summed. */
-export const mrrOf = subscribers => addMrr(subscribers.map(mrrOfOne));
+/** Each alive member's monthly share is rounded to a cent before the shares are summed. */
+export const mrrOf = members => addMrr(members.map(mrrOfOne));
 
 export const countedMembersOf = ({ byRecurrence }) =>
     Object.values(byRecurrence).reduce((sum, { count }) => sum + count, 0);
@@ -78,3 +124,21 @@ export const mrrGroupsOf = ({ byRecurrence }) =>
     Object.keys(MONTHS_BY_RECURRENCE)
         .map(recurrence => ({ recurrence, count: 0, mrrCents: 0, ...byRecurrence[recurrence] }))
         .filter(({ recurrence, count }) => count > 0 || recurrence !== "every_two_years");
+
+/** All four movements, whose amounts have signs. */
+export const mrrMovementsOf = ({ movement }) =>
+    MOVEMENTS.map(name => ({ name, count: 0, mrrCents: 0, ...movement[name] }));
+
+/**
+ * What the movements add up to. They are as of the members' last read, at `readAt`, so no device's clock or
+ * time zone comes into it. `since` is null once the members have been tracked for all of those days.
+ */
+export const mrrChangeOf = (mrr, trackedSince) => {
+    const movements = mrrMovementsOf(mrr);
+    const trackedDays = (Date.parse(mrr.readAt) - Date.parse(trackedSince)) / DAY_MS;
+    return {
+        cents: movements.reduce((sum, { mrrCents }) => sum + mrrCents, 0),
+        isEstimate: mrr.doubt === "unpricedMembers" || movements.some(line => line.isEstimate),
+        since: trackedDays >= MOVEMENT_DAYS ? null : trackedSince,
+    };
+};

@@ -64,8 +64,9 @@ const pullList = async (cache, request, list) => {
         const reply = await fetchCatalog(request, list, asked[list].since);
         const { since, hasUnreadable } = reply;
         const isRead = reply.isRead && (asked[list].isRead || !reply.hasMore);
+        const { trackedSince } = reply.hasMore ? asked[list] : reply;
         await cache.commit(asked, list, reply[list], () => ({
-            [list]: { since, isRead, hasUnreadable },
+            [list]: { since, isRead, hasUnreadable, trackedSince },
         }));
         hasMore = reply.hasMore;
     }

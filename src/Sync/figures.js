@@ -1,6 +1,6 @@
 import { isoOf } from "../../common/iso.js";
 import { estimateBetween, isCloseEnough } from "../Revenue/estimate.js";
-import { addMrr } from "../Revenue/mrr.js";
+import { addMrr, mrrChangeOf } from "../Revenue/mrr.js";
 import { periodsAsRead } from "../Revenue/periods.js";
 import { addTotals, totalOf } from "../Revenue/worth.js";
 import { chunkFor, sizeOf } from "./chunks.js";
@@ -66,10 +66,13 @@ const periodFrom = async (cache, start) => {
 
 const mrrIn = ({ indexes, state: { subscribers, membersReadAt } }) => {
     const mrr = addMrr(indexes.subscribers.map(({ sums }) => sums));
-    if (!subscribers.isRead) return { ...mrr, ...UNKNOWN, readAt: null };
+    if (!subscribers.isRead) return { ...mrr, ...UNKNOWN, readAt: null, change: null };
     const isShort = subscribers.hasUnreadable || mrr.unpricedCount > 0 || mrr.asides.unknown;
     const doubt = isShort ? "unpricedMembers" : mrr.asides.estimated ? "estimatedMembers" : null;
-    return { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
+    const figure = { ...mrr, ...sureBut(doubt), readAt: membersReadAt };
+    // Members that an earlier release cached have no movement until they have been fetched again.
+    const { trackedSince } = subscribers;
+    return { ...figure, change: trackedSince ? mrrChangeOf(figure, trackedSince) : null };
 };
 
 /** All that the Dashboard shows, for `periods` as `periodsAsRead` gives them. Only for use inside `cache.read`. */

@@ -36,6 +36,9 @@ export const up = async db => {
             // The tax that was inside the listed price, which `priceCents` leaves out.
             table.integer("listedTaxCents").notNullable().defaultTo(0);
         })
+        .alterTable("products", table => {
+            table.boolean("hasHigherPrices");
+        })
         .alterTable("subscribers", table => {
             table.integer("quantity");
         });
