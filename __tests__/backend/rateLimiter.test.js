@@ -56,6 +56,14 @@ test("the most urgent request goes first, and a sign-in before all", async t => 
     );
 });
 
+test("daily passes take a quarter of the rate, evenly, and so keep no import waiting", async t => {
+    const { countOf, ask, wait } = limiterFor(t);
+    await ask("passes", 1000, UPKEEP);
+    await wait(19);
+    await ask("importer", 200, BULK);
+    assert.deepEqual(["passes", "importer"].map(countOf), [180, 200]);
+});
+
 test("sellers take turns, however much one of them asks for", async t => {
     const { countOf, ask, wait } = limiterFor(t);
     await ask("large", 2000, BULK);

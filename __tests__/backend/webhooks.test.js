@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
-import { restoreClock } from "../support/clock.js";
+import { MINUTE_MS, passTime, restoreClock } from "../support/clock.js";
 import { emptyShop, synced } from "../support/shops.js";
 import { eventually, NO_RETRIES, stackFor } from "../support/stack.js";
 
@@ -114,3 +114,21 @@ test("a webhook is not lost to a passing outage", async t => {
         await device.assertEquals(shop);
     });
 });
+
+for (const [webhookCopies, warningCount] of [
+    [0, 1],
+    [1, 0],
+]) {
+    test(`the host is ${warningCount ? "warned once when webhooks never" : "not warned when webhooks"} arrive`, async t => {
+        const shop = emptyShop();
+        const { stack, device } = await synced(t, shop, { behaviour: { webhookCopies } });
+        for (let sold = 0; sold < 8; sold++) {
+            shop.sell(shop.book);
+            await device.refresh();
+            await stack.settled();
+            passTime(2 * MINUTE_MS);
+        }
+        const warnings = stack.logged.filter(line => line.includes("Webhooks are not arriving"));
+        assert.equal(warnings.length, warningCount);
+    });
+}

@@ -66,11 +66,12 @@ export class Feed {
             .where({ reason: "catchUp" })
             .orderBy("dueSince")
             .first();
+        const readAt = catchUp?.dueSince ?? polledAt;
         // What is put right within a moment makes no figure flicker.
         const overdueAt = Date.now() - timings.staleAfterMs;
         return {
-            readAt: timeOf(catchUp?.dueSince ?? polledAt),
-            readAgeMs: polledAt && Date.now() - (catchUp?.dueSince ?? polledAt),
+            readAt: timeOf(readAt),
+            readAgeMs: readAt && Date.now() - readAt,
             ...imported,
             progress: progress && { ...progress, isWaiting: isWaiting() },
             isCatchingUp: catchUp?.dueSince <= overdueAt,

@@ -6,6 +6,8 @@ import { RequestCancelled, throttled } from "./errors.js";
 export const Priority = { SIGN_IN: 0, INTERACTIVE: 1, POLL: 2, BULK: 3, UPKEEP: 4 };
 
 const BACKGROUND_SHARE = 0.8;
+// Counted by the second, so that thousands of daily passes never fill a window ahead of an import.
+const UPKEEP_SHARE = 0.25;
 // Gumroad allows a token 1,500 requests a minute, and used to allow an address 6,000 an hour.
 const SELLER_LIMITS = [{ most: 1450, seconds: 60 }];
 const SELLER_BULK_LIMITS = [
@@ -20,9 +22,10 @@ const LONGEST_SILENT_PAUSE_MS = 3000;
  * each seller's own. The most urgent request goes first, and among equals the sellers take turns.
  */
 export class RateLimiter {
-    #sharedLimits;
+    #perSecond;
     #secondMs;
     #sentAt = [];
+    #upkeepSentAt = [];
     #sellers = new TTLCache({ ttl: 2 * HOUR_SECONDS * 1000, updateAgeOnGet: true });
     // For each priority, a map from seller to waiting requests, in the order of their turns.
     #waiting = Object.values(Priority).map(() => new Map());
@@ -31,10 +34,7 @@ export class RateLimiter {
     /** `secondMs` is how long each second of a window lasts. */
     constructor(requestsPerMinute, secondMs) {
         this.#secondMs = secondMs;
-        this.#sharedLimits = Object.values(Priority).map(priority => {
-            const share = priority <= Priority.INTERACTIVE ? 1 : BACKGROUND_SHARE;
-            return { most: Math.max(1, Math.floor((share * requestsPerMinute) / 6)), seconds: 10 };
-        });
+        this.#perSecond = requestsPerMinute / 60;
     }
 
     /** Resolves when `owner` may send one request. Rejects if `signal` aborts first. */
@@ -96,7 +96,14 @@ export class RateLimiter {
     }
 
     #sharedRoomAt(priority) {
-        return this.#roomAt(this.#sentAt, this.#sharedLimits[priority]);
+        const roomAt = (sentAt, share, seconds) => {
+            const most = Math.max(1, Math.floor(share * seconds * this.#perSecond));
+            return this.#roomAt(sentAt, { most, seconds });
+        };
+        return Math.max(
+            roomAt(this.#sentAt, priority <= Priority.INTERACTIVE ? 1 : BACKGROUND_SHARE, 10),
+            priority === Priority.UPKEEP ? roomAt(this.#upkeepSentAt, UPKEEP_SHARE, 1) : 0,
+        );
     }
 
     #ownRoomAt({ sentAt, pausedUntil }, priority) {
@@ -124,6 +131,7 @@ export class RateLimiter {
                 if (at > now) continue;
                 this.#noteSent(this.#sentAt, now, 10);
                 this.#noteSent(seller.sentAt, now, HOUR_SECONDS);
+                if (priority === Priority.UPKEEP) this.#noteSent(this.#upkeepSentAt, now, 1);
                 turns.delete(seller);
                 turns.set(seller, requests);
                 const [settle] = requests;

@@ -57,6 +57,11 @@ export class Worker extends EventEmitter {
         return this.#jobs.has(`${kind.name} ${id}`);
     }
 
+    /** Makes the jobs of this `kind` at least as urgent as `priority`. */
+    promote(kind, priority) {
+        for (const job of this.#jobs.values()) if (job.kind === kind) job.sender.promote(priority);
+    }
+
     /** Resolves when no job of this `kind`, or of any, is running. Some may be waiting to be tried again. */
     async settled(kind) {
         while (this.#runsOf(kind).length > 0) await Promise.allSettled(this.#runsOf(kind));

@@ -62,12 +62,12 @@ export class Catalog {
         }
     }
 
-    /** A new sale can be the first that is known of a product, and a charge can change how its member stands. */
+    /** A new sale can name a product that is new or renamed, and a charge can change how its member stands. */
     noteNewSales(sales) {
         const { ledger, worker } = this.#parts;
-        for (const id of new Set(sales.map(({ productId }) => productId))) {
+        for (const [id, name] of new Map(sales.map(sale => [sale.productId, sale.productName]))) {
             worker.run(PRODUCT, { id }, async () => {
-                const isKnown = await ledger.from("products").where({ id }).first();
+                const isKnown = await ledger.from("products").where({ id, name }).first();
                 if (!isKnown) this.#readProducts(Priority.INTERACTIVE);
             });
         }
@@ -127,10 +127,13 @@ export class Catalog {
     /** The work of reading one list. When it is tried again, it goes on from the page that failed. */
     #listReader(list, getPage) {
         const { gumroad, ledger } = this.#parts;
-        const readSequence = gumroad.nextReadSequence();
-        const read = { readSequence, readAt: Date.now(), pages: 0, hasUnreadable: false };
+        let read;
         let nextKey = null;
         return async ({ send, noteProgress }, afterPage) => {
+            if (!nextKey) {
+                const readSequence = gumroad.nextReadSequence();
+                read = { readSequence, readAt: Date.now(), pages: 0, hasUnreadable: false };
+            }
             for await (const page of pagesFrom(nextKey, key => getPage(send, key))) {
                 await writeCatalog(ledger, list.table, page);
                 await afterPage?.();

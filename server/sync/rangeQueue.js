@@ -44,9 +44,11 @@ export class RangeQueue {
         this.start(await this.#parts.ledger.from("ranges").orderBy("after", "desc"));
     }
 
-    /** Resolves when each range that is due for this reason has been read, or has failed. */
-    settled(reason) {
-        return this.#parts.worker.settled(KINDS[reason]);
+    /** Resolves when each range that is due for this reason has been read at `priority`, or has failed. */
+    finish(reason, priority) {
+        const { worker } = this.#parts;
+        worker.promote(KINDS[reason], priority);
+        return worker.settled(KINDS[reason]);
     }
 
     async #read(id, { send, noteProgress }) {

@@ -12,6 +12,7 @@ import { planDailyPass, planImport } from "./import.js";
 import { readNewestPage } from "./newSales.js";
 import { RangeQueue } from "./rangeQueue.js";
 import { WebhookHandler } from "./webhookHandler.js";
+import { WebhookMonitor } from "./webhookMonitor.js";
 import { ensureWebhooks } from "./webhooks.js";
 
 const START = { name: "Starting the sync", subject: "history" };
@@ -30,6 +31,7 @@ export class SellerSync {
     #queue;
     #catalog;
     #webhookHandler;
+    #webhookMonitor;
     #polledAt = Date.now();
     #refreshedAt = Date.now();
     // Apps that were opened together do not all refresh together.
@@ -50,6 +52,7 @@ export class SellerSync {
             cooldownMs: timings.webhookCooldownMs,
             onTestPurchase: sale => this.#announce([sale]),
         });
+        this.#webhookMonitor = new WebhookMonitor(log);
         reader.on("page", ({ news }) => this.#afterPage(news));
     }
 
@@ -69,7 +72,7 @@ export class SellerSync {
     /** Resolves when every sale made before this call has been read. */
     async readNewSales(priority = Priority.INTERACTIVE) {
         await this.#poll(priority);
-        await this.#queue.settled("catchUp");
+        await this.#queue.finish("catchUp", priority);
     }
 
     /** Reads "products" or "subscribers" again, unless the list is long and was lately read. */
@@ -78,15 +81,17 @@ export class SellerSync {
         await this.#catalog.readUnlessLong(table, Priority.INTERACTIVE);
     }
 
-    /** Reads new sales, audits the ledger, and reads the lists again. Only the seller's own reads a long list each time. */
+    /** Reads new sales, audits the ledger, and reads the lists. One that nobody asked for may skip a long list. */
     refresh(priority = Priority.INTERACTIVE) {
         const { worker } = this.#parts;
         this.#refreshedAt = Date.now();
+        // A new seller's app is waiting for its first figures.
+        for (const kind of [START, ESTIMATE]) worker.promote(kind, priority);
         const salesChecked = Promise.allSettled([
             this.readNewSales(priority),
             this.#audit(priority),
         ])
-            .then(() => this.#queue.settled("recheck"))
+            .then(() => this.#queue.finish("recheck", priority))
             .then(() => worker.settled(AUDIT));
         const lists = ["products", "subscribers"].map(table =>
             priority === Priority.INTERACTIVE
@@ -98,6 +103,7 @@ export class SellerSync {
         refresh.ended = Promise.allSettled([salesChecked, ...lists]).then(
             () => (refresh.isDone = true),
         );
+        // As a job, so that a stop waits for it.
         worker.run(REFRESH, {}, () => refresh.ended);
         if (priority === Priority.INTERACTIVE) this.latestRefresh = refresh;
     }
@@ -114,16 +120,16 @@ export class SellerSync {
     }
 
     handleWebhook(event) {
+        this.#webhookMonitor.noteWebhook();
         if (event.topic !== "subscription") this.#webhookHandler.handle(event);
         else if (event.id) this.#catalog.readMember(event.id);
     }
 
     ensureWebhooks(priority) {
-        const { worker, webhookUrl, log } = this.#parts;
-        worker.run(WEBHOOKS, { priority }, async ({ send }) => {
-            if (await ensureWebhooks(send, webhookUrl)) return;
-            log.warn("Gumroad takes no webhook at PUBLIC_URL, so sales show only by polling.");
-        });
+        const { worker, webhookUrl } = this.#parts;
+        worker.run(WEBHOOKS, { priority }, async ({ send }) =>
+            this.#webhookMonitor.noteRegistration(await ensureWebhooks(send, webhookUrl)),
+        );
     }
 
     /** Resolves once the pass has been queued. */
@@ -189,6 +195,7 @@ export class SellerSync {
 
     #afterPage(news) {
         const newSales = news.filter(({ before }) => !before).map(({ row }) => row);
+        if (newSales.length > 0) this.#webhookMonitor.noteNewSales();
         this.#catalog.noteNewSales(newSales);
         this.#announce(newSales.filter(({ isPlanChange }) => !isPlanChange));
         // Only the summary can say how much was refunded.

@@ -6,7 +6,7 @@ import { buyerRoundOf, hasBuyer, LISTS } from "./lists.js";
 const LONGEST_GAP = 100;
 // Two requests at a time, so that the backend reads for one while the device stores the other.
 const REQUESTS_AT_ONCE = 2;
-const CHUNKS_PER_REQUEST = 12;
+const SALES_PER_REQUEST = 2400;
 const ROUND_MS = 30 * 86_400_000;
 
 /**
@@ -31,7 +31,9 @@ export class BuyerSweep {
             const buyerRound = { number: number + 1, startedAt: Date.now() };
             await this.#cache.commit(state, "sales", [], () => ({ buyerRound }));
         }
-        return !state.isBehind && this.#dueChunks().length > 0;
+        // Figures come first, unless their import is stuck.
+        const isBusy = state.isBehind || (state.progress && !state.problem);
+        return !isBusy && this.#dueChunks().length > 0;
     }
 
     async step() {
@@ -64,13 +66,15 @@ export class BuyerSweep {
         }
         const isDue = ({ sale }) => !hasBuyer(sale) || buyerRoundOf(sale) < state.buyerRound.number;
         const due = [];
-        for (const entry of chunks.slice(0, REQUESTS_AT_ONCE * CHUNKS_PER_REQUEST)) {
+        for (const entry of chunks) {
+            if (due.length + entry.size > REQUESTS_AT_ONCE * SALES_PER_REQUEST) break;
             const start = sizeOf(index.slice(0, index.indexOf(entry)));
             const sales = await this.#cache.rowsOf(entry);
             due.push(...sales.map((sale, row) => ({ sale, position: start + row })).filter(isDue));
+            if (runsOf(due, LONGEST_GAP).length > REQUESTS_AT_ONCE) break;
         }
         return runsOf(due, LONGEST_GAP)
-            .flatMap(run => splitEvenly(run, CHUNKS_PER_REQUEST * LISTS.sales.mostRows))
+            .flatMap(run => splitEvenly(run, SALES_PER_REQUEST))
             .slice(0, REQUESTS_AT_ONCE);
     }
 }

@@ -20,7 +20,7 @@ const describe = ({ all, progress }, hasProblem) => {
     const parts = [
         percent === null ? "Newest first, so recent figures are ready soonest" : `${percent}%`,
         isWaiting && "Waiting for Gumroad's request limit",
-        percent !== null && timeLeft(minutesLeft),
+        minutesLeft !== null && timeLeft(minutesLeft),
     ];
     return { percent, words: parts.filter(Boolean).join(" · ") };
 };
