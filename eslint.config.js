@@ -82,7 +82,7 @@ export default [
         rules: Object.fromEntries(Object.entries(rules).filter(([name]) => /^react/.test(name))),
     },
     {
-        files: ["**/*.web.js", "web/*.js", "e2e/**", "bench/**"],
+        files: ["**/*.web.js", "web/*.js", "web/public/launch-theme.js", "e2e/**", "bench/**"],
         languageOptions: { globals: globals.browser },
     },
     { files: ["web/public/*.js"], languageOptions: { globals: globals.serviceworker } },

@@ -24,9 +24,12 @@ test("a device that names no time zone gets the Dashboard", async t => {
 test("any other error while drawing gets a screen that offers to reload", async t => {
     const shop = smallShop();
     const { app } = await signedIn(t, shop);
-    await app.page.evaluate(() =>
-        Object.defineProperty(Intl.NumberFormat.prototype, "format", { value: null }),
-    );
+    // The fault comes with the tap, as any redraw before it would take the tabs away.
+    await app.page.evaluate(() => {
+        const breakNumbers = () =>
+            Object.defineProperty(Intl.NumberFormat.prototype, "format", { value: null });
+        addEventListener("click", breakNumbers, { capture: true, once: true });
+    });
     await app.tap("tab-products");
     await app.sees("Something went wrong");
     await app.tap("reload");
@@ -56,6 +59,31 @@ test("in dark mode the page is dark before its script has run", async t => {
         () => getComputedStyle(document.documentElement).backgroundColor,
     );
     assert.equal(background, "rgb(10, 37, 64)");
+});
+
+test("with Dark chosen on a light device, every frame of the launch is dark", async t => {
+    const { app } = await signedIn(t, emptyShop(), { colorScheme: "light" });
+    await app.tap("tab-settings");
+    await app.byRole("radio", "Dark").click();
+    await app.stored();
+    await app.page.addInitScript(() => {
+        window.grounds = new Set();
+        const noteGround = () => {
+            const paints = document.elementsFromPoint(3, 600).map(element => {
+                const { backgroundImage, backgroundColor } = getComputedStyle(element);
+                return backgroundImage + backgroundColor;
+            });
+            window.grounds.add(paints.join().match(/rgb\(.*?\)/)?.[0]);
+            requestAnimationFrame(noteGround);
+        };
+        requestAnimationFrame(noteGround);
+    });
+    await app.page.reload();
+    await app.tap("tab-dashboard");
+    assert.deepEqual(await app.page.evaluate(() => [...window.grounds]), [
+        "rgb(10, 37, 64)",
+        "rgb(18, 18, 18)",
+    ]);
 });
 
 test("the app can be installed, and an iPhone's Safari tab says that alerts need that", async t => {

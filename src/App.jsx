@@ -15,12 +15,13 @@ import { queryClient } from "./stores/queries.js";
 import { useSettings } from "./stores/settings.js";
 
 const App = () => {
-    const colors = useColors();
+    // The root shows alone for a frame at launch, so it has the colour of the first screen.
+    const [backgroundColor] = useColors().brandGradient;
     const theme = useSettings(settings => settings.theme);
     useEffect(launch, []);
     useEffect(() => applyTheme(theme), [theme]);
     return (
-        <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
+        <GestureHandlerRootView style={[styles.fill, { backgroundColor }]}>
             <SafeAreaProvider>
                 <QueryClientProvider client={queryClient}>
                     <StatusBar barStyle="light-content" />

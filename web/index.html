@@ -8,6 +8,7 @@
         <title>Sales Dashboard</title>
         <link rel="icon" href="/icon-192.png" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
+        <script src="/launch-theme.js"></script>
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>

@@ -35,8 +35,12 @@ html {
     color: #ffffff;
 }
 
+html[data-theme="dark"] {
+    background: #0a2540;
+}
+
 @media (prefers-color-scheme: dark) {
-    html {
+    html:not([data-theme="light"]) {
         background: #0a2540;
     }
 }

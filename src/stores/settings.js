@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { parseJson } from "../../common/json.js";
 import { isBoolean, isOneOf, isText } from "../../common/shapes.js";
+import { LAUNCH_THEME } from "../Device/appearance";
 import { playHaptic } from "../Device/haptics.js";
 import { tellOtherTabs } from "../Device/otherTabs";
 import { appStorage } from "../Device/storage.js";
@@ -11,11 +12,12 @@ const DEFAULTS = {
     biometricLock: false,
     haptics: true,
     saleAlerts: false,
+    wereAlertsDenied: false,
     pushToken: null,
 };
 const CHECKS = { theme: isOneOf(["system", "light", "dark"]), pushToken: isText };
 
-export const useSettings = create(() => DEFAULTS);
+export const useSettings = create(() => ({ ...DEFAULTS, theme: LAUNCH_THEME }));
 
 /** A stored value of the wrong kind gives way to its default, but never turns the lock off. */
 export const loadSettings = async () => {
