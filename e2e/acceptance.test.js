@@ -33,7 +33,7 @@ test("today's total: two sales today and one yesterday", async t => {
     const { app } = await signedIn(t, shop);
     await app.holds("total-today", "$20.50");
     await app.holds("card-today", /2 sales/);
-    await app.holds("last-updated", /Today starts at midnight, (Etc\/GMT\S*|UTC) time/);
+    await app.holds("last-updated", /Today starts at midnight, local time/);
 });
 
 test("refund excluded: a refresh finds it though no webhook came", async t => {

@@ -5,7 +5,12 @@ import { formatDate } from "../../src/Config/dates.js";
 import { STORE_PRODUCTS } from "../../src/Config/storePrices.js";
 import { estimateBetween } from "../../src/Revenue/estimate.js";
 import { accessOf, activePlanOf, planLabelOf } from "../../src/Revenue/plans.js";
-import { betterReceiptOf, entitlementOf, receiptAfter, receiptCancelled } from "../../src/Revenue/receipts.js";
+import {
+    betterReceiptOf,
+    entitlementOf,
+    receiptAfter,
+    receiptCancelled,
+} from "../../src/Revenue/receipts.js";
 import { describePurchase } from "../../src/Screens/plans/wording.js";
 import { DAY_MS } from "../support/clock.js";
 

@@ -1,7 +1,4 @@
 import dayjs from "dayjs";
-import relativeTime from "dayjs/plugin/relativeTime.js";
-
-dayjs.extend(relativeTime);
 
 const MOST_RELATIVE_DAYS = 30;
 const TIME = { hour: "numeric", minute: "2-digit" };
@@ -21,24 +18,33 @@ const formatterOf = options => {
 
 const formatTime = formatterOf(TIME);
 
-const formatShortDate = formatterOf({ ...DATE, month: "short" });
+export const formatShortDate = formatterOf({ ...DATE, month: "short" });
 
 export const formatDate = formatterOf(DATE);
 
 export const formatDateTime = formatterOf({ ...DATE, ...TIME });
+
+const formatUnitsAgo = (count, unit) => `${count} ${unit}${count === 1 ? "" : "s"} ago`;
 
 /** A device's clock can run behind Gumroad's, and a sale is never "in a minute". */
 export const formatAgo = time => {
     // Calendar days, so that dates begin where the past 30 days end.
     const days = dayjs().diff(dayjs(time).startOf("day"), "day");
     if (days >= MOST_RELATIVE_DAYS) return formatShortDate(time);
-    // dayjs would call the last few of those days "a month".
-    if (days > 1) return `${days} days ago`;
-    return dayjs().diff(time, "second") < 45 ? "just now" : dayjs(time).fromNow();
+    if (days > 1) return formatUnitsAgo(days, "day");
+    const minutes = dayjs().diff(time, "minute");
+    if (minutes < 1) return "just now";
+    if (minutes < 60) return formatUnitsAgo(minutes, "minute");
+    const hours = Math.floor(minutes / 60);
+    return days === 1 && hours >= 24 ? "yesterday" : formatUnitsAgo(hours, "hour");
 };
 
 export const formatMoment = time =>
     dayjs().isSame(time, "day") ? formatTime(time) : formatDateTime(time);
 
-export const timeZoneName = () =>
-    new Intl.DateTimeFormat().resolvedOptions().timeZone?.replace(/_/g, " ") ?? "local";
+/** Such as "New York time". A zone that names no place, as "Etc/GMT+4" does not, is "local time". */
+export const timeZoneName = () => {
+    const { timeZone = "" } = new Intl.DateTimeFormat().resolvedOptions();
+    const place = timeZone.match(/^(?!Etc\/).*\/(.+)$/)?.[1].replace(/_/g, " ");
+    return `${place ?? "local"} time`;
+};

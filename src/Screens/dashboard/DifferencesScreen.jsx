@@ -7,7 +7,7 @@ import { timeZoneName } from "../../Config/dates.js";
 const differencesIn = timeZone => [
     {
         subject: "Time zone",
-        here: `Days start at midnight on this device, in ${timeZone} time.`,
+        here: `Days start at midnight on this device, in ${timeZone}.`,
         there: "The time zone in your Gumroad settings, which is US Pacific unless you changed it.",
     },
     {

@@ -12,7 +12,7 @@ const updatedText = ({ lastSyncAt, mrr }) => {
     if (!lastSyncAt) return "Not updated yet";
     const isMrrBehind =
         mrr.readAt && Date.parse(lastSyncAt) - Date.parse(mrr.readAt) > MEMBERS_BEHIND_MS;
-    return `Last updated ${formatMoment(lastSyncAt)}${isMrrBehind ? `, and MRR ${formatMoment(mrr.readAt)}` : ""}`;
+    return `Last updated ${formatMoment(lastSyncAt)}${isMrrBehind ? `. MRR is as of ${formatMoment(mrr.readAt)}` : ""}`;
 };
 
 /** What a seller needs to know to hold these figures against Gumroad's own. */
@@ -25,7 +25,7 @@ const FigureNotes = ({ figures }) => {
             onPress={() => navigation.navigate("Differences")}
         >
             <Label testID="last-updated" variant="caption" tone="muted" style={styles.words}>
-                {updatedText(figures)}. Today starts at midnight, {timeZoneName()} time. US dollars,
+                {updatedText(figures)}. Today starts at midnight, {timeZoneName()}. US dollars,
                 before fees.
             </Label>
             <Label variant="tag" tone="blue" style={styles.words}>
