@@ -42,6 +42,24 @@ test("a burst becomes one alert, which opens the list", async t => {
     await eventually(async () => assert.equal(await app.byId("sale-row").count(), 4));
 });
 
+test("a sale that was refunded while the app was offline is left out of the alert", async t => {
+    const shop = emptyShop();
+    const app = await withAlerts(t, shop);
+    await app.context.setOffline(true);
+    await app.page.reload();
+    await app.tap("tab-dashboard");
+    await app.byId("banner-offline").waitFor();
+    const [refunded, kept] = [700, 900].map(price => shop.sell(shop.book, { price }));
+    await app.stack.settled();
+    shop.refund(refunded);
+    await app.stack.settled();
+
+    await app.context.setOffline(false);
+    await shows(app, "New sale", "Book · $9.00");
+    await app.tapNotification();
+    await app.holds("sale-detail", new RegExp(kept.buyer.email));
+});
+
 test("with Gumroad slow, each test purchase is told as a test, and a renewal among them as a renewal", async t => {
     const shop = emptyShop();
     const member = shop.subscribe(shop.club, ago(28 * DAY_MS));

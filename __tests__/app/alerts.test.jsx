@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { trigger } from "react-native-haptic-feedback";
 import { Push } from "../../src/Device/push.js";
+import { signOut } from "../../src/stores/session.js";
 import { saveSettings, useSettings } from "../../src/stores/settings.js";
 import { passTime } from "../support/clock.js";
 import {
@@ -19,6 +20,7 @@ import {
 import { backend } from "./phone/backend.js";
 import { keychain } from "./phone/keychain.js";
 import { tapNotification, tray } from "./phone/notifee.js";
+import { databases } from "./phone/storage.js";
 
 const SETTING = "Sale notifications";
 const buyer = { email: "second@example.com" };
@@ -91,12 +93,54 @@ test("a tap with the app closed leads through the lock to an uncached sale, once
     expect(isRendered(buyer.email)).toBe(false);
 });
 
+test("while the app is locked, a free trial still alerts as one", async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    await switchOn("Biometric lock");
+    await setAppState("background");
+    passTime(61_000);
+    await backend("subscribe", { type: "trial" });
+    await waitFor(() => expect(tray.shown.size).toBe(1));
+    expect([...tray.shown.values()]).toMatchObject([
+        { title: "New free trial", body: "Open the app to see it." },
+    ]);
+});
+
+test("no alert shows once a sign-out has begun", async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    let finishWiping;
+    jest.spyOn(databases.cache, "clear").mockReturnValueOnce(
+        new Promise(resolve => (finishWiping = resolve)),
+    );
+    const earlier = Push.emit({ saleId: "earlier", isTest: true });
+    const signedOut = signOut();
+    await Promise.all([earlier, Push.emit({ saleId: "later" })]);
+    const shownCount = tray.shown.size;
+    finishWiping();
+    await signedOut;
+    expect(shownCount).toBe(0);
+});
+
+test("the switch blames the connection only when that is what failed", async () => {
+    await launchSignedIn();
+    databases.settings.writesBeforeFailure = 0;
+    await toggle(SETTING, true);
+    await screen.findByText("Couldn't change sale notifications.");
+    await backend("stopBackend");
+    await toggle(SETTING, true);
+    await screen.findByText("Couldn't change sale notifications. Check your connection.");
+});
+
 test("permission that is denied, or taken away later, keeps the toggle off", async () => {
     await launchSignedIn();
     tray.isAllowed = false;
     await toggle(SETTING, true);
     await screen.findByText("Allow notifications in system settings");
     expect(isOn(SETTING)).toBe(false);
+    relaunch();
+    await press("tab-settings");
+    await screen.findByText("Allow notifications in system settings");
 
     tray.isAllowed = true;
     await switchOn(SETTING);

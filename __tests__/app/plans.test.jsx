@@ -54,7 +54,11 @@ test("with no receipt here and the backend down, Restore does not say that nothi
 
 test("an earlier release's receipt is copied at launch, and restored on another phone", async () => {
     await launchSignedIn();
-    relaunchWithReceipt({ planId: "indie", purchasedAt: Date.now() - 9 * DAY_MS, cancelledAt: null });
+    relaunchWithReceipt({
+        planId: "indie",
+        purchasedAt: Date.now() - 9 * DAY_MS,
+        cancelledAt: null,
+    });
     await backend("waitForReceipt");
     await signInWithNothingStored();
     await restoreFromFree("Indie");

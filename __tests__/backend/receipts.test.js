@@ -6,9 +6,15 @@ import { DATABASE_FILE } from "../../server/db/database.js";
 import { emptyShop } from "../support/shops.js";
 import { stackFor } from "../support/stack.js";
 
-const RECEIPT = { planId: "growth", purchasedAt: Date.UTC(2026, 0), cancelledAt: null, hasTrial: true };
+const RECEIPT = {
+    planId: "growth",
+    purchasedAt: Date.UTC(2026, 0),
+    cancelledAt: null,
+    hasTrial: true,
+};
 
-const save = (stack, token, receipt) => stack.call("/receipt", { method: "PUT", token, body: { receipt } });
+const save = (stack, token, receipt) =>
+    stack.call("/receipt", { method: "PUT", token, body: { receipt } });
 
 const read = async (stack, token) => (await stack.call("/receipt", { token })).json.receipt;
 

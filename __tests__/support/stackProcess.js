@@ -17,11 +17,14 @@ const CALLS = {
     approve: () => approve(stack, shop),
     sell: details => shop.sell(shop.book, details).id,
     sellMany: sales => sales.forEach(details => shop.sell(shop.book, details)),
+    refund: id => void shop.refund(shop.sales.find(sale => sale.id === id)),
+    subscribe: details => void shop.subscribe(shop.club, details),
     renameBook: name => (shop.book.name = name),
     behave: behaviour => void Object.assign(stack.behaviour, behaviour),
     revokeApp: () => stack.sandbox.revokeApp(shop),
     tokenCount: () => stack.sandbox.grants.tokensOf(shop).length,
-    waitForReceipt: () => eventually(async () => assert.ok(await stack.backend.db("receipts").first())),
+    waitForReceipt: () =>
+        eventually(async () => assert.ok(await stack.backend.db("receipts").first())),
     stopBackend: () => stack.stopBackend(),
     startBackend: () => stack.startBackend(),
 };

@@ -35,6 +35,7 @@ export const createRelay = ({ db, sessions, admission, sender, log }) => ({
                         saleId: id,
                         createdAt: isoOf(createdAt),
                         isTest: kind === "test",
+                        isTrial: kind === "trial",
                     })
                     .catch(error => log.warn(`A push failed: ${error.message}`));
             }

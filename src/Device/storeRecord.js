@@ -21,7 +21,9 @@ export const updateStoreRecord = change =>
 
 const backUpTo = async ({ sellerId, fetchCopy, saveCopy }) => {
     // An earlier release's receipt names no buyer, and goes to the first seller who is signed in.
-    const receipt = await updateStoreRecord(held => (held && !held.sellerId ? { ...held, sellerId } : held));
+    const receipt = await updateStoreRecord(held =>
+        held && !held.sellerId ? { ...held, sellerId } : held,
+    );
     if (receipt?.sellerId !== sellerId) return;
     const copy = await fetchCopy();
     if (betterReceiptOf(copy, receipt, Date.now()) !== copy) await saveCopy(receipt);

@@ -35,7 +35,8 @@ export const entitlementOf = (receipt, now) => {
     };
 };
 
-const lastChangeOf = ({ changedAt, cancelledAt, purchasedAt }) => changedAt ?? cancelledAt ?? purchasedAt ?? 0;
+const lastChangeOf = ({ changedAt, cancelledAt, purchasedAt }) =>
+    changedAt ?? cancelledAt ?? purchasedAt ?? 0;
 
 /** Each change is dated after the one before, even by a clock that is behind. */
 const withChange = (held, change, now) => ({

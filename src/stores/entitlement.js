@@ -28,16 +28,13 @@ export const buyPlan = reportingFailure(
     },
 );
 
-export const restorePurchases = reportingFailure(
-    "Couldn't restore purchases.",
-    async () => {
-        const entitlement = await Billing.restore();
-        if (!entitlement) showToast("No purchases to restore.");
-        else if (entitlement.status === "expired") {
-            showToast("Your subscription has ended, so there is nothing to restore.");
-        } else showToast(`Restored ${planLabelOf(entitlement)}.`);
-    },
-);
+export const restorePurchases = reportingFailure("Couldn't restore purchases.", async () => {
+    const entitlement = await Billing.restore();
+    if (!entitlement) showToast("No purchases to restore.");
+    else if (entitlement.status === "expired") {
+        showToast("Your subscription has ended, so there is nothing to restore.");
+    } else showToast(`Restored ${planLabelOf(entitlement)}.`);
+});
 
 export const cancelSubscription = reportingFailure(
     "Couldn't cancel. Try again.",

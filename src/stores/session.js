@@ -72,7 +72,13 @@ const run = (record, token) => {
         isOwnerSignedIn: async () => ownerOf(await readRecord()) === owner,
     });
     askToKeepData();
-    const stops = [stopSync, watchLock(), watchAlerts(), connectBilling(record.sellerId, request), forgetPlaces];
+    const stops = [
+        stopSync,
+        watchLock(),
+        watchAlerts(),
+        connectBilling(record.sellerId, request),
+        forgetPlaces,
+    ];
     const running = { token, stop: () => stops.forEach(stop => stop()) };
     useSession.setState({ status: "signedIn", session: record, running, notice: null });
 };

@@ -16,7 +16,9 @@ export const describePurchase = ({ product, before, after }) => {
     if (!product.isSubscription) {
         const start = `${name} starts now, for ${price}.`;
         const running = before.status === "trial" ? "trial" : "subscription";
-        return held === "free" ? start : `${start} Your ${heldName} ${running} ends now, and will not renew.`;
+        return held === "free"
+            ? start
+            : `${start} Your ${heldName} ${running} ends now, and will not renew.`;
     }
     const date = formatDate(after.expiresAt);
     if (product.hasTrial) return `Free for ${TRIAL_DAYS} days, then ${price} from ${date}.`;

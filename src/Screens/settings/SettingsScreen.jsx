@@ -12,7 +12,7 @@ import { useMtr } from "../../Components/useMtr.js";
 import { SPACE } from "../../Config/sizes.js";
 import { ALERT_REACH, CAN_ASK_TO_NOTIFY } from "../../Device/notifications";
 import { planLabelOf } from "../../Revenue/plans.js";
-import { setSaleAlerts, useAlerts } from "../../stores/alerts.js";
+import { setSaleAlerts } from "../../stores/alerts.js";
 import { restorePurchases, useEntitlement } from "../../stores/entitlement.js";
 import { setBiometricLock, useLock } from "../../stores/lock.js";
 import { useSession } from "../../stores/session.js";
@@ -21,16 +21,23 @@ import { reportingFailure } from "../../stores/toasts.js";
 import ToggleRow from "./ToggleRow.jsx";
 
 const THEMES = { system: "System", light: "Light", dark: "Dark" };
-const UPGRADE_ROW = { icon: "arrow-up-circle-outline", title: "Upgrade", caption: "See, change or cancel a plan" };
-const PLANS_ROW = { icon: "infinity", title: "Plans", caption: "Yours has no limit, and never ends" };
+const UPGRADE_ROW = {
+    icon: "arrow-up-circle-outline",
+    title: "Upgrade",
+    caption: "See, change or cancel a plan",
+};
+const PLANS_ROW = {
+    icon: "infinity",
+    title: "Plans",
+    caption: "Yours has no limit, and never ends",
+};
 
 const save = reportingFailure("The setting couldn't be saved, so it is as it was.", saveSettings);
 
 const SettingsScreen = ({ navigation }) => {
-    const { theme, biometricLock, haptics, saleAlerts } = useSettings();
+    const { theme, biometricLock, haptics, saleAlerts, wereAlertsDenied } = useSettings();
     const entitlement = useEntitlement(state => state.entitlement);
     const sellerName = useSession(({ session }) => session?.sellerName);
-    const isDenied = useAlerts(alerts => alerts.isDenied);
     // Biometrics also read as missing during a lockout, so a lock that is on stays in hand.
     const canLock = useLock(lock => lock.isAvailable !== false) || biometricLock;
     const { plan, usageText } = useMtr();
@@ -79,7 +86,11 @@ const SettingsScreen = ({ navigation }) => {
                         icon="bell-outline"
                         tone="amber"
                         title="Sale notifications"
-                        caption={isDenied ? "Allow notifications in system settings" : ALERT_REACH}
+                        caption={
+                            wereAlertsDenied
+                                ? "Allow notifications in system settings"
+                                : ALERT_REACH
+                        }
                         isOn={saleAlerts}
                         disabled={!CAN_ASK_TO_NOTIFY}
                         onChange={setSaleAlerts}
