@@ -4,41 +4,62 @@ import Page from "../../Components/Page.jsx";
 import Screen from "../../Components/Screen.jsx";
 import { timeZoneName } from "../../Config/dates.js";
 
+/** `there` has what each of Gumroad's screens does, by the screen's name. */
 const differencesIn = timeZone => [
     {
         subject: "Time zone",
         here: `Days start at midnight on this device, in ${timeZone}.`,
-        there: "The time zone in your Gumroad settings, which is US Pacific unless you changed it.",
+        there: {
+            "Analytics and mobile app":
+                "The time zone in your Gumroad settings, which is US Pacific unless you changed it.",
+        },
     },
     {
         subject: "Fees",
         here: "Before fees, in US dollars, with refunds and chargebacks taken off.",
-        there: "Analytics and the mobile app are the same. The web home page is after fees and affiliates.",
+        there: {
+            "Analytics and mobile app": "The same.",
+            "Home page":
+                "What is left after fees and affiliates, plus what you earned as an affiliate.",
+        },
     },
     {
         subject: "Month",
         here: "Today and the 29 days before.",
-        there: "Analytics is the same. The mobile app shows the calendar month.",
+        there: {
+            Analytics: "The same, unless you choose other dates.",
+            "mobile app": "The calendar month so far.",
+            "Home page": "The last 28 days.",
+        },
     },
     {
         subject: "Number of sales",
-        here: "Free downloads count. Refunds, chargebacks and free trials do not.",
-        there: "Refunded and charged-back sales count too. A membership's count is its members.",
-    },
-    {
-        subject: "Bundles",
-        here: "One sale.",
-        there: "The list of sales has one more $0 row for each product in the bundle.",
+        here: "Renewals and free downloads count. Refunds, chargebacks and free trials do not.",
+        there: {
+            "Analytics and mobile app": "Refunded and charged-back sales count too.",
+            "Products page": "A membership shows its members, not its charges.",
+        },
     },
     {
         subject: "Preorders",
         here: "Count when they are charged.",
-        there: "Count when they are placed.",
+        there: { "Analytics and mobile app": "Count when they are placed." },
     },
     {
         subject: "MRR",
-        here: "What each member pays now, rounded to a cent a month. Failing payments do not count.",
-        there: "What each member signed up at, even if a discount has ended. Failing payments count.",
+        here: "What each member pays now, rounded to a cent a month. A trial counts at its plan's price. Members who are cancelling, or whose payment is failing, do not count.",
+        there: {
+            "Products page":
+                "The “/mo” under a membership's revenue takes the price at which each member joined or last changed plan, even if a discount has ended. Trials count and cancelling members do not, as here. Failing payments count.",
+        },
+    },
+    {
+        subject: "Number of members",
+        here: "Those who count in MRR: paying, or on trial.",
+        there: {
+            "Products page":
+                "Members who are cancelling, or whose payment is failing, count too, until their membership ends.",
+        },
     },
 ];
 
@@ -61,7 +82,11 @@ const DifferencesScreen = ({ navigation }) => (
                         {subject}
                     </Label>
                     <Side name="Here">{here}</Side>
-                    <Side name="On Gumroad">{there}</Side>
+                    {Object.entries(there).map(([screen, text]) => (
+                        <Side key={screen} name={`Gumroad's ${screen}`}>
+                            {text}
+                        </Side>
+                    ))}
                 </Card>
             ))}
         </Page>
