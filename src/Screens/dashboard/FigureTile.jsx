@@ -8,14 +8,22 @@ import { DOUBTS } from "../../Config/notices.js";
 import { SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 
-/** `figure` is `{ amount, count, doubt }`, or null while it is unknown or `isHidden`. `variant` is the amount's. */
-const FigureTile = ({ id, icon, name, figure, variant, isHidden, onPress }) => {
+/**
+ * `figure` is `{ amount, count, doubt, change }`, or null while it is unknown or `isHidden`. `variant` is the
+ * amount's. The caption stands beside the icon, or with `isCaptionBelow` across the tile.
+ */
+const FigureTile = ({ id, icon, name, figure, variant, isCaptionBelow, isHidden, onPress }) => {
     const colors = useColors();
     const absence = isHidden ? "Upgrade to see" : "Not known yet";
     const caption = figure ? (DOUBTS[figure.doubt] ?? figure.count) : absence;
-    const spoken = [figure?.amount, caption, figure?.doubt && "estimate"]
+    const spoken = [figure?.amount, caption, figure?.change?.text, figure?.doubt && "estimate"]
         .filter(Boolean)
         .join(", ");
+    const captionLabel = (
+        <Label variant="caption" tone={figure?.doubt ? "amber" : "muted"}>
+            {caption}
+        </Label>
+    );
     return (
         <Card
             testID={`card-${id}`}
@@ -42,11 +50,15 @@ const FigureTile = ({ id, icon, name, figure, variant, isHidden, onPress }) => {
                     <Label variant="label" tone="muted">
                         {name}
                     </Label>
-                    <Label variant="caption" tone={figure?.doubt ? "amber" : "muted"}>
-                        {caption}
-                    </Label>
+                    {!isCaptionBelow && captionLabel}
                 </View>
             </View>
+            {isCaptionBelow && captionLabel}
+            {figure?.change && (
+                <Label testID={`change-${id}`} variant="caption" tone={figure.change.tone}>
+                    {figure.change.text}
+                </Label>
+            )}
         </Card>
     );
 };
@@ -58,6 +70,6 @@ export const TILE_PADDING = SPACE.sm + SPACE.xs;
 const styles = StyleSheet.create({
     tile: { flex: 1, paddingHorizontal: TILE_PADDING },
     amount: { justifyContent: "center" },
-    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
+    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: SPACE.sm },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatFigure } from "../../Config/money.js";
-import { BREAKPOINT, SPACE } from "../../Config/sizes.js";
+import { BREAKPOINT, SIZE, SPACE } from "../../Config/sizes.js";
 import { TEXT_STYLES } from "../../Config/typography.js";
 import { formatCount } from "../../Config/wording.js";
 import { countedMembersOf } from "../../Revenue/mrr.js";
@@ -31,11 +31,16 @@ const figureOf = (figures, id) => {
             doubt,
             count:
                 id === "mrr"
-                    ? formatCount(countedMembersOf(figures.mrr), "subscriber")
+                    ? formatCount(countedMembersOf(figures.mrr), "member")
                     : formatCount(count, "sale"),
         }
     );
 };
+
+const roomInTile = (width, perRow) => (width + SPACE.md) / perRow - SPACE.md - 2 * TILE_PADDING;
+
+const textWidthOf = (characters, variant, fontScale) =>
+    characters * CHARACTER_WIDTH * TEXT_STYLES[variant].fontSize * fontScale;
 
 /** As many tiles to a row, of four, two or one, and then as large an amount, as leave the longest on one line. */
 const layoutOf = (tiles, width, fontScale) => {
@@ -43,12 +48,10 @@ const layoutOf = (tiles, width, fontScale) => {
         FEWEST_CHARACTERS,
         ...tiles.map(({ figure }) => figure?.amount.length ?? 0),
     );
-    const variantFor = perRow => {
-        const room = (width + SPACE.md) / perRow - SPACE.md - 2 * TILE_PADDING;
-        return AMOUNT_VARIANTS.find(
-            name => characters * CHARACTER_WIDTH * TEXT_STYLES[name].fontSize * fontScale <= room,
+    const variantFor = perRow =>
+        AMOUNT_VARIANTS.find(
+            name => textWidthOf(characters, name, fontScale) <= roomInTile(width, perRow),
         );
-    };
     if (width >= BREAKPOINT.sideBySide && variantFor(4)) {
         return { rows: [tiles], variant: variantFor(4) };
     }
@@ -68,6 +71,12 @@ const FigureTiles = () => {
     }));
 
     const { rows, variant } = layoutOf(tiles, width, fontScale);
+    // A count that would wrap beside its icon moves every tile's down, so that they stay in line.
+    const roomBesideIcon = roomInTile(width, rows[0].length) - SIZE.iconTile - SPACE.sm;
+    const isCaptionBelow = tiles.some(
+        ({ figure }) =>
+            figure && textWidthOf(figure.count.length, "caption", fontScale) > roomBesideIcon,
+    );
 
     const open = id => {
         if (id === "mrr") return navigation.navigate("Mrr");
@@ -87,6 +96,7 @@ const FigureTiles = () => {
                             key={tile.id}
                             {...tile}
                             variant={variant}
+                            isCaptionBelow={isCaptionBelow}
                             isHidden={access === "overLimit"}
                             onPress={() => open(tile.id)}
                         />
