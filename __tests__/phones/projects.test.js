@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { parse as parsePlist } from "plist";
 import xcode from "xcode";
 import appJson from "../../app.json" with { type: "json" };
+import packageJson from "../../package.json" with { type: "json" };
 
 const [SCHEME] = appJson.phoneRedirectUri.split(":");
 const FONTS = readdirSync("assets/fonts").filter(name => name.endsWith(".ttf"));
@@ -83,4 +84,11 @@ test("Android has the app's name and scheme, the alert's icon, and no backup", (
         read(`${main}/AndroidManifest.xml`),
         /allowBackup="false"\s+android:dataExtractionRules/,
     );
+});
+
+test("both projects state the package's version", () => {
+    const projects =
+        read("android/app/build.gradle") + read("ios/SalesDashboard.xcodeproj/project.pbxproj");
+    const versions = projects.match(/(?<=versionName "|MARKETING_VERSION = )[\d.]+/g);
+    assert.deepEqual(versions, Array(3).fill(packageJson.version));
 });
