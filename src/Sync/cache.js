@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import QuickLRU from "quick-lru";
 import { parseJson } from "../../common/json.js";
 import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
@@ -6,6 +7,9 @@ import { emptyState, readRows, readState } from "./state.js";
 import { withStorageErrors } from "./storageError.js";
 
 const CHUNKS_IN_MEMORY = 24;
+// A scan parses a few chunks at a time, between frames, while the storage reads the next.
+const CHUNKS_PER_READ = 8;
+const READS_AT_ONCE = 3;
 const LIST_NAMES = Object.keys(LISTS);
 
 const storageKeyOf = ({ key }) => `chunk ${key}`;
@@ -76,12 +80,11 @@ export class Cache {
             ),
         );
         Object.assign(this, { state, indexes: { ...this.indexes, ...indexes } });
-        for (const { entry, rows } of chunks) this.#chunks.set(this.memoryKeyOf(entry), rows);
+        for (const { entry, rows } of chunks) this.#chunks.set(this.#memoryKeyOf(entry), rows);
         this.onChange(Object.keys(indexes));
     }
 
-    /** Names a chunk as it now is, for whoever keeps something of it in memory. */
-    memoryKeyOf({ key, revision }) {
+    #memoryKeyOf({ key, revision }) {
         return `${this.state.generation} ${key} ${revision}`;
     }
 
@@ -97,30 +100,37 @@ export class Cache {
 
     /** A chunk's rows. Only for use inside `read`. */
     async rowsOf(entry) {
-        const rows = this.#chunks.get(this.memoryKeyOf(entry)) ?? (await this.#loadRows(entry));
+        const rows = this.#chunks.get(this.#memoryKeyOf(entry)) ?? (await this.#loadRows(entry));
         if (rows?.length !== entry.size) {
             await this.#beginAfresh();
             throw new CacheWasReset();
         }
-        this.#chunks.set(this.memoryKeyOf(entry), rows);
+        this.#chunks.set(this.#memoryKeyOf(entry), rows);
         return rows;
     }
 
     /**
-     * Hands `visit` the rows and the entry of each of these chunks. They come in one read, and push none
-     * that the screens use out of memory. Only for use inside `read`.
+     * Hands `visit` the rows and the entry of each of these chunks, in any order, until `signal` aborts.
+     * It pushes no chunk that the screens use out of memory. Only for use inside `read`.
      */
-    async scan(entries, visit) {
-        const keys = entries
-            .filter(entry => !this.#chunks.has(this.memoryKeyOf(entry)))
-            .map(storageKeyOf);
-        // What this fails to bring is left to `rowsOf`, which tells a damaged chunk from failing storage.
-        const texts = keys.length ? await this.storage.getMany(keys).catch(() => ({})) : {};
-        for (const entry of entries) {
-            const text = texts[storageKeyOf(entry)];
-            const rows = text && readRows(text);
-            visit(rows?.length === entry.size ? rows : await this.rowsOf(entry), entry);
-        }
+    async scan(entries, visit, signal) {
+        const unvisited = new Set(entries);
+        const readTogether = async group => {
+            if (signal?.aborted) return;
+            const texts = await this.storage.getMany(group.map(storageKeyOf)).catch(() => null);
+            if (!texts || signal?.aborted) return;
+            for (const entry of group) {
+                const rows = readRows(texts[storageKeyOf(entry)]);
+                if (rows?.length !== entry.size) continue;
+                unvisited.delete(entry);
+                visit(rows, entry);
+            }
+        };
+        const stored = entries.filter(entry => !this.#chunks.has(this.#memoryKeyOf(entry)));
+        await pLimit(READS_AT_ONCE).map(splitEvenly(stored, CHUNKS_PER_READ), readTogether);
+        if (signal?.aborted) return;
+        // The rest are in memory, or could not be read. `rowsOf` tells a damaged chunk from failing storage.
+        for (const entry of unvisited) visit(await this.rowsOf(entry), entry);
     }
 
     /** The stored rows, by id, that these rows name. */

@@ -4,8 +4,9 @@ import { hasBuyer } from "./lists.js";
 import { matcherOf, searchTextOf } from "./searchTerms.js";
 import { BEGINNING_OF_TIME } from "./state.js";
 
-// Few enough that a key, or a write by the sync, never waits long for its turn.
-const CHUNKS_PER_STEP = 16;
+// Results show after each step, and the sync can write. Steps start short, for the first results, and double.
+const FIRST_STEP_CHUNKS = 4;
+const MOST_STEP_CHUNKS = 64;
 
 /** All that search keeps in memory of a chunk of sales. */
 const digestOf = sales => ({
@@ -32,8 +33,9 @@ const sum = (items, numberOf) => items.reduce((total, item) => total + numberOf(
  */
 export class SaleSearch {
     #cache;
-    // By each chunk's memory key: its `digest`, and its `matches` for the terms of `termsKey`.
+    // By each chunk's key: its index `entry`, its `digest`, and its `matches` for the terms of `termsKey`.
     #chunks = new Map();
+    #generation = null;
     #hasReadAll = false;
 
     constructor(cache) {
@@ -47,12 +49,12 @@ export class SaleSearch {
      * With no `terms` it finds nothing, and only does that reading.
      */
     async find(terms, { limit, signal, onProgress }) {
-        // What is in memory answers a key at once.
-        let chunkCount = this.#chunks.size > 0 ? 0 : CHUNKS_PER_STEP;
-        for (; ; chunkCount = CHUNKS_PER_STEP) {
+        for (let step = 0; ; step++) {
             const results = await this.#cache.read(async () => {
+                this.#forgetOutdated();
+                // What is in memory answers a key at once.
+                if (step > 0 || this.#chunks.size === 0) await this.#digestMore(signal);
                 if (signal?.aborted) throw new Error("Another search has taken over.");
-                await this.#digestMore(chunkCount);
                 return this.#collect(terms, limit);
             });
             this.#hasReadAll ||= !results.isReading;
@@ -62,23 +64,26 @@ export class SaleSearch {
         }
     }
 
-    #chunkOf(entry) {
-        return this.#chunks.get(this.#cache.memoryKeyOf(entry));
+    #forgetOutdated() {
+        const { indexes, state } = this.#cache;
+        if (state.generation !== this.#generation) this.#chunks.clear();
+        this.#generation = state.generation;
+        for (const { key, revision } of indexes.sales) {
+            if (this.#chunks.get(key)?.entry.revision !== revision) this.#chunks.delete(key);
+        }
     }
 
-    async #digestMore(chunkCount) {
-        const cache = this.#cache;
-        const present = new Set(cache.indexes.sales.map(entry => cache.memoryKeyOf(entry)));
-        this.#chunks.forEach((_chunk, key) => present.has(key) || this.#chunks.delete(key));
-        const unread = cache.indexes.sales.filter(entry => !this.#chunkOf(entry));
-        await cache.scan(unread.slice(0, chunkCount), (sales, entry) =>
-            this.#chunks.set(cache.memoryKeyOf(entry), { entry, digest: digestOf(sales) }),
-        );
+    #digestMore(signal) {
+        const count = Math.min(MOST_STEP_CHUNKS, Math.max(FIRST_STEP_CHUNKS, this.#chunks.size));
+        const unread = this.#cache.indexes.sales.filter(({ key }) => !this.#chunks.has(key));
+        const keep = (sales, entry) =>
+            this.#chunks.set(entry.key, { entry, digest: digestOf(sales) });
+        return this.#cache.scan(unread.slice(0, count), keep, signal);
     }
 
     async #collect(terms, limit) {
         const { indexes, state } = this.#cache;
-        const chunks = indexes.sales.map(entry => this.#chunkOf(entry)).filter(Boolean);
+        const chunks = indexes.sales.map(({ key }) => this.#chunks.get(key)).filter(Boolean);
         const termsKey = JSON.stringify(terms);
         const isMatch = terms ? matcherOf(terms) : () => false;
         for (const chunk of chunks) {
@@ -109,12 +114,10 @@ export class SaleSearch {
             count += chunk.matches.rows.length;
         }
         const unread = shown.filter(({ matches }) => !matches.sales).map(({ entry }) => entry);
-        while (unread.length > 0) {
-            await this.#cache.scan(unread.splice(0, CHUNKS_PER_STEP), (sales, entry) => {
-                const { matches } = this.#chunkOf(entry);
-                matches.sales = matches.rows.map(row => sales[row]);
-            });
-        }
+        await this.#cache.scan(unread, (sales, { key }) => {
+            const { matches } = this.#chunks.get(key);
+            matches.sales = matches.rows.map(row => sales[row]);
+        });
         return shown.flatMap(({ matches }) => matches.sales).slice(0, limit);
     }
 }
