@@ -12,7 +12,7 @@ import { useSync } from "./sync.js";
 const MOST_RETRIES = 3;
 
 /** A query of the cache. A key that begins with a list's name is read again when that list changes. */
-const useCached = (queryKey, read, options) => {
+export const useCached = (queryKey, read, options) => {
     const sync = useSync(state => state.sync);
     return useQuery({
         queryKey,
@@ -58,13 +58,10 @@ export const useSalesAround = order =>
 /** While a sale is shown at a `position` in the list of all sales, its buyer comes first. */
 export const useBuyerFirst = (sale, position) => {
     const sync = useSync(state => state.sync);
-    useEffect(
-        () =>
-            hasBuyer(sale) || position === undefined
-                ? undefined
-                : sync?.wantBuyerOf(sale, position),
-        [sync, sale, position],
-    );
+    useEffect(() => {
+        const isWanted = sale && !hasBuyer(sale) && position !== undefined;
+        return isWanted ? sync?.wantBuyerOf(sale, position) : undefined;
+    }, [sync, sale, position]);
 };
 
 const useCachedSale = ({ id, createdAt }) =>

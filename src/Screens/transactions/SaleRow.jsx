@@ -4,26 +4,16 @@ import { formatAgo } from "../../Config/dates.js";
 import { formatMoney } from "../../Config/money.js";
 import { chargeName } from "../../Config/wording.js";
 import { tagOf, worthOf } from "../../Revenue/worth.js";
-import { useBuyerFirst } from "../../stores/records.js";
-import { hasBuyer } from "../../Sync/lists.js";
 import { productNameOf } from "./productName.js";
 import SaleTag from "./SaleTag.jsx";
-import { useWait } from "./useWait.js";
-
-const WAITS = {
-    loading: "Loading buyer…",
-    offline: "Buyer not saved yet",
-    late: "Buyer not received yet",
-};
+import { useBuyerText } from "./useBuyerText.js";
 
 const SaleRow = ({ sale, position, names, onSelect, ...props }) => {
-    useBuyerFirst(sale, position);
-    const wait = useWait(hasBuyer(sale) ? null : sale.id);
+    const buyer = useBuyerText(sale, position);
     const isVoid = worthOf(sale) === 0 && sale.priceCents > 0;
     const amount = formatMoney(isVoid ? sale.priceCents : worthOf(sale));
     const ago = formatAgo(sale.createdAt);
     const name = productNameOf(sale, names) + (sale.quantity ? ` × ${sale.quantity}` : "");
-    const buyer = wait ? WAITS[wait] : sale.buyer.email || "No e-mail given";
     const charge = chargeName(sale);
     return (
         <ListRow
