@@ -7,6 +7,9 @@ import { smallShop } from "../sandbox/sampleShops.js";
 import { signedIn } from "./support/fixture.js";
 import { signedInWithoutBuyers } from "./support/withoutBuyers.js";
 
+const heightsOf = async rows =>
+    new Set(await rows.evaluateAll(all => all.map(row => row.offsetHeight)));
+
 test("on a narrow screen rows have one height, a long name's ending, their mark and, when old, their date", async t => {
     const shop = emptyShop();
     shop.book.name = "The Complete Lettering Course, Part Two";
@@ -33,8 +36,7 @@ test("on a narrow screen rows have one height, a long name's ending, their mark 
             ],
         ),
     );
-    const heights = await rows.evaluateAll(all => all.map(row => row.offsetHeight));
-    assert.equal(new Set(heights).size, 1, `${heights}`);
+    assert.equal((await heightsOf(rows)).size, 1);
     const [ending, amount] = await Promise.all(
         ["Part Two", "$10.00"].map(text =>
             rows.nth(1).getByText(text, { exact: true }).boundingBox(),
@@ -50,6 +52,16 @@ test("on a narrow screen rows have one height, a long name's ending, their mark 
         cutShort.filter(text => !/^The Complete|^a\.long/.test(text)),
         [],
     );
+
+    // As a phone's page is when it is zoomed for large text.
+    await app.page.setViewportSize({ width: 240, height: 640 });
+    await eventually(async () => {
+        const [name, price] = await Promise.all(
+            ["Club", "$10.00"].map(text => rows.nth(2).getByText(text).boundingBox()),
+        );
+        assert.ok(price.y >= name.y + name.height);
+        assert.equal((await heightsOf(rows)).size, 1);
+    });
     await rows.first().click();
     for (const whole of [shop.book.name, buyer.email, "Taiwan"]) await app.sees(whole);
 });
