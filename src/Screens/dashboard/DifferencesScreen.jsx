@@ -37,6 +37,7 @@ const differencesIn = timeZone => [
         here: "Renewals and free downloads count. Refunds, chargebacks and free trials do not.",
         there: {
             "Analytics and mobile app": "Refunded and charged-back sales count too.",
+            "Sales page": "A member is listed once, with no row for a renewal.",
             "Products page": "A membership shows its members, not its charges.",
         },
     },

@@ -70,6 +70,7 @@ export const TILE_PADDING = SPACE.sm + SPACE.xs;
 const styles = StyleSheet.create({
     tile: { flex: 1, paddingHorizontal: TILE_PADDING },
     amount: { justifyContent: "center" },
-    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: SPACE.sm },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+    line: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.sm },
+    // On a narrow phone the longest name takes two lines.
+    words: { flex: 1, justifyContent: "center", minHeight: 2 * TEXT_STYLES.label.lineHeight },
 });

@@ -21,6 +21,7 @@ const AMOUNT_VARIANTS = ["figure", "display", "title", "heading"];
 // As a part of the font's size.
 const CHARACTER_WIDTH = 0.58;
 const FEWEST_CHARACTERS = 7;
+const FEWEST_CAPTION_CHARACTERS = 13;
 
 const figureOf = (figures, id) => {
     const { count, doubt } = figures[id];
@@ -73,10 +74,11 @@ const FigureTiles = () => {
     const { rows, variant } = layoutOf(tiles, width, fontScale);
     // A count that would wrap beside its icon moves every tile's down, so that they stay in line.
     const roomBesideIcon = roomInTile(width, rows[0].length) - SIZE.iconTile - SPACE.sm;
-    const isCaptionBelow = tiles.some(
-        ({ figure }) =>
-            figure && textWidthOf(figure.count.length, "caption", fontScale) > roomBesideIcon,
+    const longestCaption = Math.max(
+        FEWEST_CAPTION_CHARACTERS,
+        ...tiles.map(({ figure }) => figure?.count.length ?? 0),
     );
+    const isCaptionBelow = textWidthOf(longestCaption, "caption", fontScale) > roomBesideIcon;
 
     const open = id => {
         if (id === "mrr") return navigation.navigate("Mrr");
