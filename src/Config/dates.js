@@ -20,6 +20,12 @@ const formatTime = formatterOf(TIME);
 
 export const formatShortDate = formatterOf({ ...DATE, month: "short" });
 
+const formatMonthAndDay = formatterOf({ month: "short", day: "numeric" });
+
+/** Leaves out the year within half a year of today, where it cannot be mistaken. */
+export const formatNearDate = time =>
+    Math.abs(dayjs().diff(time, "month")) < 6 ? formatMonthAndDay(time) : formatShortDate(time);
+
 export const formatDate = formatterOf(DATE);
 
 export const formatDateTime = formatterOf({ ...DATE, ...TIME });
