@@ -93,7 +93,10 @@ export class Feed {
                 .filter(row => number !== undefined || !row.isDeleted)
                 .map(CATALOG_JSON[table]);
             const reply = { [table]: shown, ...position, isRead, hasUnreadable };
-            if (table === "products" || transaction.seller.areMembersPriced) return reply;
+            if (table === "products") return reply;
+            const { trackedSince, joinedAt, areMembersPriced } = transaction.seller;
+            reply.trackedSince = timeOf(trackedSince ?? joinedAt);
+            if (areMembersPriced) return reply;
             // A newer charge may be unread, so no amount is given, and every row will be sent again.
             return {
                 ...reply,

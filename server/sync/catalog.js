@@ -142,7 +142,8 @@ export class Catalog {
                 nextKey = page.nextKey;
                 if (nextKey) noteProgress();
             }
-            await finishListRead(ledger, list, read);
+            // Only a member's own record says when they left.
+            for (const id of await finishListRead(ledger, list, read)) this.readMember(id);
         };
     }
 }
