@@ -23,5 +23,7 @@ export const finishErasing = async (db, signal) => {
             }
         }
         await db("sellers").where({ id: sellerId }).delete();
+        // SQLite's log still holds the rows as they were written.
+        await db.raw("PRAGMA wal_checkpoint(TRUNCATE)");
     }
 };
