@@ -18,7 +18,7 @@ const formatterOf = options => {
 
 const formatTime = formatterOf(TIME);
 
-export const formatShortDate = formatterOf({ ...DATE, month: "short" });
+const formatShortDate = formatterOf({ ...DATE, month: "short" });
 
 const formatMonthAndDay = formatterOf({ month: "short", day: "numeric" });
 
