@@ -65,7 +65,7 @@ test("MRR: yearly $120 and quarterly $30 are $20.00, and a cancelled member is n
     await app.tap("card-mrr");
     await app.holds("mrr-total", "$20.00");
     assert.equal(await app.byText("$10.00").count(), 2);
-    assert.equal(await app.byText("1 active subscriber").count(), 2);
+    assert.equal(await app.byText("1 active member").count(), 2);
 });
 
 test("transaction detail: the buyer, product, price and date", async t => {

@@ -111,7 +111,7 @@ test("on a desktop the sidebar names the seller and stays, and the Dashboard has
     await app.holds("seller-name", shop.name);
     await app.holds(
         "overview",
-        /Newest sales[^]*MRR by recurrence\nMonthly\n2 active subscribers\n\$10\.00/,
+        /Newest sales[^]*MRR by recurrence\nMonthly\n2 active members\n\$10\.00/,
     );
     const { buyer } = shop.sell(shop.products[0]);
     await app.holds("newest-sale", new RegExp(buyer.email));

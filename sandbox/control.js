@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { FAULTS } from "./faults.js";
-import { controlPage } from "./pages.js";
+import { controlPage, salePage } from "./pages.js";
 
 const behaviourForm = z.object({
     latencyMs: z.coerce.number().min(0).max(60_000),
@@ -13,22 +13,32 @@ const describe = sale => `${sale.product.name} for $${(sale.price / 100).toFixed
 const buy = (shop, product, type) =>
     product.tiers ? shop.subscribe(product, { type }).firstCharge : shop.sell(product, { type });
 
-/** The tier that costs the next most at this member's recurrence, if there is one. */
-const nextTierOf = ({ product, plan: { tier, recurrence } }) =>
-    Object.keys(product.tiers)
-        .filter(name => product.tiers[name][recurrence] > product.tiers[tier][recurrence])
-        .sort((a, b) => product.tiers[a][recurrence] - product.tiers[b][recurrence])[0];
+/** The paid tier that is `step` places dearer than this member's, if there is one. */
+const tierBeside =
+    step =>
+    ({ product: { tiers }, plan: { tier, recurrence } }) => {
+        const names = Object.keys(tiers)
+            .filter(name => tiers[name][recurrence] > 0)
+            .sort((a, b) => tiers[a][recurrence] - tiers[b][recurrence]);
+        return names[names.indexOf(tier) + step];
+    };
+const higherTierOf = tierBeside(1);
+const lowerTierOf = tierBeside(-1);
 
-/** An action on the shop's newest paying member of whom `isFit` holds. */
+// Two changes to one member are one movement of MRR, so each action prefers a member whom none has touched.
+const touched = new WeakSet();
+
+/** An action on the shop's oldest paying member of whom `isFit` holds. */
 const onAMember =
     (act, isFit = () => true) =>
     shop => {
-        const member = [...shop.subscriptionsById.values()].findLast(
+        const fit = [...shop.subscriptionsById.values()].filter(
             one => one.product.tiers && one.lastPaid && one.isRenewing && isFit(one),
         );
-        return member
-            ? `A member of ${member.product.name} ${act(member)}.`
-            : "No member is left for that.";
+        const member = fit.find(one => !touched.has(one)) ?? fit[0];
+        if (!member) return "No member is left for that.";
+        touched.add(member);
+        return `${member.firstCharge.buyer.email}, of ${member.product.name}, ${act(member)}.`;
     };
 
 /** The page on which a person makes things happen in a sample shop. */
@@ -36,6 +46,12 @@ export const controlRoutes = async (app, { shops, behaviour, revokeApp }) => {
     const actions = {
         sale: (shop, product) => `Sold ${describe(buy(shop, product, "sale"))}.`,
         test: (shop, product) => `Made a test purchase of ${describe(buy(shop, product, "test"))}.`,
+        trial: shop => {
+            const club = shop.products.find(({ tiers }) => tiers);
+            return club
+                ? `Started a free trial of ${describe(buy(shop, club, "trial"))}.`
+                : "This shop has no membership.";
+        },
         refund: shop => {
             const sale = shop.listed.sales.findLast(
                 ({ type, price, refundedCents }) => type !== "trial" && refundedCents < price,
@@ -48,14 +64,24 @@ export const controlRoutes = async (app, { shops, behaviour, revokeApp }) => {
             member.setStatus("pending_cancellation");
             return "cancelled";
         }),
+        end: onAMember(member => {
+            member.setStatus("cancelled");
+            return "left";
+        }),
         fail: onAMember(member => {
             member.failPayment();
             return "failed to pay";
         }),
         upgrade: onAMember(member => {
-            member.changePlan({ tier: nextTierOf(member) });
+            member.changePlan({ tier: higherTierOf(member) });
             return `moved up to ${member.plan.tier}`;
-        }, nextTierOf),
+        }, higherTierOf),
+        // A cheaper plan waits for the renewal, unless the last charge has been given back.
+        downgrade: onAMember(member => {
+            member.shop.refund(member.lastPaid);
+            member.changePlan({ tier: lowerTierOf(member) });
+            return `was refunded, and moved down to ${member.plan.tier}`;
+        }, lowerTierOf),
         revoke: shop => {
             revokeApp(shop);
             return "Revoked the app's tokens and webhooks.";
@@ -66,6 +92,15 @@ export const controlRoutes = async (app, { shops, behaviour, revokeApp }) => {
     app.get("/", async ({ query }, reply) =>
         reply.type("text/html").send(controlPage(shops, behaviour, query.outcome)),
     );
+
+    // Gumroad's own page for a sale, which the app links to.
+    app.get("/customers/sale/:id", async ({ params }, reply) => {
+        const sale = shops.map(shop => shop.salesById.get(params.id)).find(Boolean);
+        return reply
+            .code(sale ? 200 : 404)
+            .type("text/html")
+            .send(salePage(sale));
+    });
 
     app.post("/control/shop", async ({ body = {} }, reply) => {
         const shop = shops.find(({ key }) => key === body.shop);

@@ -75,6 +75,7 @@ export const generateShop = ({
 
     // Events run oldest first, so that the indexes only ever append.
     const events = [];
+    const cancellations = [];
     const meanDays =
         30 * Math.min(MEAN_MONTHS_OF_MEMBERSHIP, (0.8 * sales) / Math.max(1, subscribers) - 2);
     const addMember = hasLeft => {
@@ -90,8 +91,10 @@ export const generateShop = ({
         let subscription;
         const join = at => {
             subscription = shop.subscribe(pick(memberships), { ...plan, at });
-            if (hasLeft) subscription.setStatus("cancelled");
-            else if (random() < 0.05) subscription.setStatus("pending_cancellation");
+            if (hasLeft) cancellations.push([subscription, "cancelled", untilAt]);
+            else if (random() < 0.05) {
+                cancellations.push([subscription, "pending_cancellation", untilAt]);
+            }
         };
         events.push([joinedAt, join]);
         for (const time of renewals) events.push([time, at => subscription.renew({ at })]);
@@ -115,5 +118,6 @@ export const generateShop = ({
         ]);
     }
     for (const [at, happen] of events.sort(([a], [b]) => a - b)) happen(at);
+    for (const [member, status, at] of cancellations) member.setStatus(status, { at });
     return shop;
 };

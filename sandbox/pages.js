@@ -25,6 +25,15 @@ const options = (entries, selected) =>
 export const problemPage = () =>
     page("An error has occurred", "<p>The client, redirect address or scope is not valid.</p>");
 
+export const salePage = sale =>
+    sale
+        ? page(
+              `Order ${sale.orderId}`,
+              `<p>${escape(sale.product.name)}, bought by ${escape(sale.buyer.email)}.</p>
+              <p>On Gumroad, this page refunds the sale or resends its receipt. Here, use the <a href="/">sandbox controls</a>.</p>`,
+          )
+        : page("Page not found", "<p>No sample shop has this sale.</p>");
+
 export const consentPage = shops => {
     const choices = shops.map(
         (shop, place) => `<label>
@@ -49,9 +58,12 @@ const shopControls = shop => {
         <button name="action" value="sale">Make a sale</button>
         <button name="action" value="test">Make a test purchase</button>
         <button name="action" value="refund">Refund the newest sale</button>
+        <button name="action" value="trial">Start a free trial</button>
         <button name="action" value="cancel">Cancel a member</button>
+        <button name="action" value="end">End a membership now</button>
         <button name="action" value="fail">Fail a member's payment</button>
         <button name="action" value="upgrade">Upgrade a member</button>
+        <button name="action" value="downgrade">Downgrade a member</button>
         <button name="action" value="revoke">Revoke the app</button></fieldset></form>`;
 };
 

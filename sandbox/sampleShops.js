@@ -30,7 +30,7 @@ export const smallShop = () => {
     }
     shop.subscribe(club, { recurrence: "yearly", ...ago(200 * DAY) });
     shop.subscribe(club, { recurrence: "biannually", ...ago(110 * DAY) });
-    shop.subscribe(club, { recurrence: "quarterly", ...ago(47 * DAY) });
+    shop.subscribe(club, { recurrence: "quarterly", tier: "Patron", ...ago(47 * DAY) });
     shop.subscribe(club, ago(75 * DAY)).setStatus("cancelled");
     const renewed = shop.subscribe(club, ago(42 * DAY));
     renewed.renew({ at: renewed.dueAt });
@@ -46,14 +46,33 @@ export const smallShop = () => {
     return shop;
 };
 
-export const largeShop = () =>
-    generateShop({
+/** A second membership, with members of each standing that a generated shop lacks. */
+const addTypeCircle = shop => {
+    const tiers = {
+        Supporter: { monthly: 800 },
+        Studio: { monthly: 2000 },
+        Reader: { monthly: 0 },
+    };
+    const circle = shop.addProduct({ name: "Type Circle", tiers });
+    const daysAgo = days => ({ at: nowInSeconds() - days * DAY });
+    for (const days of [1, 2, 3]) {
+        shop.subscribe(circle, { type: "trial", ...daysAgo(days) });
+        shop.subscribe(circle, { tier: "Studio", ...daysAgo(31 + days) }).failPayment();
+        shop.subscribe(circle, daysAgo(70 + days)).changePlan({ tier: "Reader" }, daysAgo(60));
+    }
+};
+
+export const largeShop = () => {
+    const shop = generateShop({
         key: "large",
         name: "Northlight Type",
-        about: "12,000 sales over nearly three years, above the Free limit.",
+        about: "12,000 sales over nearly three years, and 300 members, above the Free limit.",
         sales: 12_000,
         products: 14,
     });
+    addTypeCircle(shop);
+    return shop;
+};
 
 export const newShop = () => {
     const shop = new Shop({

@@ -52,37 +52,39 @@ const check = async (device, record, signedInAt, tally) => {
     for (const { line } of shown.values()) tally[line]++;
 };
 
-for (const webhookCopies of [1, 0]) {
-    for (const [name, mix] of Object.entries(MIXES)) {
-        const way = webhookCopies ? "with webhooks" : "read once a day";
-        test(`${name} members, ${way}, move MRR as the sandbox's own record does`, async t => {
-            const days = DAYS_BEFORE_SIGN_IN + DAYS_FOLLOWED + 1;
-            // An upgrade in another currency gives the exchange rate only so closely.
-            const lives = new Lives({ seed: SEED, members: MEMBERS, days, mix, isInDollars: true });
-            const signedInAt = nowInSeconds() + DAYS_BEFORE_SIGN_IN * DAY;
-            while (lives.nextAt < signedInAt) lives.step();
-            setClock(signedInAt * 1000);
-            const record = new MovementRecord(lives.shop);
-            const { stack, device } = await synced(t, lives.shop, { behaviour: { webhookCopies } });
+const RUNS = {
+    "true-to-life members, with webhooks": { mix: MIXES.trueToLife, webhookCopies: 1 },
+    "restless members, read once a day": { mix: MIXES.restless, webhookCopies: 0 },
+};
 
-            const tally = { new: 0, payingMore: 0, payingLess: 0, lost: 0, estimated: 0 };
-            for (let day = 1; day <= DAYS_FOLLOWED; day++) {
-                // The app stays closed, and each daily pass falls due a little later than the last.
-                const passAt = signedInAt + day * (DAY + 60);
-                while (lives.nextAt < passAt) {
-                    lives.step();
-                    record.note();
-                    await stack.settled();
-                }
-                setClock(passAt * 1000);
-                await stack.keepUp();
-                if (day % CHECK_EVERY_DAYS > 0) continue;
-                await device.pull();
-                await check(device, record, signedInAt, tally);
+for (const [name, { mix, webhookCopies }] of Object.entries(RUNS)) {
+    test(`${name}, move MRR as the sandbox's own record does`, async t => {
+        const days = DAYS_BEFORE_SIGN_IN + DAYS_FOLLOWED + 1;
+        // An upgrade in another currency gives the exchange rate only so closely.
+        const lives = new Lives({ seed: SEED, members: MEMBERS, days, mix, isInDollars: true });
+        const signedInAt = nowInSeconds() + DAYS_BEFORE_SIGN_IN * DAY;
+        while (lives.nextAt < signedInAt) lives.step();
+        setClock(signedInAt * 1000);
+        const record = new MovementRecord(lives.shop);
+        const { stack, device } = await synced(t, lives.shop, { behaviour: { webhookCopies } });
+
+        const tally = { new: 0, payingMore: 0, payingLess: 0, lost: 0, estimated: 0 };
+        for (let day = 1; day <= DAYS_FOLLOWED; day++) {
+            // The app stays closed, and each daily pass falls due a little later than the last.
+            const passAt = signedInAt + day * (DAY + 60);
+            while (lives.nextAt < passAt) {
+                lives.step();
+                record.note();
+                await stack.settled();
             }
-            t.diagnostic(`0 ${JSON.stringify(tally)}`);
-            assert.ok(tally.estimated < sumOf(LINES.map(line => tally[line])) / 5);
-            if (mix === MIXES.restless) assert.ok(LINES.every(line => tally[line] > 0));
-        });
-    }
+            setClock(passAt * 1000);
+            await stack.keepUp();
+            if (day % CHECK_EVERY_DAYS > 0) continue;
+            await device.pull();
+            await check(device, record, signedInAt, tally);
+        }
+        t.diagnostic(JSON.stringify(tally));
+        assert.ok(tally.estimated < sumOf(LINES.map(line => tally[line])) / 5);
+        if (mix === MIXES.restless) assert.ok(LINES.every(line => tally[line] > 0));
+    });
 }

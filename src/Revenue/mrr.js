@@ -68,6 +68,9 @@ const mrrOfOne = member => ({
 
 export const isMovement = line => MOVEMENTS.includes(line);
 
+export const isLine = name =>
+    [...Object.keys(MONTHS_BY_RECURRENCE), ...ASIDES, ...MOVEMENTS].includes(name);
+
 /** A line's group in a sum of MRR, or undefined if it has no members. A sum that an earlier release cached lacks some. */
 export const groupIn = ({ byRecurrence, asides, movement }, line) =>
     byRecurrence[line] ?? asides?.[line] ?? movement?.[line];
@@ -131,14 +134,16 @@ export const mrrMovementsOf = ({ movement }) =>
 
 /**
  * What the movements add up to. They are as of the members' last read, at `readAt`, so no device's clock or
- * time zone comes into it. `since` is null once the members have been tracked for all of those days.
+ * time zone comes into it. They go back to `since`, which is no earlier than the members have been tracked.
  */
 export const mrrChangeOf = (mrr, trackedSince) => {
     const movements = mrrMovementsOf(mrr);
-    const trackedDays = (Date.parse(mrr.readAt) - Date.parse(trackedSince)) / DAY_MS;
+    const windowStart = Date.parse(mrr.readAt) - MOVEMENT_DAYS * DAY_MS;
+    const isWholeWindow = Date.parse(trackedSince) <= windowStart;
     return {
         cents: movements.reduce((sum, { mrrCents }) => sum + mrrCents, 0),
         isEstimate: mrr.doubt === "unpricedMembers" || movements.some(line => line.isEstimate),
-        since: trackedDays >= MOVEMENT_DAYS ? null : trackedSince,
+        since: isWholeWindow ? new Date(windowStart).toISOString() : trackedSince,
+        isWholeWindow,
     };
 };

@@ -12,8 +12,8 @@ import { useColors } from "../Components/useColors.js";
 import { FONTS } from "../Config/typography.js";
 import { resetAddress } from "../Device/address";
 import DifferencesScreen from "../Screens/dashboard/DifferencesScreen.jsx";
-import MrrScreen from "../Screens/dashboard/MrrScreen.jsx";
 import LockScreen from "../Screens/lock/LockScreen.jsx";
+import MrrScreen from "../Screens/mrr/MrrScreen.jsx";
 import PlansScreen from "../Screens/plans/PlansScreen.jsx";
 import { openSaleInList, openSaleList } from "../Screens/transactions/navigation.js";
 import SaleScreen from "../Screens/transactions/SaleScreen.jsx";
@@ -21,6 +21,7 @@ import { useAlerts } from "../stores/alerts.js";
 import { useLock } from "../stores/lock.js";
 import { jumpToPeriod } from "../stores/places.js";
 import { LINKING } from "./linking.js";
+import Members from "./Members.jsx";
 import { savedStateOf } from "./savedState.js";
 import Sidebar from "./Sidebar.jsx";
 import { STACK_OPTIONS } from "./stackOptions.js";
@@ -79,6 +80,7 @@ const Navigator = props => {
             <Stack.Navigator screenOptions={STACK_OPTIONS} layout={renderLayout}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Mrr" component={MrrScreen} />
+                <Stack.Screen name="Members" component={Members} />
                 <Stack.Screen name="Differences" component={DifferencesScreen} />
                 <Stack.Screen name="Plans" component={PlansScreen} />
                 <Stack.Screen name="Sale" component={SaleScreen} />

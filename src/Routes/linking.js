@@ -22,6 +22,7 @@ export const LINKING = {
                 },
             },
             Mrr: "app/mrr",
+            Members: "app/mrr/:line",
             Differences: "app/figures",
             Plans: "app/plans",
             Sale: "app/sale/:id",

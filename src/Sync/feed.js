@@ -77,9 +77,12 @@ export const pullCatalog = async (cache, request, { catalogVersion, membersReadA
     const state = await cache.read();
     const isNewlyPriced = membersReadAt !== null && state.membersReadAt === null;
     if (catalogVersion !== state.catalogVersion || isNewlyPriced) {
-        await pullList(cache, request, "products");
         // Subscribers have no amounts until the backend has read the charges that price them.
-        if (membersReadAt) await pullList(cache, request, "subscribers");
+        const lists = membersReadAt ? ["products", "subscribers"] : ["products"];
+        const pulls = lists.map(list => pullList(cache, request, list));
+        // If one fails, the other must end before a retry starts it again.
+        await Promise.allSettled(pulls);
+        await Promise.all(pulls);
     }
     await cache.commit(state, "subscribers", [], before => ({
         catalogVersion,

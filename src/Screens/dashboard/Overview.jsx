@@ -7,7 +7,7 @@ import { useProductNames, useSalesAround } from "../../stores/records.js";
 import { NEWEST } from "../../Sync/browse.js";
 import { openSaleInList } from "../transactions/navigation.js";
 import SaleRow from "../transactions/SaleRow.jsx";
-import MrrGroups from "./MrrGroups.jsx";
+import MrrGroups from "../mrr/MrrGroups.jsx";
 
 const NEWEST_COUNT = 5;
 

@@ -1,10 +1,11 @@
 import Card from "../../Components/Card.jsx";
 import Field from "../../Components/Field.jsx";
+import { formatDate } from "../../Config/dates.js";
 import { formatAmount } from "../../Config/money.js";
 import { recurrencePeriod, standingName } from "../../Config/wording.js";
 import { useFigures, useMemberOf, useProducts } from "../../stores/records.js";
 
-const priceOf = ({ amountCents, isEstimate, recurrence }) =>
+const formatMemberPrice = ({ amountCents, isEstimate, recurrence }) =>
     `${formatAmount(amountCents, isEstimate)} ${recurrencePeriod(recurrence)}`;
 
 /** Where the member behind a sale stands today. An instalment plan has a subscription too, but no member. */
@@ -16,9 +17,18 @@ const Membership = ({ sale }) => {
     const standing = member ? member.standing : areMembersRead && "left";
     return (
         <Card testID="membership" isGroup>
-            <Field name="Member now" value={standingName(standing)} />
+            <Field name="Membership status" value={standingName(standing)} />
             {member?.status === "alive" && member.amountCents > 0 && (
-                <Field name={standing === "trial" ? "Will pay" : "Pays"} value={priceOf(member)} />
+                <Field
+                    name={standing === "trial" ? "Will pay" : "Pays"}
+                    value={formatMemberPrice(member)}
+                />
+            )}
+            {member?.endsAt && (
+                <Field
+                    name={standing === "left" ? "Ended on" : "Ends on"}
+                    value={formatDate(member.endsAt)}
+                />
             )}
         </Card>
     );

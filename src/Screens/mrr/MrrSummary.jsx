@@ -31,7 +31,7 @@ const MrrSummary = ({ mrr }) => {
                 {formatFigure(mrr)}
             </Label>
             <Label variant="small" tone="onBrand">
-                From {formatCount(countedMembersOf(mrr), "active subscriber")}
+                From {formatCount(countedMembersOf(mrr), "active member")}
             </Label>
             {mrr.doubt && <Tag label={DOUBTS[mrr.doubt]} tone="amber" />}
         </LinearGradient>

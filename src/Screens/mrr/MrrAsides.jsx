@@ -1,9 +1,8 @@
 import Card from "../../Components/Card.jsx";
-import Field from "../../Components/Field.jsx";
 import SectionTitle from "../../Components/SectionTitle.jsx";
-import { formatAmount } from "../../Config/money.js";
-import { formatCount, standingName } from "../../Config/wording.js";
+import { formatCount } from "../../Config/wording.js";
 import { mrrAsidesOf } from "../../Revenue/mrr.js";
+import MrrLine from "./MrrLine.jsx";
 
 const NOTES = {
     trial: "counted",
@@ -14,20 +13,20 @@ const NOTES = {
     unknown: "not counted, as Gumroad gives no status that we know",
 };
 
-/** The members who explain why MRR moved, or is about to. */
+/** The members who may soon move MRR, or make it uncertain. */
 const MrrAsides = ({ mrr }) => {
     const asides = mrrAsidesOf(mrr);
     if (asides.length === 0) return null;
     return (
         <>
-            <SectionTitle>Behind the figure, per month</SectionTitle>
+            <SectionTitle>Members to watch</SectionTitle>
             <Card testID="mrr-asides" isGroup>
-                {asides.map(({ name, count, mrrCents, isEstimate }) => (
-                    <Field
+                {asides.map(({ name, ...group }) => (
+                    <MrrLine
                         key={name}
-                        name={name === "estimated" ? "Estimated" : standingName(name)}
-                        caption={`${formatCount(count, "member")}, ${NOTES[name]}`}
-                        value={formatAmount(mrrCents, isEstimate)}
+                        line={name}
+                        group={group}
+                        caption={`${formatCount(group.count, "member")}, ${NOTES[name]}`}
                     />
                 ))}
             </Card>
