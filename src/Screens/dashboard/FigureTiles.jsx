@@ -9,6 +9,7 @@ import { countedMembersOf } from "../../Revenue/mrr.js";
 import { useAccess } from "../../stores/access.js";
 import { jumpToPeriod } from "../../stores/places.js";
 import { useFigures } from "../../stores/records.js";
+import { describeChange } from "../mrr/wording.js";
 import FigureTile, { TILE_PADDING } from "./FigureTile.jsx";
 
 const TILES = [
@@ -30,6 +31,7 @@ const figureOf = (figures, id) => {
         amount && {
             amount,
             doubt,
+            change: id === "mrr" ? describeChange(figures.mrr) : null,
             count:
                 id === "mrr"
                     ? formatCount(countedMembersOf(figures.mrr), "member")
