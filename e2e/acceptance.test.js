@@ -119,7 +119,7 @@ test("products filter: Draft lists only the draft", async t => {
     await app.tap("product-row");
     await app.holds(
         "product-detail",
-        /Monthly, Quarterly, Yearly, Every two years\nActive subscribers\n1$/,
+        /Monthly, Quarterly, Yearly, Every two years\nActive members\n1$/,
     );
 });
 
@@ -180,11 +180,12 @@ test("trial: Launch shows as a trial, and the figures come back", async t => {
 });
 
 test("restore: Lifetime comes back after a reinstall", async t => {
-    const { app, anotherDevice } = await signedIn(t, emptyShop());
+    const { app, stack, anotherDevice } = await signedIn(t, emptyShop());
     await app.tap("tab-settings");
     await app.tap("restore");
     await app.sees("No purchases to restore.");
     await app.buy("lifetime");
+    await eventually(async () => assert.ok(await stack.backend.db("receipts").first()));
     await app.context.close();
 
     const reinstalled = await anotherDevice();

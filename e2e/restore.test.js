@@ -15,7 +15,7 @@ test("a plan is restored after its seller's last sign-out, and not for the next 
     const [buyer, other] = [emptyShop("buyer"), emptyShop("other")];
     const { app, anotherDevice } = await openApp(t, [buyer, other]);
     await app.signIn(buyer);
-    await app.buy("lifetime");
+    await untilCopied(app, () => app.buy("lifetime"));
     await app.signOut();
     await app.signIn(other);
     await restore(app, "Restored Lifetime.");

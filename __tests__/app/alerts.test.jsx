@@ -31,6 +31,14 @@ const alertFor = async details => {
     return [...tray.shown.values()][0];
 };
 
+const leaveUntilLocked = async () => {
+    await launchSignedIn();
+    await switchOn(SETTING);
+    await switchOn("Biometric lock");
+    await setAppState("background");
+    passTime(61_000);
+};
+
 test("an alert names the product as text, and a tap opens the sale", async () => {
     await backend("renameBook", "<b>Tips</b> & Tricks");
     await launchSignedIn();
@@ -71,11 +79,7 @@ test("a push that starts the app with no screen shows an alert, unless alerts ar
 });
 
 test("a tap with the app closed leads through the lock to an uncached sale, once, and Back to the list", async () => {
-    await launchSignedIn();
-    await switchOn(SETTING);
-    await switchOn("Biometric lock");
-    await setAppState("background");
-    passTime(61_000);
+    await leaveUntilLocked();
     const alert = await alertFor({ type: "test" });
     expect(alert.body).toBe("Open the app to see it.");
 
@@ -94,11 +98,7 @@ test("a tap with the app closed leads through the lock to an uncached sale, once
 });
 
 test("while the app is locked, a free trial still alerts as one", async () => {
-    await launchSignedIn();
-    await switchOn(SETTING);
-    await switchOn("Biometric lock");
-    await setAppState("background");
-    passTime(61_000);
+    await leaveUntilLocked();
     await backend("subscribe", { type: "trial" });
     await waitFor(() => expect(tray.shown.size).toBe(1));
     expect([...tray.shown.values()]).toMatchObject([
