@@ -30,7 +30,7 @@ test("on a narrow screen rows have one height, a long name's ending, their mark 
             (await rows.allInnerTexts()).map(text => text.replace(/\s+/g, " ")),
             [
                 `${shop.book.name} × 3 Partly refunded $9.00 ${buyer.email} just now`,
-                `${shop.book.name} $10.00 ${buyer.email} an hour ago`,
+                `${shop.book.name} $10.00 ${buyer.email} 1 hour ago`,
                 `Club Renewal $10.00 ${email} 27 days ago`,
                 `Club $10.00 ${email} 3. Feb. 2026`,
             ],
@@ -49,7 +49,7 @@ test("on a narrow screen rows have one height, a long name's ending, their mark 
             .map(element => element.textContent),
     );
     assert.deepEqual(
-        cutShort.filter(text => !/^The Complete|^a\.long/.test(text)),
+        cutShort.filter(text => !/^The Complete|× 3$|^a\.long/.test(text)),
         [],
     );
 

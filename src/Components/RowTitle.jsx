@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     // It takes only the room that it needs, or a name written from the right would end against the amount.
     title: { flexShrink: 1 },
     parts: { display: "flex" },
-    ending: { flexShrink: 0, maxWidth: "50%", whiteSpace: "pre" },
+    // Where there is room for only one of them, the start wins.
+    ending: { flexShrink: 0, maxWidth: "calc(100% - 72px)", whiteSpace: "pre" },
 });
