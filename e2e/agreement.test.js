@@ -66,6 +66,20 @@ test("on a phone a newest sale opens over the Dashboard, and leaves the list whe
     await staysAt(app, "sale-list", place);
 });
 
+for (const [viewport, cover, wayOn] of [
+    [PHONE, "newest-sale", "buyer-purchases"],
+    [DESKTOP, "card-mrr", "tab-transactions"],
+]) {
+    test(`the browser's Back stays in the app after a tab is opened from a screen over the Dashboard, ${viewport.width} wide`, async t => {
+        const { app } = await signedIn(t, busyShop(), { viewport });
+        await app.byId(cover).first().click();
+        await app.tap(wayOn);
+        await app.page.waitForURL(`${app.url}/app/sales`);
+        await app.page.goBack();
+        await app.byId("dashboard").waitFor();
+    });
+}
+
 test("a link that is opened while signed out is followed after sign-in, and not after the next", async t => {
     const shop = busyShop();
     const { id, buyer } = shop.sales[100];

@@ -4,6 +4,7 @@ import LinearGradient from "react-native-linear-gradient";
 import Icon from "../Components/Icon.jsx";
 import Label from "../Components/Label.jsx";
 import Logo from "../Components/Logo.jsx";
+import { openTab } from "../Components/openTab.js";
 import Tappable from "../Components/Tappable.jsx";
 import { useColors } from "../Components/useColors.js";
 import { RADIUS, SIZE, SPACE } from "../Config/sizes.js";
@@ -15,11 +16,9 @@ import { TAB_ICONS, testIdOfTab } from "./tabIcons.js";
 const Sidebar = ({ state: { routes }, navigation }) => {
     const colors = useColors();
     const sellerName = useSession(({ session }) => session?.sellerName);
-    const openTab = getFocusedRouteNameFromRoute(routes[0]) ?? "Dashboard";
+    const currentTab = getFocusedRouteNameFromRoute(routes[0]) ?? "Dashboard";
     const open = name =>
-        name === openTab && routes.length === 1
-            ? scrollToTop()
-            : navigation.navigate("Tabs", { screen: name }, { pop: true });
+        name === currentTab && routes.length === 1 ? scrollToTop() : openTab(navigation, name);
     return (
         <View
             role="navigation"
@@ -37,7 +36,7 @@ const Sidebar = ({ state: { routes }, navigation }) => {
                 </Label>
             </LinearGradient>
             {Object.entries(TAB_ICONS).map(([name, icon]) => {
-                const isOpen = name === openTab;
+                const isOpen = name === currentTab;
                 const tone = isOpen ? "blue" : "muted";
                 return (
                     <Tappable
