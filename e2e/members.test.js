@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ago, DAY_MS } from "../__tests__/support/clock.js";
+import { ago, DAY_MS, HOUR_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
+import { eventually } from "../__tests__/support/stack.js";
 import { TABLET } from "./support/browser.js";
 import { signedIn } from "./support/fixture.js";
 
@@ -80,7 +81,7 @@ test("each recurrence and standing opens its members, and a member their newest 
     await app.tap("card-mrr");
     await showsMember(app, "yearly", rowOf(trial, "$20.83", "Club · Pro", "Joined"));
     await showsMember(app, "trial", rowOf(trial, "$20.83", "Club · Pro", "Trial ends"));
-    await showsMember(app, "failing", rowOf(failing, "$10.00", "Club · Basic", "Last paid"));
+    await showsMember(app, "failing", rowOf(failing, "$10.00", "Club · Basic", "Last sale"));
     await showsMember(app, "notCharged", rowOf(free, "$25.00", "Club · Pro", "Joined"));
     await app.tap("mrr-line-monthly");
     await app.sees("No members here.");
@@ -101,6 +102,22 @@ test("each recurrence and standing opens its members, and a member their newest 
     assert.equal(await app.byId("member-row").getAttribute("aria-current"), "true");
     await back(app);
     await app.holds("mrr-total", "$20.83");
+});
+
+test("a long list of members opens on the newest, and scrolls on to the oldest", async t => {
+    const shop = emptyShop();
+    const members = Array.from({ length: 5200 }, (_, place) =>
+        shop.subscribe(shop.club, { recurrence: "yearly", ...ago(300 * DAY_MS - place * HOUR_MS) }),
+    );
+    const { app } = await signedIn(t, shop);
+    await app.tap("card-mrr");
+    await app.tap("mrr-line-yearly");
+    await app.holds("member-total", "5,200 members: $52,000.00 a month");
+    await app.sees(emailOf(members.at(-1)));
+    await eventually(async () => {
+        await app.byId("member-list").evaluate(list => (list.scrollTop = list.scrollHeight));
+        assert.ok(await app.byText(emailOf(members[0])).isVisible());
+    }, 30_000);
 });
 
 test("a list of members reveals nothing over the plan's limit, and an address that names none says so", async t => {

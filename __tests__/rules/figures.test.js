@@ -5,6 +5,7 @@ import { formatAgo, formatDateTime } from "../../src/Config/dates.js";
 import { mrrGroupsOf, mrrOf } from "../../src/Revenue/mrr.js";
 import { periodStarts } from "../../src/Revenue/periods.js";
 import { readFigures } from "../../src/Sync/figures.js";
+import { readMembers } from "../../src/Sync/members.js";
 import { BEGINNING_OF_TIME } from "../../src/Sync/state.js";
 import { Device } from "../support/device.js";
 
@@ -133,6 +134,32 @@ test("MRR equals a naive sum of each alive subscriber's rounded share", () => {
         }),
         { seed: SEED, numRuns: 60 },
     );
+});
+
+test("the top of a list of members is read from a few chunks, and is how the whole list begins", async () => {
+    const members = Array.from({ length: 3000 }, (_, id) => ({
+        id: String(id),
+        productId: "a",
+        status: "alive",
+        recurrence: id % 3 ? "monthly" : "yearly",
+        amountCents: 1200,
+        joinedAt: new Date(((id * 7919) % 3000) * MINUTE).toISOString(),
+        change: 1,
+    }));
+    const cache = await cacheWith("subscribers", members);
+    const found = new Map();
+    const top = await readMembers(cache, "yearly", { atLeast: 4, found });
+    const whole = await readMembers(cache, "yearly");
+    assert.deepEqual(
+        whole.map(({ member }) => member.joinedAt),
+        members
+            .filter(one => one.recurrence === "yearly")
+            .map(one => one.joinedAt)
+            .sort()
+            .reverse(),
+    );
+    assert.deepEqual(top, whole.slice(0, Math.max(4, top.length)));
+    assert.equal(found.size, 4);
 });
 
 test("two-year plans are a group only when they have members", () => {

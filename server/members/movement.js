@@ -41,7 +41,7 @@ const pastOf = (member, rows, prices, { now, trackedSince }) => {
 
 /**
  * How a member whose `price` is as of `now` has moved MRR in the 30 days before, or since `trackedSince`.
- * The `movement` is null, or the `fromCents` that they counted for, when it last changed, and whether it
+ * The `movement` is null, or the `fromCents` that they counted for, when they joined or changed, and whether it
  * `isEstimate`. As those days move on, the answer `holdsUntil` that time, or for good if that is null.
  */
 export const movementOf = (member, rows, prices, { price, now, trackedSince }) => {
@@ -55,7 +55,8 @@ export const movementOf = (member, rows, prices, { price, now, trackedSince }) =
     const [fromCents, toCents] = [before, price].map(countedCentsOf);
     if (fromCents === toCents) return { movement: null, holdsUntil };
     const isAsNow = at => countedCentsOf(priceAt(at)) === toCents;
-    const at = timesSince.findLast(time => isAsNow(time) && !isAsNow(time - 1)) ?? null;
+    const changedAt = timesSince.findLast(time => isAsNow(time) && !isAsNow(time - 1)) ?? null;
+    const at = fromCents === 0 && member.joinedAt >= start ? member.joinedAt : changedAt;
     const isNowInDoubt = member.state === "alive" ? price.isEstimate : member.state === "unknown";
     return {
         movement: { fromCents, at, isEstimate: before.isEstimate || isNowInDoubt },

@@ -1,4 +1,5 @@
-import { mrrOf } from "../Revenue/mrr.js";
+import { rankIn } from "../Revenue/memberDates.js";
+import { linesOf, mrrOf } from "../Revenue/mrr.js";
 import { totalOf } from "../Revenue/worth.js";
 
 /** A sale comes by the feed, and its `buyer` may follow later. */
@@ -13,6 +14,17 @@ const sumsOfSales = sales => ({
         ? { buyerRound: Math.min(...sales.map(buyerRoundOf)) }
         : { lacksBuyers: true }),
 });
+
+/** `firstRanks` has the rank of the first of these members in each line, so that a list knows where its top is. */
+const sumsOfMembers = members => {
+    const firstRanks = {};
+    for (const member of members) {
+        for (const line of linesOf(member)) {
+            firstRanks[line] = Math.min(firstRanks[line] ?? Infinity, rankIn(line, member));
+        }
+    }
+    return { ...mrrOf(members), firstRanks };
+};
 
 const newerOf = (stored, row) => (row.change >= stored.change ? row : stored);
 
@@ -37,7 +49,7 @@ export const LISTS = {
         // By product, so that a chunk's sums name only a product or two.
         orderOf: ({ productId, id }) => productId + id,
         mostRows: 200,
-        sumsOf: mrrOf,
+        sumsOf: sumsOfMembers,
         merge: newerOf,
     },
 };

@@ -1,25 +1,32 @@
+import { rankIn } from "../Revenue/memberDates.js";
 import { groupIn, shareOf } from "../Revenue/mrr.js";
 import { chunkFor, sizeOf } from "./chunks.js";
 import { LISTS } from "./lists.js";
 
+const rowsIn = (line, members) =>
+    members.flatMap(member => {
+        const share = shareOf(member, line);
+        return share ? { member, share, rank: rankIn(line, member) } : [];
+    });
+
 /**
- * Each `member` in a line of MRR, with their `share` of it, in no order. Only chunks that hold one are
- * read, and of those none that an earlier call for this line has left in `found`.
+ * Each `member` in a line of MRR with their `share` of it, in order: all of them, or `atLeast` the first so
+ * many, which are in no more chunks than that. No chunk is read that an earlier call has left in `found`.
  */
-export const readMembers = (cache, line, found = new WeakMap()) =>
+export const readMembers = (cache, line, { atLeast = Infinity, found = new WeakMap() } = {}) =>
     cache.read(async () => {
-        const entries = cache.indexes.subscribers.filter(({ sums }) => groupIn(sums, line));
+        const firstRankOf = ({ sums }) => sums.firstRanks?.[line] ?? 0;
+        const all = cache.indexes.subscribers.filter(({ sums }) => groupIn(sums, line));
+        const lastRank = all.map(firstRankOf).sort((a, b) => a - b)[atLeast - 1] ?? Infinity;
+        const entries = all.filter(entry => firstRankOf(entry) <= lastRank);
         await cache.scan(
             entries.filter(entry => !found.has(entry)),
-            (members, entry) => {
-                const all = members.map(member => ({ member, share: shareOf(member, line) }));
-                found.set(
-                    entry,
-                    all.filter(({ share }) => share),
-                );
-            },
+            (members, entry) => found.set(entry, rowsIn(line, members)),
         );
-        return entries.flatMap(entry => found.get(entry));
+        return entries
+            .flatMap(entry => found.get(entry))
+            .filter(({ rank }) => rank <= lastRank)
+            .sort((a, b) => a.rank - b.rank);
     });
 
 /** A member's newest `sale`, which is undefined until it is cached, and its `position` among all sales. */

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import EmptyState from "../../Components/EmptyState.jsx";
@@ -7,11 +7,14 @@ import PlacedRowList from "../../Components/PlacedRowList.jsx";
 import { SPACE } from "../../Config/sizes.js";
 import { formatCount } from "../../Config/wording.js";
 import { groupIn, isMovement } from "../../Revenue/mrr.js";
-import { useMembers } from "../../stores/members.js";
+import { listNameOf, useMembers } from "../../stores/members.js";
+import { placeIn } from "../../stores/places.js";
 import { useFigures, useProductNames } from "../../stores/records.js";
-import { inOrderOfDate } from "./memberDates.js";
 import MemberRow from "./MemberRow.jsx";
 import { formatShare, periodOfChange } from "./wording.js";
+
+// Two screenfuls open at once in any shop. The rest are read as the seller scrolls towards them.
+const FIRST_ROWS = 24;
 
 const keyOf = ({ member }) => member.id;
 
@@ -20,18 +23,15 @@ const MemberList = ({ line, selectedSaleId, onSelect }) => {
     const { bottom } = useSafeAreaInsets();
     const mrr = useFigures(figures => figures.mrr);
     const names = useProductNames();
-    const members = useMembers(line);
-    const start = isMovement(line) ? mrr?.change?.since : null;
-    const rows = useMemo(
-        () => members && inOrderOfDate(members, line, start),
-        [members, line, start],
-    );
+    const name = listNameOf(line);
+    const [wanted, setWanted] = useState(() => (placeIn(name) ? Infinity : FIRST_ROWS));
+    const rows = useMembers(line, wanted);
     if (!rows || !mrr || mrr.certainty === "unknown") {
         return <EmptyState title="Reading your members…" />;
     }
 
     const group = groupIn(mrr, line);
-    const period = start ? ` ${periodOfChange(mrr.change)}` : "";
+    const period = isMovement(line) && mrr.change ? ` ${periodOfChange(mrr.change)}` : "";
     if (!group) {
         return <EmptyState icon="account-multiple-outline" title={`No members here${period}.`} />;
     }
@@ -43,7 +43,8 @@ const MemberList = ({ line, selectedSaleId, onSelect }) => {
             </Label>
             <PlacedRowList
                 testID="member-list"
-                name={`members ${line}`}
+                name={name}
+                onEndReached={() => setWanted(Infinity)}
                 data={rows}
                 keyExtractor={keyOf}
                 renderItem={({ item }) => (

@@ -1,17 +1,16 @@
 import ListRow from "../../Components/ListRow.jsx";
-import { formatNearDate } from "../../Config/dates.js";
 import { useLastSale } from "../../stores/members.js";
 import { useBuyerText } from "../transactions/useBuyerText.js";
-import { formatShare } from "./wording.js";
+import { describeDate, formatShare } from "./wording.js";
 
 /** The backend keeps no buyer, so a member's e-mail comes from the device's copy of their newest sale. */
-const MemberRow = ({ row: { member, share, date }, line, names, selectedSaleId, onSelect }) => {
+const MemberRow = ({ row: { member, share }, line, names, selectedSaleId, onSelect }) => {
     const { sale, position } = useLastSale(member) ?? {};
     const buyer = useBuyerText(sale, position);
     const title = member.lastSale ? buyer : "No sale read yet";
     const amount = formatShare(line, share);
     const plan = [names?.get(member.productId), member.tier].filter(Boolean).join(" · ");
-    const note = date.at && `${date.word} ${formatNearDate(date.at)}`;
+    const note = describeDate(line, member);
     return (
         <ListRow
             testID="member-row"

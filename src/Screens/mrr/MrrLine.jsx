@@ -4,17 +4,19 @@ import Icon from "../../Components/Icon.jsx";
 import Label from "../../Components/Label.jsx";
 import Tappable from "../../Components/Tappable.jsx";
 import { SPACE } from "../../Config/sizes.js";
+import { listNameOf } from "../../stores/members.js";
+import { savePlace } from "../../stores/places.js";
 import { formatShare, lineName } from "./wording.js";
 
 /** One line of MRR, with the amount of its `group`. It opens its members. */
 const MrrLine = ({ line, group, caption, tone }) => {
     const navigation = useNavigation();
+    const open = () => {
+        savePlace(listNameOf(line), null);
+        navigation.navigate("Members", { line });
+    };
     return (
-        <Tappable
-            testID={`mrr-line-${line}`}
-            style={styles.row}
-            onPress={() => navigation.navigate("Members", { line })}
-        >
+        <Tappable testID={`mrr-line-${line}`} style={styles.row} onPress={open}>
             <View style={styles.pair}>
                 <View style={styles.words}>
                     <Label variant="small">{lineName(line)}</Label>

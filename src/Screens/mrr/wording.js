@@ -1,6 +1,7 @@
 import { formatNearDate } from "../../Config/dates.js";
 import { formatAmount, formatChange } from "../../Config/money.js";
 import { recurrenceName, standingName } from "../../Config/wording.js";
+import { dateIn } from "../../Revenue/memberDates.js";
 import { isMovement, MONTHS_BY_RECURRENCE, MOVEMENT_DAYS } from "../../Revenue/mrr.js";
 
 const NAMES = {
@@ -10,6 +11,23 @@ const NAMES = {
     lost: "Lost",
     estimated: "Estimated",
     unknown: "Status not known",
+};
+
+const EVENTS = {
+    joined: "Joined",
+    beganToPay: "Paying since",
+    changed: "Changed",
+    trialEnds: "Trial ends",
+    ends: "Ends",
+    failed: "Failed",
+    left: "Left",
+    lastSale: "Last sale",
+};
+
+/** "Joined Mar 3", or null. */
+export const describeDate = (line, member) => {
+    const { event, at } = dateIn(line, member);
+    return at ? `${EVENTS[event]} ${formatNearDate(at)}` : null;
 };
 
 export const lineName = line =>
