@@ -104,7 +104,7 @@ export default [
     ...layerRules,
     forbidImports(
         ["server/**"],
-        ["**/sandbox/*", "**/src/*", "!**/src/Revenue"],
-        "The backend shares only the money rules with the app, and knows nothing of the sandbox.",
+        ["**/sandbox/*", "**/src/*"],
+        "The backend shares only common/ with the app, and knows nothing of the sandbox.",
     ),
 ];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { MONTHS_BY_RECURRENCE } from "../../common/mrr.js";
 import { GumroadError } from "./errors.js";
 
 export const id = z.string().min(1).max(200);

@@ -1,4 +1,4 @@
-import { monthlyCentsOf, MOVEMENT_DAYS } from "../../src/Revenue/mrr.js";
+import { monthlyCentsOf, MOVEMENT_DAYS } from "../../common/mrr.js";
 import { DAY_SECONDS } from "../days.js";
 import { planOf } from "./plan.js";
 import { dueAtOf, priceOnPlan } from "./price.js";

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
-import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { MONTHS_BY_RECURRENCE } from "../../common/mrr.js";
 import { DAY_SECONDS, HOUR_SECONDS } from "../days.js";
 
 dayjs.extend(utc);

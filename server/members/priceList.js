@@ -1,4 +1,4 @@
-import { minorUnitsPerMajor } from "../../src/Revenue/currency.js";
+import { minorUnitsPerMajor } from "../../common/currency.js";
 import { leastChargeIn } from "../gumroad/currencies.js";
 import { listedCentsOf } from "./tax.js";
 

@@ -1,4 +1,4 @@
-import { MONTHS_BY_RECURRENCE } from "../../src/Revenue/mrr.js";
+import { MONTHS_BY_RECURRENCE } from "../../common/mrr.js";
 import { HOUR_SECONDS } from "../days.js";
 import {
     endOfPeriod,

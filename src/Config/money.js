@@ -1,4 +1,4 @@
-import { minorUnitsPerMajor } from "../Revenue/currency.js";
+import { minorUnitsPerMajor } from "../../common/currency.js";
 
 // Building a formatter is slow on Hermes, so each is built once.
 const formatters = {};

@@ -1,21 +1,11 @@
-export const MONTHS_BY_RECURRENCE = {
-    monthly: 1,
-    quarterly: 3,
-    biannually: 6,
-    yearly: 12,
-    every_two_years: 24,
-};
+import { monthlyCentsOf, MONTHS_BY_RECURRENCE, MOVEMENT_DAYS } from "../../common/mrr.js";
 
 /** The members whom the MRR screen lists under its groups, to explain the total. */
 const ASIDES = ["trial", "estimated", "cancelling", "failing", "notCharged", "unknown"];
 
-/** The ways in which a member can have moved MRR, over this many days. */
+/** The ways in which a member can have moved MRR. */
 const MOVEMENTS = ["new", "payingMore", "payingLess", "lost"];
-export const MOVEMENT_DAYS = 30;
 const DAY_MS = 86_400_000;
-
-export const monthlyCentsOf = (cents, recurrence) =>
-    Math.round((cents ?? 0) / MONTHS_BY_RECURRENCE[recurrence]);
 
 const isCounted = ({ status, standing }) => status === "alive" && standing !== "notCharged";
 

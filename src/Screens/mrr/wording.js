@@ -1,8 +1,9 @@
+import { MONTHS_BY_RECURRENCE, MOVEMENT_DAYS } from "../../../common/mrr.js";
 import { formatNearDate } from "../../Config/dates.js";
 import { formatAmount, formatChange } from "../../Config/money.js";
 import { recurrenceName, standingName } from "../../Config/wording.js";
 import { dateIn } from "../../Revenue/memberDates.js";
-import { isMovement, MONTHS_BY_RECURRENCE, MOVEMENT_DAYS } from "../../Revenue/mrr.js";
+import { isMovement } from "../../Revenue/mrr.js";
 
 const NAMES = {
     new: "New",
