@@ -119,6 +119,16 @@ test("the members of a deleted membership are lost for 30 days", async t => {
     assert.deepEqual(await movement(), {});
 });
 
+test("a member or a membership whose row cannot be read has not left", async t => {
+    const { shop, members, device, movement } = await followedWith(t, {});
+    members[0].wireOverrides = { recurrence: "weekly" };
+    assert.deepEqual(await movement(), {});
+    shop.club.wireOverrides = { published: "yes" };
+    assert.deepEqual(await movement(), {});
+    const { totalCents, certainty, change } = (await device.figures()).mrr;
+    assert.deepEqual([totalCents, certainty, change.isEstimate], [1000, "estimate", true]);
+});
+
 test("an estimated member makes their line an estimate, and the renewal that settles them is no movement", async t => {
     const { shop, device, passDays, movement } = await followedWith(t);
     shop.subscribe(shop.club, { pays: 1000 }).changePlan({ pays: 1025 });

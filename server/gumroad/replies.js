@@ -42,10 +42,15 @@ export const pageOf = (json, name) => ({
     nextKey: expect(pageKey, json.next_page_key, "page key") || null,
 });
 
-/** Rows that cannot be read are counted, so that they hold up none of the others. */
+/** Rows that cannot be read are only noted, so that they hold up none of the others. */
 export const readableRows = (schema, rows) => {
-    const readable = rows.map(row => schema.safeParse(row).data).filter(Boolean);
-    return { rows: readable, hasUnreadable: readable.length < rows.length };
+    const parsed = rows.map(row => schema.safeParse(row).data);
+    const unreadable = rows.filter((_, place) => !parsed[place]);
+    return {
+        rows: parsed.filter(Boolean),
+        hasUnreadable: unreadable.length > 0,
+        unreadableIds: unreadable.flatMap(row => id.safeParse(row?.id).data ?? []),
+    };
 };
 
 /** Follows page keys from `firstKey`, and fails rather than loop when one repeats. */

@@ -79,8 +79,14 @@ const REVIEWS = {
 };
 
 /** Writes a page of "products" or "subscribers". */
-export const writeCatalog = (ledger, table, { rows, readSequence }) =>
+export const writeCatalog = (ledger, table, { rows, unreadableIds, readSequence }) =>
     ledger.transact(async transaction => {
+        // A row that cannot be read is still listed, so it stays as it was and is not taken for gone.
+        await transaction
+            .from(table)
+            .whereIn("id", unreadableIds)
+            .where("readSequence", "<", readSequence)
+            .update({ readSequence });
         await REVIEWS[table](
             transaction,
             rows,
