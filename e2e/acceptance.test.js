@@ -110,7 +110,7 @@ test("products filter: Draft lists only the draft", async t => {
     shop.subscribe(shop.club);
     const { app } = await signedIn(t, shop);
     await app.tap("tab-products");
-    await app.holds("product-row", /^Club\n\$10\.00\n\$10\.00 a month\n1 sale$/);
+    await app.holds("product-row", /^Club\n\$10\.00\nfrom \$10\.00 a month\n1 sale$/);
     await app.byRole("radio", "Draft").click();
     await app.holds("product-row", /^Book/);
     assert.equal(await app.byId("product-row").count(), 1);

@@ -1,5 +1,6 @@
 // Runs a stack for Jest, which cannot load the backend itself. The parent calls these by message.
 import assert from "node:assert/strict";
+import { TIMINGS } from "../../server/timings.js";
 import { emptyShop } from "./shops.js";
 import { approve, eventually, Stack } from "./stack.js";
 
@@ -10,7 +11,8 @@ const CALLS = {
     async start() {
         shop = emptyShop();
         shop.sell(shop.book, { price: 4321, buyer: { email: "first@example.com" } });
-        stack = await Stack.start([shop]);
+        // The app tells of each of the backend's retries, so they keep their real pace.
+        stack = await Stack.start([shop], { timings: { jobRetry: TIMINGS.jobRetry } });
         return stack.url;
     },
     close: () => stack.close(),
