@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { searchFieldsOf } from "../../src/Sync/digest.js";
 import { matcherOf, searchTextOf, termsOf } from "../../src/Sync/searchTerms.js";
 
 const SALES = {
@@ -15,7 +16,7 @@ const found = (text, isWholeAddress) => {
     const isMatch = matcherOf(termsOf({ text, isWholeAddress }));
     return Object.entries(SALES)
         .filter(([, [email, name, orderId]]) =>
-            isMatch(searchTextOf({ buyer: { email, name }, orderId })),
+            isMatch(searchTextOf(searchFieldsOf({ buyer: { email, name }, orderId }))),
         )
         .map(([key]) => key);
 };

@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { generateShop } from "../../sandbox/generatedShop.js";
 import { SaleSearch } from "../../src/Sync/search.js";
 import { termsOf } from "../../src/Sync/searchTerms.js";
+import { ago, DAY_MS } from "../support/clock.js";
 import { Device } from "../support/device.js";
 import { synced } from "../support/shops.js";
 import { eventually, stackFor } from "../support/stack.js";
@@ -71,6 +72,35 @@ test("a later search reads only what has changed, stores nothing, and has the ne
     const { count, totalCents } = await find("regular", { onProgress: assert.fail });
     assert.deepEqual([count, totalCents, device.storage.bytesWritten], [2, 1200, 0]);
     assert.ok(device.storage.bytesRead < 10_000, `${device.storage.bytesRead} bytes`);
+});
+
+test("a first search reads a small part of the cache, and finds the same where digests are missing or damaged", async t => {
+    const { device, find } = await withEveryBuyer(t, generateShop({ sales: 4000 }));
+    const { storage } = device;
+    storage.bytesRead = 0;
+    const results = await find("sample");
+    const bytesWithDigests = storage.bytesRead;
+    const [garbled, short, ...missing] = [...storage.values.keys()].filter(key =>
+        key.startsWith("digest"),
+    );
+    storage.values.set(garbled, "{").set(short, '{"fields":[]}');
+    for (const key of missing) storage.values.delete(key);
+    storage.bytesRead = 0;
+    assert.deepEqual(await finderOn(device)("sample"), results);
+    assert.ok(storage.bytesRead > 3 * bytesWithDigests);
+});
+
+test("an old sale's refund and corrected address are found after a relaunch, and the old address is gone", async t => {
+    const shop = generateShop({ sales: 1000 });
+    const buyer = { email: "mistyped@example.com" };
+    const sale = shop.sell(shop.products[0], { buyer, price: 1000, ...ago(900 * DAY_MS) });
+    const { stack, device } = await withEveryBuyer(t, shop);
+    buyer.email = "corrected@example.com";
+    shop.refund(sale, 300);
+    await stack.settled();
+    await device.refresh();
+    assert.equal((await finderOn(device)("corrected")).totalCents, 700);
+    assert.doesNotMatch([...device.storage.values.values()].join(), /mistyped/);
 });
 
 test("a search is not complete while the device lacks sales or buyers", async t => {

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import QuickLRU from "quick-lru";
 import { parseJson } from "../../common/json.js";
 import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
+import { digestOf, readDigest } from "./digest.js";
 import { LISTS } from "./lists.js";
 import { emptyState, readRows, readState } from "./state.js";
 import { withStorageErrors } from "./storageError.js";
@@ -13,6 +14,8 @@ const READS_AT_ONCE = 3;
 const LIST_NAMES = Object.keys(LISTS);
 
 const storageKeyOf = ({ key }) => `chunk ${key}`;
+
+const digestKeyOf = ({ key }) => `digest ${key}`;
 
 /** The cache began afresh, so whatever was under way must too. */
 export class CacheWasReset extends Error {}
@@ -73,7 +76,10 @@ export class Cache {
 
     async #store(state, indexes, chunks) {
         const values = { state, ...indexes };
-        for (const { entry, rows } of chunks) values[storageKeyOf(entry)] = rows;
+        for (const { entry, rows, digest } of chunks) {
+            values[storageKeyOf(entry)] = rows;
+            if (digest) values[digestKeyOf(entry)] = digest;
+        }
         await this.storage.setMany(
             Object.fromEntries(
                 Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
@@ -133,6 +139,19 @@ export class Cache {
         for (const entry of unvisited) visit(await this.rowsOf(entry), entry);
     }
 
+    /** As `scan`, for the digests of chunks of sales. One that is not stored is made from its rows. */
+    async scanDigests(entries, visit, signal) {
+        if (entries.length === 0) return;
+        const texts = await this.storage.getMany(entries.map(digestKeyOf)).catch(() => ({}));
+        const lacking = [];
+        for (const entry of entries) {
+            const digest = readDigest(texts[digestKeyOf(entry)], entry.size);
+            if (digest) visit(digest, entry);
+            else lacking.push(entry);
+        }
+        await this.scan(lacking, (rows, entry) => visit(digestOf(rows), entry), signal);
+    }
+
     /** The stored rows, by id, that these rows name. */
     lookUp(list, rows) {
         return this.read(async () => {
@@ -172,6 +191,8 @@ export class Cache {
                 if (merged === stored) continue;
                 const pieces = splitEvenly(merged, mostRows).map((piece, number) => ({
                     rows: piece,
+                    // The newest chunk goes without, so that a new sale costs nothing more for search.
+                    digest: list === "sales" && place + number > 0 ? digestOf(piece) : null,
                     entry: {
                         key: before && number === 0 ? before.key : state.nextChunk++,
                         revision,

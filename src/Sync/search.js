@@ -1,19 +1,10 @@
-import { worthOf } from "../Revenue/worth.js";
 import { sizeOf } from "./chunks.js";
-import { hasBuyer } from "./lists.js";
 import { matcherOf, searchTextOf } from "./searchTerms.js";
 import { BEGINNING_OF_TIME } from "./state.js";
 
 // Results show after each step, and the sync can write. Steps start short, for the first results, and double.
-const FIRST_STEP_CHUNKS = 4;
-const MOST_STEP_CHUNKS = 64;
-
-/** All that search keeps in memory of a chunk of sales. */
-const digestOf = sales => ({
-    texts: sales.map(searchTextOf),
-    worths: sales.map(worthOf),
-    buyerCount: sales.filter(hasBuyer).length,
-});
+const FIRST_STEP_CHUNKS = 16;
+const MOST_STEP_CHUNKS = 128;
 
 const matchesIn = ({ texts, worths }, isMatch) => {
     const matches = { rows: [], totalCents: 0, sales: null };
@@ -28,12 +19,12 @@ const matchesIn = ({ texts, worths }, isMatch) => {
 const sum = (items, numberOf) => items.reduce((total, item) => total + numberOf(item), 0);
 
 /**
- * Searches the cached sales. The first search reads them all, newest first, and keeps a digest of each
- * chunk in memory. Later ones read only chunks that have changed or that hold a result. Nothing is stored.
+ * Searches the cached sales. The first search reads every chunk's digest, newest first, and keeps it in
+ * memory. Later ones read only chunks that have changed or that hold a result. A search stores nothing.
  */
 export class SaleSearch {
     #cache;
-    // By each chunk's key: its index `entry`, its `digest`, and its `matches` for the terms of `termsKey`.
+    // By each chunk's key: its index `entry`, its digest with search `texts`, and its `matches` for the terms of `termsKey`.
     #chunks = new Map();
     #generation = null;
     #hasReadAll = false;
@@ -76,9 +67,9 @@ export class SaleSearch {
     #digestMore(signal) {
         const count = Math.min(MOST_STEP_CHUNKS, Math.max(FIRST_STEP_CHUNKS, this.#chunks.size));
         const unread = this.#cache.indexes.sales.filter(({ key }) => !this.#chunks.has(key));
-        const keep = (sales, entry) =>
-            this.#chunks.set(entry.key, { entry, digest: digestOf(sales) });
-        return this.#cache.scan(unread.slice(0, count), keep, signal);
+        const keep = ({ fields, ...digest }, entry) =>
+            this.#chunks.set(entry.key, { ...digest, entry, texts: fields.map(searchTextOf) });
+        return this.#cache.scanDigests(unread.slice(0, count), keep, signal);
     }
 
     async #collect(terms, limit) {
@@ -88,11 +79,11 @@ export class SaleSearch {
         const isMatch = terms ? matcherOf(terms) : () => false;
         for (const chunk of chunks) {
             if (chunk.termsKey === termsKey) continue;
-            Object.assign(chunk, { termsKey, matches: matchesIn(chunk.digest, isMatch) });
+            Object.assign(chunk, { termsKey, matches: matchesIn(chunk, isMatch) });
         }
         const hasEverySale = state.completeFrom === BEGINNING_OF_TIME && !state.isBehind;
         const saleCount = hasEverySale ? sizeOf(indexes.sales) : null;
-        const searchedCount = sum(chunks, ({ digest }) => digest.buyerCount);
+        const searchedCount = sum(chunks, ({ buyerCount }) => buyerCount);
         return {
             terms,
             sales: await this.#newestSales(chunks, limit),

@@ -33,9 +33,9 @@ const fold = text =>
         .replace(IGNORED, "")
         .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter]);
 
-/** What a sale is found by. It begins with the address as it is, and a folded copy follows if that differs. */
-export const searchTextOf = ({ buyer, orderId }) => {
-    const text = [buyer?.email, buyer?.name, orderId].join("\t").toLowerCase();
+/** A sale's search fields in lower case, for its whole address, and then folded if that makes a difference. */
+export const searchTextOf = fields => {
+    const text = fields.toLowerCase();
     return NEEDS_FOLDING.test(text) ? `${text}\t${fold(text)}` : text;
 };
 
