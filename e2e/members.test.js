@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import AxeBuilder from "@axe-core/playwright";
 import { ago, DAY_MS, HOUR_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
 import { eventually } from "../__tests__/support/stack.js";
@@ -65,6 +66,11 @@ test("the MRR screen says what moved it and who, as the control page changes mem
     await app.holds("mrr-change", new RegExp(`^Change since ${DATE}\n−\\$35.00$`));
     await back(app);
     await app.holds("change-mrr", /^−\$35.00 since/);
+
+    await controls.goto(
+        `${stack.sandbox.url}/customers/sale/${encodeURIComponent(left.firstCharge.id)}`,
+    );
+    await controls.getByText(emailOf(left)).waitFor();
 });
 
 test("each recurrence and standing opens its members, and a member their newest sale, by keyboard too", async t => {
@@ -100,6 +106,8 @@ test("each recurrence and standing opens its members, and a member their newest 
     await app.byId("member-row").press("Enter");
     await app.sees(String(renewal.orderId));
     assert.equal(await app.byId("member-row").getAttribute("aria-current"), "true");
+    const audit = new AxeBuilder({ page: app.page }).withTags(["wcag2a", "wcag2aa"]);
+    assert.deepEqual((await audit.analyze()).violations, []);
     await back(app);
     await app.holds("mrr-total", "$20.83");
 });

@@ -76,8 +76,8 @@ const recognise = ({ recurrence, full }, charge, old, prices) => {
         const isNamed = oldSeatPrice > oldListPrice + prices.roundingOf(old.charge);
         return { amount: listPrice, fit: FIT.listPrice, isNamed };
     }
-    const sameEachSeat = charge.quantity !== old.charge.quantity && reachedOf([oldSeatPrice]);
-    if (sameEachSeat) return { amount: full, fit: FIT.listPrice };
+    const isSameEachSeat = charge.quantity !== old.charge.quantity && reachedOf([oldSeatPrice]);
+    if (isSameEachSeat) return { amount: full, fit: FIT.listPrice };
     const percentOff = Math.round(100 * (1 - oldSeatPrice / oldListPrice));
     const discounted = listPrices.flatMap(price => [
         afterDiscount(price, percentOff),
