@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { ago, DAY_MS, HOUR_MS } from "../__tests__/support/clock.js";
 import { emptyShop } from "../__tests__/support/shops.js";
 import { eventually } from "../__tests__/support/stack.js";

@@ -65,10 +65,11 @@ export const isLine = name =>
 export const groupIn = ({ byRecurrence, asides, movement }, line) =>
     byRecurrence[line] ?? asides?.[line] ?? movement?.[line];
 
-export const linesOf = member =>
-    [recurrenceOfOne, asidesOfOne, movementOfOne].flatMap(groupsOf =>
-        Object.keys(groupsOf(member)),
-    );
+export const linesOf = member => [
+    ...Object.keys(recurrenceOfOne(member)),
+    ...Object.keys(asidesOfOne(member)),
+    ...Object.keys(movementOfOne(member)),
+];
 
 /** What one member adds to a line, or undefined if they are not in it. */
 export const shareOf = (member, line) => {
