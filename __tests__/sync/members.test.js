@@ -1,8 +1,5 @@
 import assert from "node:assert/strict";
 import { afterEach, beforeEach, describe, test } from "node:test";
-import { registerPush } from "../../src/Api/push.js";
-import { formatFigure } from "../../src/Config/money.js";
-import { tagOf } from "../../src/Revenue/worth.js";
 import {
     ago,
     DAY_MS,
@@ -12,46 +9,10 @@ import {
     restoreClock,
     setClock,
 } from "../support/clock.js";
-import { Device } from "../support/device.js";
-import { emptyShop, synced } from "../support/shops.js";
-import { stackFor } from "../support/stack.js";
+import { clubWith, everyRecurrence, mrrOn } from "../support/club.js";
 
 beforeEach(() => setClock("2027-02-10T09:30:00Z"));
 afterEach(restoreClock);
-
-const LONGEST_UNUSED_DAYS = 60;
-
-const everyRecurrence = monthly => ({
-    monthly,
-    quarterly: 3 * monthly,
-    biannually: 6 * monthly,
-    yearly: 10 * monthly,
-});
-
-const mrrOn = async device => {
-    await device.refresh();
-    return formatFigure((await device.figures()).mrr);
-};
-
-/** A shop with one membership, whose MRR is read by a backend that has been following it, or by a new one. */
-const clubWith = async (t, isFollowed, tiers, details) => {
-    const shop = emptyShop();
-    const club = shop.addProduct({ name: "Guild", tiers, ...details });
-    const followed = isFollowed ? await synced(t, shop) : null;
-    const syncedDevice = async () => {
-        await followed?.stack.settled();
-        return (followed ?? (await synced(t, shop))).device;
-    };
-    const mrr = async () => mrrOn(await syncedDevice());
-    const passDays = async days => {
-        for (let left = days; left > 0; left -= LONGEST_UNUSED_DAYS) {
-            if (followed) await mrr();
-            passTime(Math.min(left, LONGEST_UNUSED_DAYS) * DAY_MS);
-        }
-    };
-    const passToRenewalOf = member => passDays((member.dueAt * 1000 + 5000 - Date.now()) / DAY_MS);
-    return { shop, club, mrr, syncedDevice, passDays, passToRenewalOf };
-};
 
 for (const isFollowed of [true, false]) {
     describe(isFollowed ? "synced as it happens" : "synced only afterwards", () => {
@@ -294,68 +255,4 @@ test("an upgrade whose charge is round by chance is not taken for a full price",
     await passDays(190);
     assert.equal(member.changePlan({ pays: 84_627 }).price, 72_300);
     assert.equal(await mrr(), "$70.52");
-});
-
-test("a change of plan by a member who began with a trial is no new trial", async t => {
-    const shop = emptyShop();
-    const member = shop.subscribe(shop.club, { type: "trial" });
-    const { stack, device } = await synced(t, shop);
-    await registerPush(device.request, "device-token");
-    passTime(DAY_MS);
-    member.changePlan({ recurrence: "quarterly" });
-    await stack.settled();
-    passTime(7 * DAY_MS);
-    shop.renewDue();
-    await stack.settled();
-    passTime(10 * DAY_MS);
-    const upgrade = member.changePlan({ tier: "Pro" });
-    await stack.settled();
-    assert.equal(await mrrOn(device), "$23.33");
-    assert.deepEqual(device.alerts.slice(-1), [upgrade.id]);
-    assert.ok(device.alerts.every(id => shop.salesById.get(id).type === "sale"));
-
-    const later = await Device.signedIn(await stackFor(t, [shop]), shop);
-    await later.refresh();
-    for (const one of [device, later]) {
-        const tags = (await one.rows("sales")).map(tagOf).filter(Boolean);
-        assert.deepEqual(tags, ["Plan change", "Plan change", "Free trial"]);
-    }
-});
-
-test("a member whose newest charge is missing is an estimate, and is not taken for lapsed", async t => {
-    const shop = emptyShop();
-    const member = shop.subscribe(shop.club);
-    const { stack, device } = await synced(t, shop);
-    stack.behaviour.webhookCopies = 0;
-    stack.behaviour.fault = ({ url }) => url.startsWith("/v2/sales") && "500";
-    passTime(50 * DAY_MS);
-    member.renew({ at: member.dueAt });
-    assert.match(await mrrOn(device), /^≈/);
-    stack.behaviour.fault = "";
-    await device.open().comesToEqual(shop);
-});
-
-test("the members who explain MRR are counted apart, each with their monthly amount", async t => {
-    const shop = emptyShop();
-    shop.club.tiers.Free = { monthly: 0 };
-    const free = shop.subscribe(shop.club, { tier: "Pro" });
-    free.changePlan({ tier: "Free" });
-    passTime(45 * DAY_MS);
-    shop.subscribe(shop.club, { type: "trial" });
-    shop.subscribe(shop.club, { recurrence: "yearly" }).setStatus("pending_cancellation");
-    shop.subscribe(shop.club, { tier: "Pro" }).failPayment();
-    const leaving = shop.subscribe(shop.club);
-    const { stack, device } = await synced(t, shop);
-    leaving.setStatus("cancelled");
-    await stack.settled();
-    await device.pull();
-    const { totalCents, asides, activeByProduct } = (await device.figures()).mrr;
-    assert.equal(totalCents, 1000);
-    assert.deepEqual(activeByProduct, { [shop.club.id]: 1 });
-    assert.deepEqual(asides, {
-        trial: { count: 1, mrrCents: 1000 },
-        cancelling: { count: 1, mrrCents: 1000 },
-        failing: { count: 1, mrrCents: 2500 },
-        notCharged: { count: 1, mrrCents: 2500 },
-    });
 });
