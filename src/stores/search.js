@@ -45,6 +45,8 @@ export const useSearchResults = (terms, limit) => {
             return searchOf(sync).find(terms, { limit, signal, onProgress });
         },
         enabled: sync !== null && limit > 0,
+        // A change of layout cancels a search, and must not leave its first results as its last.
+        refetchOnMount: "always",
         // A closed search has no results, so the next does not begin with those of the last.
         initialData: limit > 0 ? undefined : null,
         placeholderData: keepPreviousData,
