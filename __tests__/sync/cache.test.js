@@ -38,6 +38,10 @@ const DAMAGES = {
     "a chunk that is cut short": values =>
         values.set("chunk 0", values.get("chunk 0").slice(0, 50)),
     "a chunk too large to be read back": values => values.set("chunk 0", " ".repeat(3_000_000)),
+    "a chunk whose rows are not rows": values => values.set("chunk 0", "[null]"),
+    "an index whose entries are not entries": values => values.set("sales", "[null]"),
+    "a state that lacks a list": values =>
+        values.set("state", JSON.stringify({ ...JSON.parse(values.get("state")), products: null })),
     "a missing index": values => values.delete("sales"),
     "a state that is not JSON": values => values.set("state", "\0\0"),
     "another format version": values =>

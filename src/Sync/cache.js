@@ -4,7 +4,7 @@ import { parseJson } from "../../common/json.js";
 import { groupByChunk, mergeRows, splitEvenly } from "./chunks.js";
 import { digestOf, readDigest } from "./digest.js";
 import { LISTS } from "./lists.js";
-import { emptyState, readRows, readState } from "./state.js";
+import { emptyState, isIndex, readRows, readState } from "./state.js";
 import { withStorageErrors } from "./storageError.js";
 
 const CHUNKS_IN_MEMORY = 24;
@@ -56,7 +56,7 @@ export class Cache {
         }
         const stored = await this.storage.getMany(LIST_NAMES);
         const indexes = Object.fromEntries(LIST_NAMES.map(list => [list, parseJson(stored[list])]));
-        if (!Object.values(indexes).every(Array.isArray)) return this.#beginAfresh();
+        if (!Object.values(indexes).every(isIndex)) return this.#beginAfresh();
         const wasReset = this.state !== null && state.generation !== this.state.generation;
         Object.assign(this, { state, indexes });
         if (wasReset) this.onReset();

@@ -1,5 +1,6 @@
 import { isoOf } from "../../common/iso.js";
 import { parseJson } from "../../common/json.js";
+import { hasFields, isBoolean, isText } from "../../common/shapes.js";
 import { withBuyerApart } from "../Api/sales.js";
 
 const FORMAT_VERSION = 3;
@@ -62,17 +63,25 @@ const fromFormat2 = ({ estimate = null, ...kept }) => ({
     salesReadAt: kept.lastSyncAt ? Date.parse(kept.lastSyncAt) : null,
 });
 
+const isListState = hasFields({ isRead: isBoolean });
+const isState = hasFields({ owner: isText, products: isListState, subscribers: isListState });
+const isEntry = hasFields({ size: Number.isInteger, last: isText });
+const isRow = hasFields({ id: isText });
+
+export const isIndex = value => Array.isArray(value) && value.every(isEntry);
+
 /** The state in stored text of any released format, or null if it is damaged or from a later one. */
 export const readState = text => {
     const state = parseJson(text);
-    if (state?.version === 1 && state.subscribers) return fromFormat2(fromFormat1(state));
-    if (state?.version === 2) return fromFormat2(state);
-    return state?.version === FORMAT_VERSION ? state : null;
+    if (!isState(state)) return null;
+    if (state.version === 1) return fromFormat2(fromFormat1(state));
+    if (state.version === 2) return fromFormat2(state);
+    return state.version === FORMAT_VERSION ? state : null;
 };
 
 /** The rows in a stored chunk, or null if it is damaged. Formats 1 and 2 kept a buyer's fields among the sale's. */
 export const readRows = text => {
     const rows = parseJson(text);
-    if (!Array.isArray(rows)) return null;
+    if (!Array.isArray(rows) || !rows.every(isRow)) return null;
     return rows.map(row => (row.buyerEmail === undefined ? row : withBuyerApart(row)));
 };
