@@ -80,7 +80,7 @@ export class Sellers {
     async stopAll() {
         this.#isStopped = true;
         await Promise.all((await this.workers()).map(worker => worker.stop()));
-        this.#buyerCache.clear();
+        this.#buyerCache.close();
     }
 
     #rows() {

@@ -17,7 +17,7 @@ export const TIMINGS = {
     staleAfterMs: 2000,
     longPollMs: 25_000,
     webhookCooldownMs: 1000,
-    buyerCacheMs: 110_000,
+    buyerCacheMs: 100_000,
     pollMs: 20_000,
     refreshPollMs: 4 * 60_000,
     upkeepMs: 60_000,

@@ -1,3 +1,5 @@
+// First, so that a sign-in is on its way while the rest of the app loads.
+import "../src/stores/grants.js";
 import { AppRegistry } from "react-native";
 import appJson from "../app.json";
 import App from "../src/App.jsx";

@@ -86,19 +86,18 @@ test("progress moves with every page of one long day", async t => {
     setClock("2027-01-06T10:30:00Z");
     const shop = launchingShop("UTC");
     const stack = await stackFor(t, [shop]);
-    const signingIn = stack.signIn(shop);
-    const readCounts = [];
-    stack.behaviour.onReply = async request => {
-        if (!isLaterPage(request)) return;
-        const { json } = await stack.call("/sales/changes", { token: await signingIn });
-        readCounts.push(json.progress.readCount);
-    };
-    await signingIn;
-    await stack.settled();
-    assert.deepEqual(
-        readCounts,
-        Array.from({ length: 69 }, (_, page) => 100 * (page + 1)),
-    );
+    const held = [];
+    stack.behaviour.onReply = request =>
+        isLaterPage(request) ? new Promise(release => held.push(release)) : null;
+    const token = await stack.signIn(shop);
+    for (let page = 1; page < 70; page++) {
+        await eventually(async () => {
+            const { readCount, total } = (await stack.call("/sales/changes", { token })).json
+                .progress;
+            assert.deepEqual([readCount, total, held.length], [100 * page, 7000, 1]);
+        });
+        held.pop()();
+    }
 });
 
 test("a period that is known to differ is an estimate while its long day is read again", async t => {

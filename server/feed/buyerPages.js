@@ -39,7 +39,7 @@ export const readStretch = async (ledger, reader, send, stretch) => {
     const after = utcDayOf(last.createdAt);
     const range = { after, before, key: above?.nextPageKey, untilAt: last.createdAt };
     for await (const page of salesPages(send, range)) {
-        await reader.store(page);
+        await reader.storeInTurn(page);
         if (page.seenIds.includes(last.id)) return;
     }
 };

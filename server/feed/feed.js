@@ -3,7 +3,7 @@ import { Priority } from "../gumroad/rateLimiter.js";
 import { CATALOG_JSON, catalogVersion } from "../ledger/catalog.js";
 import { lastListRead } from "../ledger/listReads.js";
 import { unreadBefore } from "../ledger/ranges.js";
-import { changesJson, newestUnreadableAt } from "../ledger/sales.js";
+import { CHANGE_COLUMNS, changesJson, newestUnreadableAt, withBuyer } from "../ledger/sales.js";
 import { importStatusOf } from "./importStatus.js";
 
 // An import waits a moment in every ten seconds, which is nothing to tell of.
@@ -41,14 +41,18 @@ export class Feed {
     /** One page of the sales that changed after `number`. The status holds once the last page is stored. */
     readSales(number, { withBuyers }) {
         return this.#parts.ledger.transact(async transaction => {
-            const { rows, ...position } = await transaction.changedAfter("sales", number);
+            const { rows, ...position } = await transaction.changedAfter(
+                "sales",
+                number,
+                CHANGE_COLUMNS,
+            );
             const changes = await changesJson(transaction, rows);
             return {
                 changes,
                 ...position,
                 sales: changes.flatMap(change => {
                     const buyer = withBuyers && this.#parts.buyers.get(change.id);
-                    return buyer ? { ...change, ...buyer } : [];
+                    return buyer ? withBuyer(change, buyer) : [];
                 }),
                 ...(await this.#statusOf(transaction)),
             };

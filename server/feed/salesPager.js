@@ -6,7 +6,13 @@ import { RequestCancelled } from "../gumroad/errors.js";
 import { Priority } from "../gumroad/rateLimiter.js";
 import { getSale } from "../gumroad/sales.js";
 import { importedFrom } from "../ledger/ranges.js";
-import { changeJson, changesJson, newestUnreadableAt } from "../ledger/sales.js";
+import {
+    CHANGE_COLUMNS,
+    changeJson,
+    changesJson,
+    newestUnreadableAt,
+    withBuyer,
+} from "../ledger/sales.js";
 import { allEnded, endsWithin } from "../promises.js";
 import { readStretch, stretchesOf } from "./buyerPages.js";
 import { decodeCursor, encodeCursor, LATEST_TIME } from "./cursor.js";
@@ -64,11 +70,11 @@ export class SalesPager {
         const stored = () => ledger.from("sales").where({ id: sale.id });
         if (!(await stored().first())) {
             const kind = page.isOwnPurchase ? "test" : sale.kind;
-            return { ...changeJson({ ...sale, kind }), ...sale.buyer };
+            return withBuyer(changeJson({ ...sale, kind }), sale.buyer);
         }
         await reader.store(page);
         const [change] = await changesJson(ledger, await stored());
-        return { ...change, ...sale.buyer };
+        return withBuyer(change, sale.buyer);
     }
 
     /** No request begins after `signal` has aborted. */
@@ -141,12 +147,12 @@ export class SalesPager {
         const buyers = rows.map(({ id }) => this.#parts.buyers.get(id));
         const ready = buyers.includes(undefined) ? rows.slice(0, buyers.indexOf(undefined)) : rows;
         const ids = ready.map(({ id }) => id);
-        const fresh = await ledger.byId("sales", ids);
+        const fresh = await ledger.byId("sales", ids, CHANGE_COLUMNS);
         const changes = await changesJson(
             ledger,
             ids.map(id => fresh.get(id)),
         );
-        return changes.map((change, place) => ({ ...change, ...buyers[place] }));
+        return changes.map((change, place) => withBuyer(change, buyers[place]));
     }
 
     #reply(cursor, sales, isDone) {

@@ -1,4 +1,4 @@
-import { TTLCache } from "@isaacs/ttlcache";
+import QuickLRU from "quick-lru";
 import { HOUR_SECONDS } from "../days.js";
 import { RequestCancelled, throttled } from "./errors.js";
 
@@ -14,6 +14,8 @@ const SELLER_BULK_LIMITS = [
     { most: 1300, seconds: 60 },
     { most: 5000, seconds: HOUR_SECONDS },
 ];
+// Past this, those who have sent nothing for longest are forgotten.
+const MOST_SELLERS = 20_000;
 // A longer pause fails the requests that it holds, so that the seller hears of it.
 const LONGEST_SILENT_PAUSE_MS = 3000;
 
@@ -26,7 +28,7 @@ export class RateLimiter {
     #secondMs;
     #sentAt = [];
     #upkeepSentAt = [];
-    #sellers = new TTLCache({ ttl: 2 * HOUR_SECONDS * 1000, updateAgeOnGet: true });
+    #sellers = new QuickLRU({ maxSize: MOST_SELLERS });
     // For each priority, a map from seller to waiting requests, in the order of their turns.
     #waiting = Object.values(Priority).map(() => new Map());
     #timer;

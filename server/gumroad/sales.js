@@ -30,10 +30,10 @@ const saleRow = z.object({
     is_gift_receiver_purchase: flag,
     free_trial_ends_on: optionalText,
     subscription_id: optionalText,
-    subscription_duration: recurrence.nullable().catch(null),
+    subscription_duration: recurrence.nullable().default(null).catch(null),
     order_id: z.union([z.int(), text]).transform(String).nullable().catch(null),
     quantity: z.int().positive().catch(1),
-    variants: z.record(z.string(), text).catch({}),
+    variants: z.record(z.string(), text).default({}).catch({}),
     daystamp: optionalText,
     formatted_display_price: optionalText,
     formatted_total_price: optionalText,
@@ -104,9 +104,9 @@ const salesOf = (rows, newerThanAll) => {
     const page = { sales: [], unreadable: [], seenIds: [], skippedIds: [], oldestAt: newerThanAll };
     for (const raw of rows) {
         const row = saleRow.safeParse(raw).data;
-        const rowId = id.safeParse(raw?.id).data;
+        const rowId = row?.id ?? id.safeParse(raw?.id).data;
         // A row with no time of its own is no newer than the one before it.
-        page.oldestAt = seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
+        page.oldestAt = row?.created_at ?? seconds.safeParse(raw?.created_at).data ?? page.oldestAt;
         page.newestAt ??= page.oldestAt;
         page.seenIds.push(rowId);
         if (!row) {

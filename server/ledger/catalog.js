@@ -99,7 +99,12 @@ export const memberships = ledger =>
 
 /** A number that moves whenever a product, a subscriber or their completeness changes. */
 export const catalogVersion = ledger => {
-    const tables = ["products", "subscribers", "catalogReads"];
+    // No device takes subscribers before they are priced.
+    const tables = [
+        "products",
+        "catalogReads",
+        ...(ledger.seller.areMembersPriced ? ["subscribers"] : []),
+    ];
     return highestIn(
         tables.map(table => ledger.from(table)),
         "change",

@@ -24,16 +24,16 @@ class Tables {
         return this.db(table).where({ sellerId: this.sellerId });
     }
 
-    async whereIn(table, column, values) {
+    async whereIn(table, column, values, columns = "*") {
         const found = [];
         for (const batch of batchesOf(values)) {
-            found.push(...(await this.from(table).whereIn(column, batch)));
+            found.push(...(await this.from(table).whereIn(column, batch).select(columns)));
         }
         return found;
     }
 
-    async byId(table, ids) {
-        return new Map((await this.whereIn(table, "id", ids)).map(row => [row.id, row]));
+    async byId(table, ids, columns) {
+        return new Map((await this.whereIn(table, "id", ids, columns)).map(row => [row.id, row]));
     }
 
     async put(table, rows) {
@@ -63,8 +63,9 @@ class Transaction extends Tables {
     }
 
     /** One page of the rows that changed after `number`, oldest change first. */
-    async changedAfter(table, number) {
+    async changedAfter(table, number, columns = "*") {
         const rows = await this.from(table)
+            .select(columns)
             .where("change", ">", number)
             .orderBy("change")
             .limit(PAGE_SIZE);

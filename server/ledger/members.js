@@ -83,7 +83,11 @@ export const reviewSubscriptions = async (transaction, subscriptionIds, readAt) 
     const planChangeIds = [];
     for (const ids of batchesOf([...new Set(subscriptionIds)])) {
         const rowsById = new Map(ids.map(id => [id, []]));
-        const sales = await transaction.whereIn("sales", "subscriptionId", ids);
+        // No price is shown until the import has ended, so until then only trials are of use.
+        const sales = await transaction
+            .from("sales")
+            .whereIn("subscriptionId", ids)
+            .where(transaction.isImported ? {} : { kind: "trial" });
         for (const sale of sales.sort(oldestFirst)) rowsById.get(sale.subscriptionId).push(sale);
         planChangeIds.push(...(await markPlanChanges(transaction, rowsById.values())));
 

@@ -1,16 +1,18 @@
-import { TTLCache } from "@isaacs/ttlcache";
+import QuickLRU from "quick-lru";
 
-const MOST_BUYERS = 50_000;
+const MOST_BUYERS = 30_000;
 
 /**
  * The buyers of the sales that were just read, in memory only, so that an open app gets them without
- * a second read of Gumroad. A timer drops each after `ttl` ms. All sellers share one bound.
+ * a second read of Gumroad. Each is kept for `maxAge` ms. All sellers share one bound.
  */
-export const createBuyerCache = ttl => {
-    const buyers = new TTLCache({ max: MOST_BUYERS, ttl });
+export const createBuyerCache = maxAge => {
+    const buyers = new QuickLRU({ maxSize: MOST_BUYERS, maxAge });
+    // The cache lets go of an old entry only when it is looked at.
+    const sweeping = setInterval(() => [...buyers.keys()], maxAge / 10);
     return {
         of: sellerId => ({
-            get: saleId => buyers.get(`${sellerId} ${saleId}`),
+            get: saleId => buyers.peek(`${sellerId} ${saleId}`),
             set: (saleId, buyer) => buyers.set(`${sellerId} ${saleId}`, buyer),
             clear() {
                 for (const key of [...buyers.keys()]) {
@@ -18,6 +20,6 @@ export const createBuyerCache = ttl => {
                 }
             },
         }),
-        clear: () => buyers.clear(),
+        close: () => clearInterval(sweeping),
     };
 };

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import pLimit from "p-limit";
 import PQueue from "p-queue";
 import { startOf } from "../days.js";
@@ -19,7 +20,7 @@ export class RangeQueue {
     #parts;
     // A line for each reason, so that a refresh never waits behind an import.
     #lines = {};
-    #oneAtATime = pLimit(1);
+    #dailyRequests = pLimit(1);
 
     constructor({ ledger, reader, worker, onImported }) {
         this.#parts = { ledger, reader, worker, onImported };
@@ -55,12 +56,11 @@ export class RangeQueue {
         const { ledger, reader, onImported } = this.#parts;
         const range = await ledger.from("ranges").where({ id }).first();
         if (!range) return;
-        const sendGently = request => this.#oneAtATime(send, request);
-        for await (const page of salesPages(
-            range.reason === "dailyPass" ? sendGently : send,
-            range,
-        )) {
-            const { hasEndedImport } = await reader.store(page, transaction =>
+        const sendGently = request => this.#dailyRequests(send, request);
+        const pages = salesPages(range.reason === "dailyPass" ? sendGently : send, range);
+        // As a stream, the next page is asked for while this one waits to be stored.
+        for await (const page of Readable.from(pages, { highWaterMark: 1 })) {
+            const { hasEndedImport } = await reader.storeInTurn(page, transaction =>
                 advanceRange(transaction, range, page),
             );
             noteProgress();

@@ -3,7 +3,8 @@ import { addDays } from "../days.js";
 // A range is the UTC days from `after` up to `before`. `counts` maps days to their numbers of sales.
 // Counts only guide the cuts: ranges meet exactly, so a wrong count costs time and never a sale.
 
-export const RANGES_AT_ONCE = 24;
+// With more than this, pages arrive faster than one process can store them.
+export const RANGES_AT_ONCE = 28;
 // Each range ends on a part-filled page, so smaller ones would waste more than they gain.
 const FEWEST_SALES = 100;
 // Short enough for the newest days to be read well before the oldest.

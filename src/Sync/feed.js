@@ -21,14 +21,8 @@ const statusIn = (reply, before) =>
                   }),
           };
 
-/** Stores one page of the ledger's changes with its position, and resolves with the reply. */
-export const pullChanges = async ({ cache, request, alerts }, query) => {
-    const asked = await cache.read();
-    const { since } = asked;
-    // A refresh names no problem, so that an app that has just opened hears at once of one that stands.
-    const problemKey = query.audit === "start" ? NO_PROBLEM_KEY : asked.problemKey;
-    const lastAlert = String(alerts.lastToldOf(asked));
-    const reply = await fetchChanges(request, { ...query, since, problemKey, lastAlert });
+/** Stores the page that follows `since`. Resolves with false if the cache is no longer at that position. */
+const storePage = async ({ cache, alerts }, asked, since, reply) => {
     let stored = asked;
     const patchOf = state => {
         stored = state;
@@ -45,17 +39,35 @@ export const pullChanges = async ({ cache, request, alerts }, query) => {
             ...statusIn(reply, state),
         };
     };
+    const sales = [...reply.changes, ...inRound(asked, reply.sales)];
     try {
-        await cache.commit(
-            asked,
-            "sales",
-            [...reply.changes, ...inRound(asked, reply.sales)],
-            patchOf,
-        );
+        await cache.commit(asked, "sales", sales, patchOf);
     } finally {
         alerts.tell(reply.alerts, stored);
     }
-    return { ...reply, hasMore: reply.hasMore || stored.since !== since };
+    return stored.since === since;
+};
+
+/** Stores the ledger's changes, each page with its position. The last reply `hasMore` if it was overtaken. */
+export const pullChanges = async ({ cache, request, alerts }, query) => {
+    const asked = await cache.read();
+    let { since } = asked;
+    // A refresh names no problem, so that an app that has just opened hears at once of one that stands.
+    const problemKey = query.audit === "start" ? NO_PROBLEM_KEY : asked.problemKey;
+    const lastAlert = String(alerts.lastToldOf(asked));
+    let reply = await fetchChanges(request, { ...query, since, problemKey, lastAlert });
+    const { isAuditing } = reply;
+    for (;;) {
+        // The next page is fetched while this one is stored.
+        const next = reply.hasMore
+            ? fetchChanges(request, { since: reply.since, lastAlert })
+            : null;
+        next?.catch(() => {});
+        const isInStep = await storePage({ cache, alerts }, asked, since, reply);
+        if (!next || !isInStep) return { ...reply, isAuditing, hasMore: !isInStep };
+        since = reply.since;
+        reply = await next;
+    }
 };
 
 const pullList = async (cache, request, list) => {

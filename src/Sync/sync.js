@@ -156,7 +156,7 @@ export class Sync {
         );
     }
 
-    /** Stores one page of the ledger's changes, and after the last its products and subscribers. */
+    /** Stores the ledger's changes, and then its products and subscribers. */
     async pull(query = {}) {
         const { cache, request } = this;
         const reply = await pullChanges({ cache, request, alerts: this.#alerts }, query);

@@ -1,7 +1,7 @@
 import { KeychainIsLocked } from "../Device/keychain";
 import { onConnectionChange } from "../Device/network";
-import { takeReturnedGrant } from "../Device/signInBrowser";
 import { watchEntitlement } from "./entitlement.js";
+import { returnedSession } from "./grants.js";
 import { offerSignIn, restoreSession, signInWith, watchSession } from "./session.js";
 import { sendSignOuts } from "./signOuts.js";
 
@@ -13,9 +13,6 @@ const RESEND_SIGN_OUTS_MS = 60_000;
 export const launch = () => {
     let retry;
     let failures = 0;
-    // Taken at once, so that the code is out of the address bar before any screen reads it.
-    const grant = (async () => takeReturnedGrant())();
-    grant.catch(() => {});
 
     const start = async () => {
         try {
@@ -27,7 +24,7 @@ export const launch = () => {
             }
             offerSignIn();
         }
-        await signInWith(() => grant);
+        await signInWith(() => returnedSession);
         await sendSignOuts();
     };
     start();

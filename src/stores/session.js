@@ -1,7 +1,6 @@
 import { create } from "zustand";
 import { parseJsonAs } from "../../common/json.js";
 import { hasFields, isText } from "../../common/shapes.js";
-import { createSession, fetchAuthConfig } from "../Api/auth.js";
 import { createRequest } from "../Api/request.js";
 import { BACKEND_URL, IS_BACKEND_URL_SAFE } from "../Config/backend.js";
 import { forgetOwner } from "../Device/biometrics";
@@ -9,11 +8,11 @@ import { askToKeepData } from "../Device/database";
 import { readSecret, removeSecret, writeSecret } from "../Device/keychain";
 import { clearNotifications } from "../Device/notifications";
 import { onWordFromOtherTabs, tellOtherTabs } from "../Device/otherTabs";
-import { askForGrant } from "../Device/signInBrowser";
 import { appStorage, cacheStorage, exclusive } from "../Device/storage.js";
 import { wipeCache } from "../Sync/cache.js";
 import { watchAlerts } from "./alerts.js";
 import { connectBilling } from "./entitlement.js";
+import { askForSession } from "./grants.js";
 import { watchLock } from "./lock.js";
 import { forgetPlaces } from "./places.js";
 import { haptic, loadSettings, saveSettings, SETTINGS_KEY, useSettings } from "./settings.js";
@@ -44,8 +43,6 @@ export const useSession = create(() => ({
     isSigningIn: false,
     notice: null,
 }));
-
-const publicRequest = () => createRequest({ baseUrl: BACKEND_URL });
 
 const runningToken = () => useSession.getState().running?.token;
 
@@ -151,13 +148,13 @@ const tellOfFailedSignIn = ({ kind }) => {
     useSession.setState({ notice: SIGN_IN_PROBLEMS[kind] ?? "Sign-in failed, try again." });
 };
 
-/** Signs in with the grant that `getGrant` gives. With none, as after a cancel, nothing changes. */
-export const signInWith = async getGrant => {
+/** Signs in with the session that `getSession` gives. With none, as after a cancel, nothing changes. */
+export const signInWith = async getSession => {
     useSession.setState({ isSigningIn: true });
     try {
-        const grant = await getGrant();
-        if (!grant) return;
-        const { accessToken, sellerId, sellerName } = await createSession(publicRequest(), grant);
+        const session = await getSession();
+        if (!session) return;
+        const { accessToken, sellerId, sellerName } = session;
         const record = { sellerId, sellerName, signedInAt: new Date().toISOString() };
         await exclusive(KEY, async () => {
             if (runningToken()) stopRunning(null);
@@ -176,7 +173,7 @@ export const signInWith = async getGrant => {
 
 export const signIn = () =>
     IS_BACKEND_URL_SAFE
-        ? signInWith(async () => askForGrant(await fetchAuthConfig(publicRequest())))
+        ? signInWith(askForSession)
         : useSession.setState({ notice: SIGN_IN_PROBLEMS.unsafe });
 
 /** Follows the session and the settings in other tabs. Returns the function that stops that, and the session. */
