@@ -137,6 +137,9 @@ export class Device {
     }
 
     async assertHasBuyers(shop) {
+        // The index answers first, as tests ask this many times a second.
+        const index = await this.cache.read(() => this.cache.indexes.sales);
+        assert.ok(!index.some(({ sums }) => sums.lacksBuyers), "Some sales lack their buyers.");
         for (const { id, buyer } of await this.rows("sales")) {
             assert.equal(buyer?.email, shop.salesById.get(id).buyer.email);
         }

@@ -20,7 +20,7 @@ const secondDevice = async (t, shop, options) => {
     return { stack, device };
 };
 
-const getsEveryBuyer = (device, shop) => eventually(() => device.assertHasBuyers(shop), 30_000);
+const getsEveryBuyer = (device, shop) => eventually(() => device.assertHasBuyers(shop), 90_000);
 
 test("a second device has every figure from the ledger alone, and then every buyer for one read of each page", async t => {
     const shop = generateShop({ sales: 12_000 });

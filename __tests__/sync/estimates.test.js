@@ -68,6 +68,22 @@ test("each period that is unread has a close estimate, which takes in new sales"
     assert.equal((await device.figures()).all.totalCents, all.totalCents + 12_345);
 });
 
+test("a device that is behind the import has the estimates from its first page", async t => {
+    const shop = generateShop({ sales: 6000, subscribers: 0 });
+    const { stack, device } = await midImport(t, shop);
+    await eventually(async () => {
+        const { readCount, total } = (await device.figures()).progress;
+        assert.ok(readCount > 2000 && total);
+    }, 30_000);
+    const slow = new Device(stack, device.token);
+    await slow.cache.read();
+    slow.storage.writesBeforeFailure = 1;
+    await assert.rejects(slow.pull());
+    const { all, progress } = await slow.figures();
+    assert.deepEqual([all.certainty, progress.total], ["estimate", 6000]);
+    assertWithin(0.01, all, truthOf(shop).all);
+});
+
 test("a launch that spans the shop's midnight, but not the device's, is all in Today's estimate", async t => {
     setClock("2027-01-06T10:30:00Z");
     const shop = launchingShop("America/Los_Angeles");

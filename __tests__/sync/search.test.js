@@ -113,7 +113,9 @@ test("a search is not complete while the device lacks sales or buyers", async t 
         const { searchedCount, saleCount, isComplete } = await find("nobody");
         return [searchedCount, saleCount, isComplete];
     };
-    await device.sync.pull();
+    await device.cache.read();
+    device.storage.writesBeforeFailure = 1;
+    await assert.rejects(device.pull());
     assert.deepEqual(await progress(), [0, null, false]);
     await device.pull();
     assert.deepEqual(await progress(), [0, 2100, false]);

@@ -3,10 +3,13 @@ import { fetchChanges } from "../Api/sales.js";
 import { inRound } from "./buyers.js";
 import { NO_PROBLEM_KEY } from "./state.js";
 
-/** What a reply says of the ledger holds for the cache only once its last page is stored. */
+/**
+ * What a reply says of the ledger holds for the cache only once its last page is stored. The estimate and
+ * the progress hold at once, as a slow device may not reach a last page until the import has ended.
+ */
 const statusIn = (reply, before) =>
     reply.hasMore
-        ? { isBehind: true }
+        ? { isBehind: true, estimate: reply.estimate ?? before.estimate, progress: reply.progress }
         : {
               isBehind: reply.isCatchingUp,
               completeFrom: reply.completeFrom ?? before.completeFrom,
