@@ -60,7 +60,7 @@ export const openDatabase = async dataDir => {
         await db.raw("PRAGMA journal_mode = WAL");
         await db.raw("PRAGMA synchronous = NORMAL");
         // Each page of an import touches most of an index, so fewer checkpoints write far less.
-        await db.raw("PRAGMA wal_autocheckpoint = 8000");
+        await db.raw("PRAGMA wal_autocheckpoint = 4000");
         await checkIntact(db);
         await db.migrate.latest();
     } catch (error) {

@@ -24,8 +24,10 @@ const readHours = async send => {
 };
 
 /** The summary is in the seller's time zone, which only a sale gives away. */
-const readUtcOffset = async (send, newestDay) =>
-    (await getSalesPage(send, { after: addDays(newestDay, -1) })).utcOffset ?? 0;
+const readUtcOffset = async (send, newestDay, polledOffset) =>
+    (await polledOffset) ??
+    (await getSalesPage(send, { after: addDays(newestDay, -1) })).utcOffset ??
+    0;
 
 /** Spans of time: an hour each where a period can begin, a day each between, and one for all that is older. */
 const spansOf = (days, hours, { utcOffset, readAt }) => {
@@ -49,13 +51,16 @@ const spansOf = (days, hours, { utcOffset, readAt }) => {
     ];
 };
 
-/** Stores the import's estimate, and its number of sales, from the `summary` of all history by day. */
-export const storeEstimate = async (ledger, send, { sums, readAt }) => {
+/**
+ * Stores the import's estimate, and its number of sales, from the summary of all history by day.
+ * `polledOffset` is a promise of the seller's offset from UTC, if a poll is about to give it.
+ */
+export const storeEstimate = async (ledger, send, { sums, readAt }, polledOffset) => {
     const days = [...sums];
     if (days.length === 0) return;
     const [hours, utcOffset] = await Promise.all([
         readHours(send),
-        readUtcOffset(send, [...sums.keys()].sort().at(-1)),
+        readUtcOffset(send, [...sums.keys()].sort().at(-1), polledOffset),
     ]);
     const spans = spansOf(days, hours, { utcOffset, readAt });
     await ledger.transact(async transaction => {

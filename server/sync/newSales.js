@@ -20,7 +20,7 @@ const rangesAfter = ({ seenIds, newestAt, oldestAt, rest }, untilAt) => {
 
 /**
  * Reads the newest page of sales. If that does not reach the ones already read, it queues the rest as
- * a catch-up, and resolves with those ranges.
+ * a catch-up, and resolves with the `page` and those `ranges`.
  */
 export const readNewestPage = async (ledger, reader, send) => {
     const { newestAt, newestId, joinedAt, polledAt } = ledger.seller;
@@ -32,7 +32,7 @@ export const readNewestPage = async (ledger, reader, send) => {
         if (page.rest && page.seenIds.length === 0) continue;
         // The time alone cannot tell, where many sales share the newest one's second.
         const hasReached = !page.rest || page.seenIds.includes(newestId);
-        return reader.store(page, async transaction => {
+        const ranges = await reader.store(page, async transaction => {
             await transaction.updateSeller({
                 newestAt: page.newestAt ?? untilAt,
                 newestId: page.seenIds[0] ?? null,
@@ -41,5 +41,6 @@ export const readNewestPage = async (ledger, reader, send) => {
             const missed = hasReached ? [] : rangesAfter(page, untilAt);
             return addRanges(transaction, "catchUp", missed, polledAt ?? joinedAt);
         });
+        return { page, ranges };
     }
 };

@@ -144,17 +144,17 @@ export class SellerSync {
     async #planImport(send) {
         const { ledger, log } = this.#parts;
         log.info("Importing");
-        this.#poll(Priority.BULK);
+        const polledOffset = this.#poll(Priority.BULK).catch(() => null);
         const summary = await unlessGumroadFails(getSummary(send));
         await planImport(ledger, summary);
-        this.#estimate(summary);
+        this.#estimate(summary, polledOffset);
     }
 
-    #estimate(summaryAtHand) {
+    #estimate(summaryAtHand, polledOffset) {
         const { ledger, worker } = this.#parts;
         worker.run(ESTIMATE, {}, async ({ send }) => {
             const summary = !ledger.isImported && (summaryAtHand ?? (await getSummary(send)));
-            if (summary) await storeEstimate(ledger, send, summary);
+            if (summary) await storeEstimate(ledger, send, summary, polledOffset);
         });
     }
 
@@ -170,12 +170,15 @@ export class SellerSync {
         worker.run(PRICING, {}, () => priceAllMembers(ledger));
     }
 
+    /** Resolves with the seller's offset from UTC, if the page had a sale. */
     #poll(priority) {
         const { ledger, reader, worker } = this.#parts;
         this.#polledAt = Date.now();
-        return worker.run(POLL, { priority }, async job =>
-            this.#queue.start(await readNewestPage(ledger, reader, job.send), job.priority),
-        );
+        return worker.run(POLL, { priority }, async job => {
+            const { page, ranges } = await readNewestPage(ledger, reader, job.send);
+            this.#queue.start(ranges, job.priority);
+            return page.utcOffset;
+        });
     }
 
     #audit(priority) {

@@ -8,7 +8,7 @@ import { Loop } from "./loop.js";
 import { StorageError } from "./storageError.js";
 
 // Rows that only fly past in a scroll cost no request.
-const SCROLL_REST_MS = 120;
+const SCROLL_DEBOUNCE_MS = 120;
 
 const causeOf = error => {
     if (error instanceof ApiError) return error.kind;
@@ -167,8 +167,10 @@ export class Sync {
     async #followBuyers() {
         const { cache, request } = this;
         if (this.#onScreen.size > 0) {
-            await new Promise(resolve => setTimeout(resolve, SCROLL_REST_MS));
-            const runs = await runsOnScreen(cache, [...this.#onScreen]);
+            const shownIds = new Set([...this.#onScreen].map(({ sale }) => sale.id));
+            await new Promise(resolve => setTimeout(resolve, SCROLL_DEBOUNCE_MS));
+            const stayed = [...this.#onScreen].filter(({ sale }) => shownIds.has(sale.id));
+            const runs = await runsOnScreen(cache, stayed);
             if (runs.length > 0) {
                 return Promise.all(runs.map(run => pullBuyers(cache, request, run)));
             }
