@@ -1,5 +1,6 @@
 import { addDays, startOf, utcDayOf } from "../days.js";
 import { salesPages } from "../gumroad/salesPages.js";
+import { inTurn } from "../promises.js";
 
 // Gumroad's list can be entered at a UTC midnight, or with the key that followed a page. The ledger
 // keeps each such key on that page's last row, so even one long day can be read side by side.
@@ -39,7 +40,7 @@ export const readStretch = async (ledger, reader, send, stretch) => {
     const after = utcDayOf(last.createdAt);
     const range = { after, before, key: above?.nextPageKey, untilAt: last.createdAt };
     for await (const page of salesPages(send, range)) {
-        await reader.storeInTurn(page);
+        await inTurn(() => reader.store(page));
         if (page.seenIds.includes(last.id)) return;
     }
 };

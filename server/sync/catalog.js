@@ -5,6 +5,7 @@ import { Priority } from "../gumroad/rateLimiter.js";
 import { pagesFrom } from "../gumroad/replies.js";
 import { memberships, writeCatalog } from "../ledger/catalog.js";
 import { finishListRead, lastListRead, unreadMemberships } from "../ledger/listReads.js";
+import { inTurn } from "../promises.js";
 
 const PRODUCTS = { name: "Reading products", subject: "products" };
 const PRODUCT = { name: "Looking up a product", subject: "products" };
@@ -135,7 +136,7 @@ export class Catalog {
                 read = { readSequence, readAt: Date.now(), pages: 0, hasUnreadable: false };
             }
             for await (const page of pagesFrom(nextKey, key => getPage(send, key))) {
-                await writeCatalog(ledger, list.table, page);
+                await inTurn(() => writeCatalog(ledger, list.table, page));
                 await afterPage?.();
                 read.pages++;
                 read.hasUnreadable ||= page.hasUnreadable;

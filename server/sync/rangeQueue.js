@@ -5,6 +5,7 @@ import { startOf } from "../days.js";
 import { Priority } from "../gumroad/rateLimiter.js";
 import { salesPages } from "../gumroad/salesPages.js";
 import { advanceRange } from "../ledger/ranges.js";
+import { inTurn } from "../promises.js";
 import { RANGES_AT_ONCE } from "./ranges.js";
 
 /** The kind of job for each reason that a range can be due for. */
@@ -60,9 +61,8 @@ export class RangeQueue {
         const pages = salesPages(range.reason === "dailyPass" ? sendGently : send, range);
         // As a stream, the next page is asked for while this one waits to be stored.
         for await (const page of Readable.from(pages, { highWaterMark: 1 })) {
-            const { hasEndedImport } = await reader.storeInTurn(page, transaction =>
-                advanceRange(transaction, range, page),
-            );
+            const advance = transaction => advanceRange(transaction, range, page);
+            const { hasEndedImport } = await inTurn(() => reader.store(page, advance));
             noteProgress();
             if (hasEndedImport) onImported();
         }

@@ -1,10 +1,6 @@
 import { EventEmitter } from "node:events";
-import { setImmediate as letOthersRun } from "node:timers/promises";
-import pLimit from "p-limit";
 import { FIRST_DAY, getSale, getSalesPage } from "../gumroad/sales.js";
 import { writeSales } from "../ledger/sales.js";
-
-const inTurn = pLimit(1);
 
 /**
  * The one path from Gumroad's sales into the ledger, whoever asks. Emits "page" with each page that it
@@ -32,11 +28,6 @@ export class SalesReader extends EventEmitter {
         });
         this.emit("page", { ...page, news });
         return result;
-    }
-
-    /** For pages that arrive by the dozen. SQLite blocks the server, so other work runs between their writes. */
-    storeInTurn(page, alongside) {
-        return inTurn(() => letOthersRun().then(() => this.store(page, alongside)));
     }
 
     /** Only for a sale that is known to be listed, as Gumroad answers by id for other rows too. */
