@@ -1,10 +1,11 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import pLimit from "p-limit";
 
-const turns = pLimit(1);
-
-/** For writes that come by the dozen. SQLite blocks the server, so other work runs between them. */
-export const inTurn = write => turns(() => letOthersRun().then(write));
+/** Makes a line for writes that come by the dozen. SQLite blocks the server, so other work runs between them. */
+export const createTurns = () => {
+    const oneAtATime = pLimit(1);
+    return write => oneAtATime(() => letOthersRun().then(write));
+};
 
 /** Whether `work` ended within `ms`. It goes on either way; a failure in time is thrown. */
 export const endsWithin = (ms, work) => {

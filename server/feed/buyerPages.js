@@ -1,12 +1,14 @@
 import { addDays, startOf, utcDayOf } from "../days.js";
 import { salesPages } from "../gumroad/salesPages.js";
-import { inTurn } from "../promises.js";
+import { createTurns } from "../promises.js";
 
 // Gumroad's list can be entered at a UTC midnight, or with the key that followed a page. The ledger
 // keeps each such key on that page's last row, so even one long day can be read side by side.
 
 // What Gumroad's pages hold today. With any other size, this only costs time.
 const ROWS_PER_STRETCH = 100;
+
+const inTurn = createTurns();
 
 const canEnterAfter = (row, next) =>
     !next || row.nextPageKey !== null || utcDayOf(row.createdAt) !== utcDayOf(next.createdAt);

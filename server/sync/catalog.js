@@ -5,7 +5,7 @@ import { Priority } from "../gumroad/rateLimiter.js";
 import { pagesFrom } from "../gumroad/replies.js";
 import { memberships, writeCatalog } from "../ledger/catalog.js";
 import { finishListRead, lastListRead, unreadMemberships } from "../ledger/listReads.js";
-import { inTurn } from "../promises.js";
+import { createTurns } from "../promises.js";
 
 const PRODUCTS = { name: "Reading products", subject: "products" };
 const PRODUCT = { name: "Looking up a product", subject: "products" };
@@ -20,6 +20,8 @@ const MOST_WAITING_MEMBERS = 200;
 const LONG_LIST_PAGES = 50;
 // An open app refreshes every four minutes, so a long list is still read within fifteen.
 const LONG_LIST_COOLDOWN_MS = 10 * 60_000;
+
+const inTurn = createTurns();
 
 /** Keeps one seller's products and subscribers current. Each list, and each member, is a job of its own. */
 export class Catalog {
@@ -43,10 +45,13 @@ export class Catalog {
 
     /** Reads all "products" or "subscribers" again. Rejects if a list fails. */
     async read(table, priority) {
-        const { worker } = this.#parts;
+        const { ledger, worker } = this.#parts;
         this.#startedAt[table] = Date.now();
         if (table === "products") return this.#readProducts(priority);
-        const lists = await this.#readMemberships(priority);
+        // The first read of the members is joined, as an app opens just after it has begun.
+        const isFirst = !(await lastListRead(ledger, table));
+        worker.promote(MEMBERS, priority);
+        const lists = isFirst ? [] : await this.#readMemberships(priority);
         // The products may name a membership that is new.
         await worker.settled(PRODUCTS);
         await worker.settled(MEMBERS);

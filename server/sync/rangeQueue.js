@@ -5,7 +5,7 @@ import { startOf } from "../days.js";
 import { Priority } from "../gumroad/rateLimiter.js";
 import { salesPages } from "../gumroad/salesPages.js";
 import { advanceRange } from "../ledger/ranges.js";
-import { inTurn } from "../promises.js";
+import { createTurns } from "../promises.js";
 import { RANGES_AT_ONCE } from "./ranges.js";
 
 /** The kind of job for each reason that a range can be due for. */
@@ -15,6 +15,8 @@ const KINDS = {
     recheck: { name: "Reading days that differ", subject: "refunds" },
     dailyPass: { name: "A daily pass", subject: "history" },
 };
+
+const inTurn = createTurns();
 
 /** Reads the ranges that are due, newest first. Their progress is stored with each page. */
 export class RangeQueue {
